@@ -1,0 +1,5 @@
+import type { BackupExclusion } from '@/services/backupExclusion/BackupExclusion';
+
+export function createFakeBackupExclusion(): BackupExclusion {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Camera } from '@/services/camera/Camera';
+
+export function createFakeCamera(): Camera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Cipher } from '@/services/cipher/Cipher';
+
+export function createFakeCipher(): Cipher {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Clipboard } from '@/services/clipboard/Clipboard';
+
+export function createFakeClipboard(): Clipboard {
+  return {};
+}

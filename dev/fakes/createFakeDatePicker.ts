@@ -1,0 +1,5 @@
+import type { DatePicker } from '@/services/datePicker/DatePicker';
+
+export function createFakeDatePicker(): DatePicker {
+  return {};
+}

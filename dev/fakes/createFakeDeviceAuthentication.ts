@@ -1,0 +1,5 @@
+import type { DeviceAuthentication } from '@/services/deviceAuthentication/DeviceAuthentication';
+
+export function createFakeDeviceAuthentication(): DeviceAuthentication {
+  return {};
+}

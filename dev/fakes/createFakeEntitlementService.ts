@@ -1,0 +1,5 @@
+import type { EntitlementService } from '@/services/entitlement/EntitlementService';
+
+export function createFakeEntitlementService(): EntitlementService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileExchange } from '@/services/fileExchange/FileExchange';
+
+export function createFakeFileExchange(): FileExchange {
+  return {};
+}

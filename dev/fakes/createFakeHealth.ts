@@ -1,0 +1,5 @@
+import type { Health } from '@/services/health/Health';
+
+export function createFakeHealth(): Health {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Network } from '@/services/network/Network';
+
+export function createFakeNetwork(): Network {
+  return {};
+}

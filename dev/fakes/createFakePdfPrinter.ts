@@ -1,0 +1,5 @@
+import type { PdfPrinter } from '@/services/pdfPrinter/PdfPrinter';
+
+export function createFakePdfPrinter(): PdfPrinter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoFiles } from '@/services/photoFiles/PhotoFiles';
+
+export function createFakePhotoFiles(): PhotoFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoLibrary } from '@/services/photoLibrary/PhotoLibrary';
+
+export function createFakePhotoLibrary(): PhotoLibrary {
+  return {};
+}

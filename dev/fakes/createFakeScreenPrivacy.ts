@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '@/services/screenPrivacy/ScreenPrivacy';
+
+export function createFakeScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SecureStorage } from '@/services/secureStorage/SecureStorage';
+
+export function createFakeSecureStorage(): SecureStorage {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SubstanceLookup } from '@/services/substanceLookup/SubstanceLookup';
+
+export function createFakeSubstanceLookup(): SubstanceLookup {
+  return {};
+}

@@ -1,0 +1,54 @@
+import type { LocalDate, TimeOfDay, Timestamp } from './records/fields';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Minutes east of UTC in the device's time zone at `timestamp`. */
+export function getUtcOffsetMinutes(timestamp: Timestamp): number {
+  return 0 - new Date(timestamp).getTimezoneOffset();
+}
+
+/** Days from 1970-01-01 to the calendar day of `timestamp`. Cheaper than `toLocalDate` in a loop. */
+export function toEpochDay(
+  timestamp: Timestamp,
+  utcOffsetMinutes = getUtcOffsetMinutes(timestamp),
+): number {
+  return Math.floor((timestamp + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
+}
+
+export function toLocalDate(
+  timestamp: Timestamp,
+  utcOffsetMinutes = getUtcOffsetMinutes(timestamp),
+): LocalDate {
+  return new Date(timestamp + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+export function toTimeOfDay(
+  timestamp: Timestamp,
+  utcOffsetMinutes = getUtcOffsetMinutes(timestamp),
+): TimeOfDay {
+  return new Date(timestamp + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/**
+ * The instant of a wall-clock time in the device's time zone. A time that daylight saving skips
+ * moves forward, and a repeated time resolves to its first occurrence.
+ */
+export function toTimestamp(date: LocalDate, timeOfDay: TimeOfDay = '00:00'): Timestamp {
+  return new Date(`${date}T${timeOfDay}:00`).getTime();
+}
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(Date.parse(date) + dayCount * DAY_MS, 0);
+}
+
+/** Positive when `endDate` is after `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** 0 is Sunday and 6 is Saturday. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}

@@ -1,0 +1,6 @@
+import type { Timestamp } from './fields';
+
+export interface BackupDeviceState {
+  lastBackupAt?: Timestamp;
+  appLock?: boolean;
+}

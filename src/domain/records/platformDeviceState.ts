@@ -1,0 +1,6 @@
+import type { Timestamp } from './fields';
+
+export interface PlatformDeviceState {
+  onboardingCompletedAt?: Timestamp;
+  healthSync?: boolean;
+}

@@ -1,0 +1,3 @@
+export interface ReminderDeviceState {
+  calendarId?: string;
+}

@@ -1,0 +1,18 @@
+import { ImportScreen } from '@/screens/importExport/ImportScreen';
+import { ExportScreen } from '@/screens/importExport/ExportScreen';
+
+import { Stack } from '../Stack';
+
+export type ImportExportRouteParams = {
+  Import: undefined;
+  Export: undefined;
+};
+
+export function renderImportExportRoutes() {
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+    </Stack.Group>
+  );
+}

@@ -1,0 +1,27 @@
+import { VialDetailScreen } from '@/screens/vials/VialDetailScreen';
+import { VialEditorScreen } from '@/screens/vials/VialEditorScreen';
+import { ProductEditorScreen } from '@/screens/products/ProductEditorScreen';
+import { TreatmentTypesScreen } from '@/screens/treatmentTypes/TreatmentTypesScreen';
+import { TreatmentTypeEditorScreen } from '@/screens/treatmentTypes/TreatmentTypeEditorScreen';
+
+import { Stack } from '../Stack';
+
+export type InventoryRouteParams = {
+  VialDetail: { vialId: string };
+  VialEditor: { vialId?: string; copyOfVialId?: string } | undefined;
+  ProductEditor: { productId?: string } | undefined;
+  TreatmentTypes: undefined;
+  TreatmentTypeEditor: { treatmentTypeId?: string } | undefined;
+};
+
+export function renderInventoryRoutes() {
+  return (
+    <Stack.Group>
+      <Stack.Screen name="VialDetail" component={VialDetailScreen} />
+      <Stack.Screen name="VialEditor" component={VialEditorScreen} />
+      <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
+      <Stack.Screen name="TreatmentTypes" component={TreatmentTypesScreen} />
+      <Stack.Screen name="TreatmentTypeEditor" component={TreatmentTypeEditorScreen} />
+    </Stack.Group>
+  );
+}

@@ -1,0 +1,3 @@
+export function SessionEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TreatmentTypeEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TreatmentTypesScreen() {
+  return null;
+}

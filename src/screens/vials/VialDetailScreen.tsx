@@ -1,0 +1,3 @@
+export function VialDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VialEditorScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { BackupExclusion } from './BackupExclusion';
+
+export function createDeviceBackupExclusion(): BackupExclusion {
+  return {};
+}

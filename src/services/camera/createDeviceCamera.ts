@@ -1,0 +1,5 @@
+import type { Camera } from './Camera';
+
+export function createDeviceCamera(): Camera {
+  return {};
+}

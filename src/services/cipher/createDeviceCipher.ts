@@ -1,0 +1,5 @@
+import type { Cipher } from './Cipher';
+
+export function createDeviceCipher(): Cipher {
+  return {};
+}

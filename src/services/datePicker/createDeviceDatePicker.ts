@@ -1,0 +1,5 @@
+import type { DatePicker } from './DatePicker';
+
+export function createDeviceDatePicker(): DatePicker {
+  return {};
+}

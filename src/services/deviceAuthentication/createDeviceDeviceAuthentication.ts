@@ -1,0 +1,5 @@
+import type { DeviceAuthentication } from './DeviceAuthentication';
+
+export function createDeviceDeviceAuthentication(): DeviceAuthentication {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { EntitlementService } from './EntitlementService';
+
+export function createDeviceEntitlementService(): EntitlementService {
+  return {};
+}

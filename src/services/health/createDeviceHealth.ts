@@ -1,0 +1,5 @@
+import type { Health } from './Health';
+
+export function createDeviceHealth(): Health {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Network } from './Network';
+
+export function createDeviceNetwork(): Network {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfPrinter } from './PdfPrinter';
+
+export function createDevicePdfPrinter(): PdfPrinter {
+  return {};
+}

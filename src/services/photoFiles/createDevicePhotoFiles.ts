@@ -1,0 +1,5 @@
+import type { PhotoFiles } from './PhotoFiles';
+
+export function createDevicePhotoFiles(): PhotoFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoLibrary } from './PhotoLibrary';
+
+export function createDevicePhotoLibrary(): PhotoLibrary {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from './ScreenPrivacy';
+
+export function createDeviceScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

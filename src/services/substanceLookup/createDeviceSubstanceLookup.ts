@@ -1,0 +1,5 @@
+import type { SubstanceLookup } from './SubstanceLookup';
+
+export function createDeviceSubstanceLookup(): SubstanceLookup {
+  return {};
+}

@@ -1,0 +1,5 @@
+export interface SystemLinks {
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { Reconciler } from './Reconciler';
+
+export function createNotificationReconciler(): Reconciler {
+  return { dependencies: [], reconcile: () => Promise.resolve() };
+}

@@ -1,5 +1,15 @@
 import type { BackupExclusion } from '@/services/backupExclusion/BackupExclusion';
 
-export function createFakeBackupExclusion(): BackupExclusion {
-  return {};
+export interface FakeBackupExclusion extends BackupExclusion {
+  isExcluded(): boolean;
+}
+
+export function createFakeBackupExclusion(): FakeBackupExclusion {
+  let isExcluded = false;
+  return {
+    async excludeDocumentDirectory() {
+      isExcluded = true;
+    },
+    isExcluded: () => isExcluded,
+  };
 }

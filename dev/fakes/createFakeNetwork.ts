@@ -1,5 +1,15 @@
 import type { Network } from '@/services/network/Network';
 
-export function createFakeNetwork(): Network {
-  return {};
+export interface FakeNetwork extends Network {
+  setOnline(isOnline: boolean): void;
+}
+
+export function createFakeNetwork(): FakeNetwork {
+  let isOnline = true;
+  return {
+    isOnline: async () => isOnline,
+    setOnline(value) {
+      isOnline = value;
+    },
+  };
 }

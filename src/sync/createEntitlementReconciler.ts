@@ -1,5 +1,7 @@
+import { refreshEntitlement } from '@/store/entitlementActions';
+
 import type { Reconciler } from './Reconciler';
 
 export function createEntitlementReconciler(): Reconciler {
-  return { dependencies: [], reconcile: () => Promise.resolve() };
+  return { dependencies: [], reconcile: refreshEntitlement };
 }

@@ -1,1 +1,4 @@
-export type BackupExclusion = object;
+export interface BackupExclusion {
+  /** Keeps the document directory, which holds photos and the snapshot, out of system backups. */
+  excludeDocumentDirectory(): Promise<void>;
+}

@@ -1,1 +1,4 @@
-export type Network = object;
+export interface Network {
+  /** Never rejects. An unknown state counts as online, so that the request itself decides. */
+  isOnline(): Promise<boolean>;
+}

@@ -1,5 +1,16 @@
+import { getNetworkStateAsync } from 'expo-network';
+
 import type { Network } from './Network';
 
 export function createDeviceNetwork(): Network {
-  return {};
+  return {
+    async isOnline() {
+      try {
+        const { isConnected, isInternetReachable } = await getNetworkStateAsync();
+        return isConnected !== false && isInternetReachable !== false;
+      } catch {
+        return true;
+      }
+    },
+  };
 }

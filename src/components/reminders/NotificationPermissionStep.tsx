@@ -1,0 +1,1 @@
+export const NotificationPermissionStep: (props: { onDone: () => void }) => null = () => null;

@@ -1,0 +1,28 @@
+import { z } from 'zod/v3';
+
+import { timestampSchema } from '../records/fields';
+
+/** What a tap on the notification opens. */
+const notificationTargetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('scheduleItems'), itemIds: z.array(z.string()) }),
+  z.object({ kind: z.literal('vial'), vialId: z.string() }),
+  z.object({ kind: z.literal('today') }),
+]);
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+/** The system stores this with the request, so it can come from another version of the app. */
+export const notificationPayloadSchema = z.object({
+  dueAt: timestampSchema,
+  target: notificationTargetSchema,
+});
+
+export interface NotificationContent {
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+export interface LocalNotification extends NotificationContent {
+  id: string;
+  dueAt: number;
+}

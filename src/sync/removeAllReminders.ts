@@ -1,0 +1,28 @@
+import { parseItemReference } from '@/domain/reminders/calendarEvent';
+import type { AppContext } from '@/store/AppContext';
+import { disableCalendarSync } from '@/store/reminderSettings';
+import { selectDeviceState } from '@/store/settings';
+
+/**
+ * Removes this app's notifications and calendar events, and turns calendar sync off. Call it
+ * before erasing the device state, which records where the events are.
+ */
+export async function removeAllReminders(context: AppContext): Promise<void> {
+  await Promise.all([removeNotifications(context), removeCalendarEvents(context)]);
+}
+
+async function removeNotifications({ services: { notifier } }: AppContext): Promise<void> {
+  for (const { id } of await notifier.getPendingNotifications()) await notifier.cancel(id);
+  for (const { id } of await notifier.getDeliveredNotifications()) await notifier.dismiss(id);
+}
+
+async function removeCalendarEvents(context: AppContext): Promise<void> {
+  const { calendar } = context.services;
+  const { calendarSyncScope: scope } = selectDeviceState(context.store.getState());
+  if (!scope) return;
+  await disableCalendarSync(context);
+  if ((await calendar.getPermission()) !== 'granted') return;
+  for (const event of await calendar.getEvents(scope.calendarIds, scope.startAt, scope.endAt)) {
+    if (parseItemReference(event.notes) !== undefined) await calendar.deleteEvent(event.id);
+  }
+}

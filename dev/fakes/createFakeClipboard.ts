@@ -1,5 +1,11 @@
 import type { Clipboard } from '@/services/clipboard/Clipboard';
 
 export function createFakeClipboard(): Clipboard {
-  return {};
+  let clipboardText = '';
+  return {
+    getText: async () => clipboardText,
+    async setText(text) {
+      clipboardText = text;
+    },
+  };
 }

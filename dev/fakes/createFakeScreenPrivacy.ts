@@ -1,5 +1,15 @@
 import type { ScreenPrivacy } from '@/services/screenPrivacy/ScreenPrivacy';
 
-export function createFakeScreenPrivacy(): ScreenPrivacy {
-  return {};
+interface FakeScreenPrivacy extends ScreenPrivacy {
+  isProtected(): boolean;
+}
+
+export function createFakeScreenPrivacy(): FakeScreenPrivacy {
+  let isScreenProtected = false;
+  return {
+    async setProtected(isProtected) {
+      isScreenProtected = isProtected;
+    },
+    isProtected: () => isScreenProtected,
+  };
 }

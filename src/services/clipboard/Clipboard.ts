@@ -1,1 +1,4 @@
-export type Clipboard = object;
+export interface Clipboard {
+  getText(): Promise<string>;
+  setText(text: string): Promise<void>;
+}

@@ -1,5 +1,12 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+
 import type { Clipboard } from './Clipboard';
 
 export function createDeviceClipboard(): Clipboard {
-  return {};
+  return {
+    getText: () => getStringAsync(),
+    async setText(text) {
+      await setStringAsync(text);
+    },
+  };
 }

@@ -1,5 +1,31 @@
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+  type LocalAuthenticationError,
+} from 'expo-local-authentication';
+
 import type { DeviceAuthentication } from './DeviceAuthentication';
 
+const CANCEL_ERRORS: readonly LocalAuthenticationError[] = [
+  'user_cancel',
+  'system_cancel',
+  'app_cancel',
+];
+
 export function createDeviceDeviceAuthentication(): DeviceAuthentication {
-  return {};
+  return {
+    async authenticate(promptMessage) {
+      try {
+        // Only the enrolled level proves that there is no passcode. The prompt's `not_available`
+        // error also covers a busy sensor, which must not open the lock.
+        if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unavailable';
+        const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false });
+        if (result.success) return 'authenticated';
+        return CANCEL_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
+      } catch {
+        return 'failed';
+      }
+    },
+  };
 }

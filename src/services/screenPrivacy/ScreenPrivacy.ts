@@ -1,1 +1,4 @@
-export type ScreenPrivacy = object;
+export interface ScreenPrivacy {
+  /** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+  setProtected(isProtected: boolean): Promise<void>;
+}

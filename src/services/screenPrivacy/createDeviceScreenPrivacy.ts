@@ -1,5 +1,24 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
 import type { ScreenPrivacy } from './ScreenPrivacy';
 
+const MAX_BLUR_INTENSITY = 1;
+
 export function createDeviceScreenPrivacy(): ScreenPrivacy {
-  return {};
+  return {
+    setProtected(isProtected) {
+      if (Platform.OS === 'ios') {
+        return isProtected
+          ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+          : disableAppSwitcherProtectionAsync();
+      }
+      return isProtected ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    },
+  };
 }

@@ -1,0 +1,1 @@
+export const BackupFlow: (props: { onClose: () => void }) => null = () => null;

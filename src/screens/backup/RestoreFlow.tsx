@@ -1,0 +1,1 @@
+export const RestoreFlow: (props: { onClose: () => void }) => null = () => null;

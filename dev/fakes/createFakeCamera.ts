@@ -1,5 +1,0 @@
-import type { Camera } from '@/services/camera/Camera';
-
-export function createFakeCamera(): Camera {
-  return {};
-}

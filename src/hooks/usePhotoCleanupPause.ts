@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+
+import { pausePhotoCleanup } from '@/store/photoCleanup';
+
+import { useAppContext } from './useAppContext';
+
+/** Keeps unsaved photo files while the calling component is mounted, and deletes them afterwards. */
+export function usePhotoCleanupPause(isActive = true): void {
+  const context = useAppContext();
+  useEffect(() => {
+    if (!isActive) return;
+    const resumeCleanup = pausePhotoCleanup(context);
+    return () => void resumeCleanup();
+  }, [context, isActive]);
+}

@@ -1,5 +1,0 @@
-import type { Camera } from './Camera';
-
-export function createDeviceCamera(): Camera {
-  return {};
-}

@@ -1,0 +1,18 @@
+import { DAY_MS } from './localDate';
+import type { BackupDeviceState } from './records/backupDeviceState';
+import type { Timestamp } from './records/fields';
+
+const REMINDER_INTERVAL_MS = 30 * DAY_MS;
+
+/**
+ * Due 30 days after the last backup or dismissal, whichever is later. Before either, the 30 days
+ * count from `firstUseAt`.
+ */
+export function isBackupReminderDue(
+  { lastBackupAt, backupReminderDismissedAt }: BackupDeviceState,
+  firstUseAt: Timestamp,
+  now: Timestamp,
+): boolean {
+  const intervalStart = Math.max(lastBackupAt ?? firstUseAt, backupReminderDismissedAt ?? -Infinity);
+  return now - intervalStart >= REMINDER_INTERVAL_MS;
+}

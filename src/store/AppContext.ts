@@ -16,6 +16,10 @@ export interface RecordStore extends Pick<
   commit(createChanges: (tables: Tables) => Changes): Promise<void>;
   /** Like `commit`, but replaces every record. Read-only mode does not apply. */
   replaceAll(createDataset: (tables: Tables) => Dataset): Promise<void>;
+  /** Copies the partitions that changed to the snapshot. */
+  refreshSnapshot(): Promise<void>;
+  /** Finishes or removes what an interrupted write left in the storage. */
+  cleanUpStorage(): Promise<void>;
 }
 
 /** The first parameter of every action and reconciler. */

@@ -30,12 +30,15 @@ export function createTables(dataset: Dataset): Tables {
   };
 }
 
+/** An unchanged table keeps its identity, and so does `tables` when nothing changes. */
 export function applyChanges(tables: Tables, changes: Changes): Tables {
-  const applyChange = <Name extends CollectionName>(name: Name) => {
-    const change = changes[name];
-    return [name, change ? tables[name].applyChange(change) : tables[name]];
-  };
-  return Object.fromEntries(COLLECTION_NAMES.map(applyChange)) as Tables;
+  const changedNames = COLLECTION_NAMES.filter(
+    (name) => changes[name]?.put?.length || changes[name]?.remove?.length,
+  );
+  if (changedNames.length === 0) return tables;
+  const applyChange = <Name extends CollectionName>(name: Name) =>
+    [name, tables[name].applyChange(changes[name] ?? {})] as const;
+  return { ...tables, ...Object.fromEntries(changedNames.map(applyChange)) };
 }
 
 export function toDataset(tables: Tables): Dataset {

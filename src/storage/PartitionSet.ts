@@ -1,0 +1,114 @@
+import {
+  COLLECTION_NAMES,
+  type Changes,
+  type CollectionChange,
+  type CollectionName,
+  type Dataset,
+  type IdentifiedRecord,
+} from '@/domain/records/collections';
+
+import type { Partition } from './format';
+
+/** A partition takes new records up to this length, which bounds the cost of one save. */
+const FILL_LENGTH = 24_000;
+
+export interface PartitionWrite {
+  partition: Partition;
+  value: string;
+}
+
+/** The partitions of one collection. They fill in creation order and a record never moves. */
+class CollectionPartitions {
+  readonly partitions: Partition[] = [];
+  private readonly partitionIndexById = new Map<string, number>();
+
+  constructor(private readonly collection: CollectionName) {}
+
+  setPartition(partition: Partition): void {
+    for (const { id } of this.partitions[partition.index]?.records ?? [])
+      this.partitionIndexById.delete(id);
+    for (const { id } of partition.records) this.partitionIndexById.set(id, partition.index);
+    this.partitions[partition.index] = partition;
+  }
+
+  planWrites({ put = [], remove = [] }: CollectionChange<IdentifiedRecord>): PartitionWrite[] {
+    const drafts = new Map<number, Map<string, IdentifiedRecord>>();
+    const getDraft = (index: number) => {
+      const draft =
+        drafts.get(index) ??
+        new Map(this.partitions[index]?.records.map((record) => [record.id, record]));
+      drafts.set(index, draft);
+      return draft;
+    };
+
+    let lastIndex = Math.max(this.partitions.length - 1, 0);
+    let lastLength = this.partitions[lastIndex]?.valueLength ?? 0;
+    const allocatePartition = (record: IdentifiedRecord) => {
+      if (lastLength >= FILL_LENGTH) {
+        lastIndex += 1;
+        lastLength = 0;
+      }
+      lastLength += JSON.stringify(record).length + 1;
+      return lastIndex;
+    };
+
+    const recordsToPut = new Map(put.map((record) => [record.id, record]));
+    for (const id of remove) {
+      recordsToPut.delete(id);
+      const index = this.partitionIndexById.get(id);
+      if (index !== undefined) getDraft(index).delete(id);
+    }
+    for (const [id, record] of recordsToPut) {
+      getDraft(this.partitionIndexById.get(id) ?? allocatePartition(record)).set(id, record);
+    }
+
+    // Ascending order, so that an interrupted write leaves no gap between partition indexes.
+    return [...drafts]
+      .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+      .map(([index, draft]) => {
+        const records = [...draft.values()];
+        const value = JSON.stringify(records);
+        return {
+          partition: { collection: this.collection, index, records, valueLength: value.length },
+          value,
+        };
+      });
+  }
+}
+
+/** The in-memory image of one generation. It knows which keys a change rewrites. */
+export class PartitionSet {
+  private readonly collections = Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [name, new CollectionPartitions(name)]),
+  ) as Record<CollectionName, CollectionPartitions>;
+
+  constructor(partitions: readonly Partition[] = []) {
+    for (const partition of partitions)
+      this.collections[partition.collection].setPartition(partition);
+  }
+
+  /** Leaves the set unchanged: pass the result to `applyWrites` once it is durable. */
+  planWrites(changes: Changes): PartitionWrite[] {
+    return COLLECTION_NAMES.flatMap((name) => {
+      const change = changes[name];
+      return change ? this.collections[name].planWrites(change) : [];
+    });
+  }
+
+  applyWrites(writes: readonly PartitionWrite[]): void {
+    for (const { partition } of writes)
+      this.collections[partition.collection].setPartition(partition);
+  }
+
+  listPartitions(): Partition[] {
+    return COLLECTION_NAMES.flatMap((name) => this.collections[name].partitions.flat());
+  }
+
+  toDataset(): Dataset {
+    const entries = COLLECTION_NAMES.map((name) => {
+      const recordLists = this.collections[name].partitions.flatMap(({ records }) => [records]);
+      return [name, ([] as IdentifiedRecord[]).concat(...recordLists)];
+    });
+    return Object.fromEntries(entries) as Dataset;
+  }
+}

@@ -1,0 +1,143 @@
+import { COLLECTION_NAMES, type Changes, type Dataset } from '@/domain/records/collections';
+import type { IdGenerator } from '@/services/idGenerator/IdGenerator';
+import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
+
+import {
+  FORMAT_VERSION,
+  getJournalKey,
+  getPartitionKey,
+  listStaleKeys,
+  MANIFEST_KEY,
+  MAX_VALUE_LENGTH,
+  type Manifest,
+  type Partition,
+} from './format';
+import { PartitionSet, type PartitionWrite } from './PartitionSet';
+
+export interface StoredGeneration {
+  generation: string;
+  partitions: readonly Partition[];
+  /** A committed change that may not have reached all of its partitions. */
+  journal?: Changes;
+}
+
+/**
+ * Writes records to a key-value storage, each change all or nothing. The caller must let one
+ * method settle before it calls the next.
+ */
+export class Repository {
+  private generation: string;
+  private partitionSet: PartitionSet;
+  private isManifestStored: boolean;
+  /** Defined while a journal key may exist: the writes that must precede its removal. */
+  private journaledWrites: readonly PartitionWrite[] | undefined;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly idGenerator: IdGenerator,
+    stored?: StoredGeneration,
+  ) {
+    this.generation = stored?.generation ?? idGenerator.createId();
+    this.partitionSet = new PartitionSet(stored?.partitions);
+    this.isManifestStored = stored !== undefined;
+    if (stored?.journal) {
+      this.journaledWrites = this.partitionSet.planWrites(stored.journal);
+      this.partitionSet.applyWrites(this.journaledWrites);
+    }
+  }
+
+  getDataset(): Dataset {
+    return this.partitionSet.toDataset();
+  }
+
+  getGeneration(): StoredGeneration {
+    return { generation: this.generation, partitions: this.partitionSet.listPartitions() };
+  }
+
+  async commit(changes: Changes): Promise<void> {
+    const writes = this.partitionSet.planWrites(changes);
+    if (writes.length === 0) return;
+    await this.completePendingWrites();
+
+    const journal = writes.length > 1 ? JSON.stringify(changes) : undefined;
+    const values = [journal ?? '', ...writes.map(({ value }) => value)];
+    if (values.some((value) => value.length > MAX_VALUE_LENGTH)) {
+      const partitionSet = new PartitionSet(this.partitionSet.listPartitions());
+      partitionSet.applyWrites(writes);
+      await this.replaceAll(partitionSet.toDataset());
+    } else if (journal) {
+      await this.commitThroughJournal(journal, writes);
+    } else {
+      await this.writePartitions(this.generation, writes);
+      this.partitionSet.applyWrites(writes);
+    }
+  }
+
+  /** Writes `dataset` as a new generation, switches the manifest, then deletes the old one. */
+  async replaceAll(dataset: Dataset): Promise<void> {
+    const generation = this.idGenerator.createId();
+    const partitionSet = new PartitionSet();
+    const writes = partitionSet.planWrites(
+      Object.fromEntries(COLLECTION_NAMES.map((name) => [name, { put: dataset[name] }])),
+    );
+    await this.writePartitions(generation, writes);
+    await this.writeManifest(generation);
+
+    partitionSet.applyWrites(writes);
+    this.generation = generation;
+    this.partitionSet = partitionSet;
+    this.journaledWrites = undefined;
+    await this.cleanUp().catch(deferToNextCleanUp);
+  }
+
+  /** Finishes an interrupted commit and deletes the keys of other generations. */
+  async cleanUp(): Promise<void> {
+    await this.completePendingWrites();
+    const staleKeys = listStaleKeys(await this.storage.getKeys(), this.generation);
+    if (staleKeys.length > 0) await this.storage.removeValues(staleKeys);
+  }
+
+  private async commitThroughJournal(journal: string, writes: PartitionWrite[]): Promise<void> {
+    // A rejected write may still have been stored, so the key counts as present from here on.
+    this.journaledWrites = [];
+    await this.storage.setValue(getJournalKey(this.generation), journal);
+
+    // The change is durable: a load replays the journal.
+    this.journaledWrites = writes;
+    this.partitionSet.applyWrites(writes);
+    await this.completePendingWrites().catch(deferToNextCleanUp);
+  }
+
+  private async completePendingWrites(): Promise<void> {
+    if (!this.isManifestStored) await this.writeManifest(this.generation);
+    if (!this.journaledWrites) return;
+    await this.writePartitions(this.generation, this.journaledWrites);
+    await this.storage.removeValues([getJournalKey(this.generation)]);
+    this.journaledWrites = undefined;
+  }
+
+  private async writePartitions(
+    generation: string,
+    writes: readonly PartitionWrite[],
+  ): Promise<void> {
+    for (const { partition, value } of writes) {
+      const key = getPartitionKey(generation, partition);
+      if (value.length > MAX_VALUE_LENGTH) {
+        throw new Error(
+          `The value of ${key} has length ${value.length}, above ${MAX_VALUE_LENGTH}`,
+        );
+      }
+      await this.storage.setValue(key, value);
+    }
+  }
+
+  private async writeManifest(generation: string): Promise<void> {
+    const manifest: Manifest = { formatVersion: FORMAT_VERSION, generation };
+    this.isManifestStored = false;
+    await this.storage.setValue(MANIFEST_KEY, JSON.stringify(manifest));
+    this.isManifestStored = true;
+  }
+}
+
+/** The change has already committed, so a failure after it must not reject the caller. */
+function deferToNextCleanUp(): void {}

@@ -1,0 +1,50 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Services } from '@/services/Services';
+import type { Repository } from '@/storage/Repository';
+import { SnapshotWriter } from '@/storage/SnapshotWriter';
+
+import type { RecordStore } from './AppContext';
+import { createTaskQueue } from './createTaskQueue';
+import { assertChangesAllowed } from './readOnly';
+import { applyChanges, createTables } from './tables';
+
+export function createRecordStore(services: Services, repository: Repository): RecordStore {
+  const { getState, getInitialState, setState, subscribe } = createStore(() =>
+    createTables(repository.getDataset()),
+  );
+  const snapshotWriter = new SnapshotWriter(services.snapshotStorage, services.clock);
+  const enqueueWrite = createTaskQueue();
+  const enqueueSnapshot = createTaskQueue();
+
+  const refreshSnapshot = () =>
+    enqueueSnapshot(() => snapshotWriter.refresh(repository.getGeneration()));
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    refreshSnapshot,
+
+    commit: (createChanges) =>
+      enqueueWrite(async () => {
+        const tables = getState();
+        const changes = createChanges(tables);
+        assertChangesAllowed(tables, changes, services.clock.getNow());
+        await repository.commit(changes);
+        setState(applyChanges(tables, changes), true);
+      }),
+
+    async replaceAll(createDataset) {
+      await enqueueWrite(async () => {
+        const dataset = createDataset(getState());
+        await repository.replaceAll(dataset);
+        setState(createTables(dataset), true);
+      });
+      // The snapshot still holds the replaced records. After a failure the next refresh drops them.
+      await refreshSnapshot().catch(() => undefined);
+    },
+
+    cleanUpStorage: () => enqueueWrite(() => repository.cleanUp()),
+  };
+}

@@ -25,11 +25,11 @@ import { createFakeStorage } from './createFakeStorage';
 import { createFakeSubstanceLookup } from './createFakeSubstanceLookup';
 import { createFakeSystemLinks } from './createFakeSystemLinks';
 
-export function createFakeServices() {
+export function createFakeServices(clock = createFakeClock()) {
   return {
     storage: createFakeStorage(),
     snapshotStorage: createFakeStorage(),
-    clock: createFakeClock(),
+    clock,
     idGenerator: createFakeIdGenerator(),
     locale: createFakeLocale(),
     appLifecycle: createFakeAppLifecycle(),
@@ -40,7 +40,7 @@ export function createFakeServices() {
     photoFiles: createFakePhotoFiles(),
     camera: createFakeCamera(),
     photoLibrary: createFakePhotoLibrary(),
-    entitlement: createFakeEntitlementService(),
+    entitlement: createFakeEntitlementService(clock),
     health: createFakeHealth(),
     network: createFakeNetwork(),
     backupExclusion: createFakeBackupExclusion(),

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { assertValidChanges } from '@/domain/records/assertValidChanges';
 import type { Services } from '@/services/Services';
 import type { Repository } from '@/storage/Repository';
 import { SnapshotWriter } from '@/storage/SnapshotWriter';
@@ -31,6 +32,7 @@ export function createRecordStore(services: Services, repository: Repository): R
         const tables = getState();
         const changes = createChanges(tables);
         assertChangesAllowed(tables, changes, services.clock.getNow());
+        assertValidChanges(changes);
         await repository.commit(changes);
         setState(applyChanges(tables, changes), true);
       }),

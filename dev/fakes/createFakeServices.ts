@@ -37,7 +37,7 @@ export function createFakeServices(clock = createFakeClock()) {
     datePicker: createFakeDatePicker(),
     notifier: createFakeNotifier(),
     calendar: createFakeCalendar(),
-    photoFiles: createFakePhotoFiles(),
+    photoFiles: createFakePhotoFiles(clock),
     camera: createFakeCamera(),
     photoLibrary: createFakePhotoLibrary(),
     entitlement: createFakeEntitlementService(clock),

@@ -26,7 +26,7 @@ export async function loadGeneration({
   if (keys.length === 0) {
     // AsyncStorage replaces a corrupt database with an empty one and reports no error.
     const hasSnapshot = (await snapshotStorage.getKeys()).some(parsePartitionKey);
-    if (hasSnapshot || (await photoFiles.listFiles()).length > 0) {
+    if (hasSnapshot || (await photoFiles.listFileNames()).length > 0) {
       throw new Error('The storage is empty although a snapshot or photo files exist');
     }
     return undefined;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 /** A double represents every decimal of up to 15 digits without loss. */
-const STORED_DIGIT_COUNT = 15;
+export const STORED_DIGIT_COUNT = 15;
 
 export function sumDecimals(values: readonly number[]): number {
   return values.reduce((sum, value) => sum.plus(value), new Big(0)).toNumber();

@@ -36,13 +36,14 @@ export interface DoseEntry {
 export type DoseEntryError =
   | DecimalInputError
   | 'not_positive'
-  | 'too_large'
+  | 'out_of_range'
   | 'incompatible_unit'
   | 'volume_required'
   | 'basis_required';
 
 export type DoseResolution = { dose: Dose } | { error: DoseEntryError };
 
+const MIN_ENTRY_AMOUNT = 0.000001;
 const MAX_ENTRY_AMOUNT = 10_000_000;
 const DISPLAYED_DIGIT_COUNT = 7;
 
@@ -130,7 +131,8 @@ export function resolveDose(
   const result = parseDecimalInput(entry.text, decimalSeparator);
   if ('error' in result) return result;
   if (result.value <= 0) return { error: 'not_positive' };
-  if (result.value > MAX_ENTRY_AMOUNT) return { error: 'too_large' };
+  if (result.value < MIN_ENTRY_AMOUNT || result.value > MAX_ENTRY_AMOUNT)
+    return { error: 'out_of_range' };
   return resolveAmount(result.value, entry.unit, entry.basis, contents);
 }
 

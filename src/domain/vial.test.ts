@@ -1,0 +1,133 @@
+import { createPowderVial, createVialSession } from '@tests/support/vialFixtures';
+
+import type { Vial } from './records/vial';
+import { createSealedCopy, getVialContents, getVialState } from './vial';
+
+const TODAY = '2027-01-11';
+
+function createSessions(vial: Vial, count: number, amountMg: number) {
+  return Array.from({ length: count }, () =>
+    createVialSession(vial, { amount: amountMg, unit: 'mg' }),
+  );
+}
+
+describe('the balance', () => {
+  test('is exactly 0 after ten doses of 0.1 mg from 1 mg', () => {
+    const vial = createPowderVial({ amount: 1 });
+    expect(getVialState(vial, createSessions(vial, 10, 0.1), TODAY)).toMatchObject({
+      remainingAmount: 0,
+      status: 'empty',
+    });
+  });
+
+  test('is exactly 0 after three doses of a third', () => {
+    const vial = createPowderVial({ amount: 1 });
+    const sessions = createSessions(vial, 3, 0.333333333333333);
+    expect(getVialState(vial, sessions, TODAY).remainingAmount).toBe(0);
+  });
+
+  test('is shown as 0 when overdrawn', () => {
+    const vial = createPowderVial({ amount: 0.2 });
+    expect(getVialState(vial, createSessions(vial, 1, 0.5), TODAY).remainingAmount).toBe(0);
+  });
+
+  test('is 0.2 mg and active again without the session that overdrew it', () => {
+    const vial = createPowderVial();
+    const sessions = [...createSessions(vial, 1, 4.8), ...createSessions(vial, 1, 0.5)];
+    expect(getVialState(vial, sessions.slice(0, 1), TODAY)).toMatchObject({
+      remainingAmount: 0.2,
+      status: 'active',
+    });
+  });
+
+  test('includes adjustments', () => {
+    const vial = createPowderVial({
+      adjustments: [{ id: 'a', kind: 'waste', amount: -300, amountUnit: 'mcg', createdAt: 0 }],
+    });
+    expect(getVialState(vial, [], TODAY).remainingAmount).toBe(4.7);
+  });
+
+  test("converts earlier deductions after the vial's unit changes", () => {
+    const sessions = createSessions(createPowderVial(), 1, 0.25);
+    const editedVial = createPowderVial({ amount: 5000, amountUnit: 'mcg' });
+    expect(getVialState(editedVial, sessions, TODAY).remainingAmount).toBe(4750);
+  });
+});
+
+describe('the status', () => {
+  const premixedVial = createPowderVial({
+    kind: 'premixed',
+    diluentMl: undefined,
+    fillVolumeMl: 2,
+  });
+
+  test('of a powder without diluent is sealed', () => {
+    expect(getVialState(createPowderVial({ diluentMl: undefined }), [], TODAY).status).toBe(
+      'sealed',
+    );
+  });
+
+  test('of a mixed powder is active', () => {
+    expect(getVialState(createPowderVial(), [], TODAY).status).toBe('active');
+  });
+
+  test.each([
+    [0, 'sealed'],
+    [1, 'active'],
+  ])('of a premixed vial with %d sessions is %s', (sessionCount, expectedStatus) => {
+    const sessions = createSessions(premixedVial, sessionCount, 1);
+    expect(getVialState(premixedVial, sessions, TODAY).status).toBe(expectedStatus);
+  });
+
+  test('of a discarded vial is discarded', () => {
+    expect(getVialState(createPowderVial({ discardedAt: 0 }), [], TODAY).status).toBe('discarded');
+  });
+});
+
+describe('expiry', () => {
+  test.each([
+    ['2027-01-11', false],
+    ['2027-01-10', true],
+  ])('on %s has passed on 2027-01-11: %s', (expiry, isExpired) => {
+    expect(getVialState(createPowderVial({ expiry }), [], TODAY).isExpired).toBe(isExpired);
+  });
+
+  test('"discard after" counts from reconstitution', () => {
+    const vial = createPowderVial({ reconstitutedAt: '2026-12-13', discardAfterDays: 28 });
+    expect(getVialState(vial, [], TODAY)).toMatchObject({
+      useByDate: '2027-01-10',
+      isExpired: true,
+    });
+  });
+
+  test('"discard after" counts from first use without a reconstitution date', () => {
+    const vial = createPowderVial({ discardAfterDays: 28 });
+    expect(getVialState(vial, createSessions(vial, 1, 1), TODAY).useByDate).toBe('2027-02-01');
+  });
+
+  test('"discard after" does not count before the vial is opened', () => {
+    expect(
+      getVialState(createPowderVial({ discardAfterDays: 1 }), [], TODAY).useByDate,
+    ).toBeUndefined();
+  });
+
+  test('the earlier of expiry and discard date applies', () => {
+    const vial = createPowderVial({
+      expiry: '2027-01-20',
+      reconstitutedAt: TODAY,
+      discardAfterDays: 28,
+    });
+    expect(getVialState(vial, [], TODAY).useByDate).toBe('2027-01-20');
+  });
+});
+
+test('the volume of a vial that is measured by volume is its amount', () => {
+  expect(getVialContents({ kind: 'volume', amount: 2.5, amountUnit: 'mL' }).volumeMl).toBe(2.5);
+});
+
+test('a sealed copy has no batch, expiry or diluent', () => {
+  const vial = createPowderVial({ batch: 'B1', expiry: TODAY, reconstitutedAt: TODAY });
+  expect(createSealedCopy(vial, { id: 'copy', createdAt: 1 })).toEqual(
+    createPowderVial({ id: 'copy', createdAt: 1, diluentMl: undefined }),
+  );
+});

@@ -1,0 +1,116 @@
+import { BLEND_CONTENTS, createPowderVial, createVialSession } from '@tests/support/vialFixtures';
+
+import { EMPTY_DATASET } from '@/domain/records/collections';
+import type { Session } from '@/domain/records/session';
+
+import { applyChanges, createTables } from './tables';
+import { selectDoseWarnings, selectVialState } from './vialSelectors';
+
+const NOW = Date.UTC(2027, 0, 11, 12);
+const vial = createPowderVial();
+const previousSession = createVialSession(vial, { amount: 250, unit: 'mcg' });
+
+function selectWarnings(
+  sessions: Session[],
+  amountMg: number,
+  overrides: Partial<Parameters<typeof selectDoseWarnings>[1]> = {},
+) {
+  return selectDoseWarnings(createTables({ ...EMPTY_DATASET, sessions }), {
+    dose: { amount: amountMg, unit: 'mg' },
+    occurredAt: NOW,
+    vial,
+    ...overrides,
+  });
+}
+
+describe('selectDoseWarnings', () => {
+  test('accepts exactly twice the previous dose', () => {
+    expect(selectWarnings([previousSession], 0.5)).toEqual([]);
+  });
+
+  test('warns above twice the previous dose', () => {
+    expect(selectWarnings([previousSession], 0.51)).toMatchObject([
+      { kind: 'dose_increase', previousDose: { amount: 250, unit: 'mcg' } },
+    ]);
+  });
+
+  test('compares a clinic dose by substance, ignoring case', () => {
+    const warnings = selectWarnings([previousSession], 1, {
+      vial: undefined,
+      substance: 'bpc-157',
+    });
+    expect(warnings).toMatchObject([{ kind: 'dose_increase' }]);
+  });
+
+  test('ignores doses of another substance', () => {
+    expect(selectWarnings([{ ...previousSession, substance: 'TB-500' }], 1)).toEqual([]);
+  });
+
+  test('ignores later sessions', () => {
+    expect(selectWarnings([{ ...previousSession, occurredAt: NOW + 1 }], 1)).toEqual([]);
+  });
+
+  test('compares doses of a blend by their totals', () => {
+    const blend = createPowderVial({ amount: 10, components: BLEND_CONTENTS.components });
+    const basis = { kind: 'component', substance: 'BPC-157' } as const;
+    const session = createVialSession(blend, { amount: 250, unit: 'mcg', basis });
+    expect(selectWarnings([session], 0.6, { vial: blend })).toEqual([]);
+  });
+
+  test("warns when the concentration differs from the previous vial's", () => {
+    const nextVial = createPowderVial({ id: 'vial-2', diluentMl: 1 });
+    expect(selectWarnings([previousSession], 0.25, { vial: nextVial })).toEqual([
+      {
+        kind: 'concentration_change',
+        concentration: { amount: 5, unit: 'mg' },
+        previousConcentration: { amount: 2.5, unit: 'mg' },
+      },
+    ]);
+  });
+
+  test('accepts the same concentration in another unit and vial size', () => {
+    const nextVial = createPowderVial({
+      id: 'vial-2',
+      amount: 10_000,
+      amountUnit: 'mcg',
+      diluentMl: 4,
+    });
+    expect(selectWarnings([previousSession], 0.25, { vial: nextVial })).toEqual([]);
+  });
+
+  test('accepts a dose of exactly the remaining amount', () => {
+    expect(selectWarnings([], 5)).toEqual([]);
+  });
+
+  test('warns when dose and waste exceed the remaining amount', () => {
+    expect(selectWarnings([], 5, { wasteMl: 0.1 })).toEqual([
+      {
+        kind: 'exceeds_remaining',
+        deduction: { amount: 5.25, unit: 'mg' },
+        remaining: { amount: 5, unit: 'mg' },
+      },
+    ]);
+  });
+
+  test('excludes the edited session from the balance and the comparison', () => {
+    expect(selectWarnings([previousSession], 5, { sessionId: previousSession.id })).toEqual([]);
+  });
+
+  test("warns when the vial had expired on the session's day", () => {
+    expect(selectWarnings([], 1, { vial: createPowderVial({ expiry: '2027-01-05' }) })).toEqual([
+      { kind: 'expired', useByDate: '2027-01-05' },
+    ]);
+  });
+
+  test('warns when the vial is discarded', () => {
+    const warnings = selectWarnings([], 1, { vial: createPowderVial({ discardedAt: 0 }) });
+    expect(warnings).toEqual([{ kind: 'discarded' }]);
+  });
+});
+
+test('selectVialState reflects a session that is added after the first call', () => {
+  const tables = createTables({ ...EMPTY_DATASET, vials: [vial] });
+  selectVialState(tables, vial, '2027-01-11');
+  const nextTables = applyChanges(tables, { sessions: { put: [previousSession] } });
+  expect(selectVialState(nextTables, vial, '2027-01-11').remainingAmount).toBe(4.75);
+});

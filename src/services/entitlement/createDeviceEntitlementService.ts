@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Entitlement } from '@/domain/entitlement';
 
 import { applicationId, subscriptionProductId } from '../../../storeConfig.json';
+import { getErrorCode } from '../getErrorCode';
 import { getBillingModule, type NativeOffer } from './billingModule';
 import {
   BillingError,
@@ -120,6 +121,5 @@ function awaitQuery<Result>(query: Promise<Result>): Promise<Result> {
 }
 
 function throwBillingError(cause: unknown): never {
-  const code = cause instanceof Object && 'code' in cause ? String(cause.code) : '';
-  throw new BillingError(REASONS_BY_CODE[code] ?? 'refused', { cause });
+  throw new BillingError(REASONS_BY_CODE[getErrorCode(cause)] ?? 'refused', { cause });
 }

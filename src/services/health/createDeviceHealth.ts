@@ -1,5 +1,2 @@
-import type { Health } from './Health';
-
-export function createDeviceHealth(): Health {
-  return {};
-}
+// Android. On iOS, Metro resolves createDeviceHealth.ios.ts instead.
+export { createDeviceHealthConnect as createDeviceHealth } from './createDeviceHealthConnect';

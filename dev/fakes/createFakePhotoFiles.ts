@@ -9,7 +9,7 @@ import {
   type PhotoVariant,
 } from '@/services/photoFiles/PhotoFiles';
 
-interface StoredPhoto extends Partial<Record<PhotoVariant, Uint8Array>> {
+export interface StoredPhoto extends Partial<Record<PhotoVariant, Uint8Array>> {
   writeTime: Timestamp;
 }
 
@@ -22,8 +22,10 @@ const FIRST_BYTES = { svg: 0x3c, png: 0x89 };
 const MISSING_FILE_URI = 'data:image/jpeg;base64,AA==';
 
 /** Holds the files in memory. `importImage` accepts base64 data URIs and stores them unchanged. */
-export function createFakePhotoFiles(clock: Pick<Clock, 'getNow'> = { getNow: Date.now }) {
-  const photos = new Map<string, StoredPhoto>();
+export function createFakePhotoFiles(
+  clock: Pick<Clock, 'getNow'> = { getNow: Date.now },
+  photos = new Map<string, StoredPhoto>(),
+): FakePhotoFiles {
   let isStorageFull = false;
 
   function storeBytes(fileName: string, variant: PhotoVariant, bytes: Uint8Array) {
@@ -31,7 +33,7 @@ export function createFakePhotoFiles(clock: Pick<Clock, 'getNow'> = { getNow: Da
     photos.set(fileName, { ...photos.get(fileName), [variant]: bytes, writeTime: clock.getNow() });
   }
 
-  const photoFiles: FakePhotoFiles = {
+  return {
     async importImage(sourceUri, fileName) {
       const [, encodedImage] = sourceUri.split(';base64,');
       if (!encodedImage) throw new Error(`sourceUri ${sourceUri} is not a base64 data URI`);
@@ -51,7 +53,6 @@ export function createFakePhotoFiles(clock: Pick<Clock, 'getNow'> = { getNow: Da
     deleteTemporaryImages: async () => undefined,
     setStorageFull: (isFull) => void (isStorageFull = isFull),
   };
-  return photoFiles;
 }
 
 export function toDataUri(bytes: Uint8Array): string {

@@ -1,0 +1,37 @@
+import { BUILTIN_TYPES } from '../builtinTreatmentTypes';
+import { toEpochDay } from '../localDate';
+import type { Session } from '../records/session';
+import { comparePhotos, type SessionPhoto } from './photoTimeline';
+
+export interface PhotoPair {
+  earlier: SessionPhoto;
+  later: SessionPhoto;
+}
+
+export function createPhotoPair(first: SessionPhoto, second: SessionPhoto): PhotoPair {
+  return comparePhotos(first, second) <= 0
+    ? { earlier: first, later: second }
+    : { earlier: second, later: first };
+}
+
+export function countDaysApart({ earlier, later }: PhotoPair): number {
+  return toEpochDay(later.takenAt) - toEpochDay(earlier.takenAt);
+}
+
+export function isTreatment(session: Session): boolean {
+  return session.treatmentTypeId !== BUILTIN_TYPES.checkIn.id;
+}
+
+/**
+ * A before photo precedes its own session and an after photo follows it, whatever the times say:
+ * a form records the time at which it opened, which is earlier than the before photo taken in it.
+ */
+export function isTreatmentBetween(session: Session, { earlier, later }: PhotoPair): boolean {
+  const compareWithPhoto = (photo: SessionPhoto) => {
+    if (photo.sessionId !== session.id || photo.kind === 'checkin') {
+      return session.occurredAt - photo.takenAt;
+    }
+    return photo.kind === 'before' ? 1 : -1;
+  };
+  return isTreatment(session) && compareWithPhoto(earlier) > 0 && compareWithPhoto(later) < 0;
+}

@@ -1,0 +1,73 @@
+import { toEpochDay, toLocalDate } from '../localDate';
+import type { Area, LocalDate } from '../records/fields';
+import type { Photo, PhotoKind } from '../records/photo';
+import type { Session } from '../records/session';
+import { epochDayToLocalDate, getWeekStartDay } from './chartRange';
+
+export interface SessionPhoto extends Photo {
+  sessionId: string;
+}
+
+const KIND_ORDER: Record<PhotoKind, number> = { before: 0, checkin: 1, after: 2 };
+
+/** By date. Undated library photos share their session's time, so the tag breaks a tie. */
+export function comparePhotos(first: Photo, second: Photo): number {
+  return first.takenAt - second.takenAt || KIND_ORDER[first.kind] - KIND_ORDER[second.kind];
+}
+
+/** Oldest first. */
+export function listSessionPhotos(sessions: readonly Session[]): SessionPhoto[] {
+  return sessions
+    .flatMap((session) => session.photos.map((photo) => ({ ...photo, sessionId: session.id })))
+    .sort(comparePhotos);
+}
+
+/** A systemic treatment has no area of its own, and its photos show the body. */
+export function toPhotoArea(sessionArea: Area): Area {
+  return sessionArea === 'systemic' ? 'body' : sessionArea;
+}
+
+export function suggestPhotoKind(existingPhotos: readonly Photo[]): PhotoKind {
+  const latestKind = existingPhotos.at(-1)?.kind;
+  if (latestKind === undefined) return 'before';
+  return latestKind === 'checkin' ? 'checkin' : 'after';
+}
+
+export type TimelinePeriod = 'week' | 'month';
+
+export type TimelineRow =
+  | { type: 'header'; key: string; startDate: LocalDate; photoCount: number }
+  | { type: 'photos'; key: string; photos: SessionPhoto[] };
+
+interface TimelineOptions {
+  period: TimelinePeriod;
+  firstWeekday: number;
+  columnCount: number;
+}
+
+/** A header for each period, then its photos in rows, newest first. `photos` is oldest first. */
+export function createTimelineRows(
+  photos: readonly SessionPhoto[],
+  { period, firstWeekday, columnCount }: TimelineOptions,
+): TimelineRow[] {
+  const photosByStartDate = new Map<LocalDate, SessionPhoto[]>();
+  for (const photo of [...photos].reverse()) {
+    const startDate =
+      period === 'month'
+        ? `${toLocalDate(photo.takenAt).slice(0, 7)}-01`
+        : epochDayToLocalDate(getWeekStartDay(toEpochDay(photo.takenAt), firstWeekday));
+    const periodPhotos = photosByStartDate.get(startDate) ?? [];
+    periodPhotos.push(photo);
+    photosByStartDate.set(startDate, periodPhotos);
+  }
+
+  const rows: TimelineRow[] = [];
+  for (const [startDate, periodPhotos] of photosByStartDate) {
+    rows.push({ type: 'header', key: startDate, startDate, photoCount: periodPhotos.length });
+    for (let index = 0; index < periodPhotos.length; index += columnCount) {
+      const rowPhotos = periodPhotos.slice(index, index + columnCount);
+      rows.push({ type: 'photos', key: `${startDate}:${index}`, photos: rowPhotos });
+    }
+  }
+  return rows;
+}

@@ -1,0 +1,97 @@
+import type { AmountUnit } from '../records/fields';
+import type { Session } from '../records/session';
+import { convertAmount } from '../units';
+
+import { getSite, getSiteKey } from './sites';
+import type { TreatedPoint } from './treatedPoints';
+
+/** Doses of different substances, or in units that do not convert, are never added together. */
+export interface DoseTotal {
+  /** The newest session of the total, which names its substance. */
+  session: Session;
+  amount: number;
+  unit: AmountUnit;
+}
+
+export interface SiteCoverage {
+  latest: TreatedPoint;
+  sessionCount: number;
+  pointCount: number;
+  doseTotals: DoseTotal[];
+  /** Some points have no known dose, so `doseTotals` is a lower bound. */
+  hasUnknownDoses: boolean;
+}
+
+function groupPoints<Key>(
+  treatedPoints: readonly TreatedPoint[],
+  getKey: (treatedPoint: TreatedPoint) => Key,
+): Map<Key, [TreatedPoint, ...TreatedPoint[]]> {
+  const groups = new Map<Key, [TreatedPoint, ...TreatedPoint[]]>();
+  for (const treatedPoint of treatedPoints) {
+    const key = getKey(treatedPoint);
+    const group = groups.get(key);
+    if (group) group.push(treatedPoint);
+    else groups.set(key, [treatedPoint]);
+  }
+  return groups;
+}
+
+function getSubstanceKey(session: Session): string {
+  const name = session.substance ?? session.productName ?? session.treatmentTypeId;
+  return `${name.trim().toLowerCase()}:${JSON.stringify(session.doseBasis)}`;
+}
+
+/** Binary addition leaves an error near the 16th digit. Decimal addition is too slow for a year. */
+function addAmounts(first: number, second: number): number {
+  return Number((first + second).toPrecision(12));
+}
+
+function addDose(totals: DoseTotal[], session: Session, amount: number, unit: AmountUnit): void {
+  const substanceKey = getSubstanceKey(session);
+  for (const total of totals) {
+    if (getSubstanceKey(total.session) !== substanceKey) continue;
+    const convertedAmount = unit === total.unit ? amount : convertAmount(amount, unit, total.unit);
+    if (convertedAmount === undefined) continue;
+    total.amount = addAmounts(total.amount, convertedAmount);
+    return;
+  }
+  totals.push({ session, amount: addAmounts(0, amount), unit });
+}
+
+/** A session whose points are all in one site put its whole dose there. */
+function getDoseInSite(session: Session, sitePoints: readonly TreatedPoint[]) {
+  if (sitePoints.length === session.points.length && session.dose !== undefined) {
+    return { amount: session.dose, isComplete: true };
+  }
+  return {
+    amount: sitePoints.reduce((sum, { point }) => sum + (point.dose ?? 0), 0),
+    isComplete: sitePoints.every(({ point }) => point.dose !== undefined),
+  };
+}
+
+/** The coverage of each treated site, by site key. */
+export function calculateCoverage(
+  treatedPoints: readonly TreatedPoint[],
+): Map<string, SiteCoverage> {
+  const coverageBySite = new Map<string, SiteCoverage>();
+  const pointsBySite = groupPoints(treatedPoints, ({ point }) => getSiteKey(getSite(point)));
+  for (const [siteKey, sitePoints] of pointsBySite) {
+    const pointsBySession = groupPoints(sitePoints, ({ session }) => session);
+    const doseTotals: DoseTotal[] = [];
+    let hasUnknownDoses = false;
+    for (const [session, sessionPoints] of pointsBySession) {
+      if (session.doseUnit === 'none') continue;
+      const { amount, isComplete } = getDoseInSite(session, sessionPoints);
+      if (amount > 0) addDose(doseTotals, session, amount, session.doseUnit);
+      if (!isComplete) hasUnknownDoses = true;
+    }
+    coverageBySite.set(siteKey, {
+      latest: sitePoints[0],
+      sessionCount: pointsBySession.size,
+      pointCount: sitePoints.length,
+      doseTotals,
+      hasUnknownDoses,
+    });
+  }
+  return coverageBySite;
+}

@@ -1,9 +1,18 @@
 import { z } from 'zod/v3';
 
-import { idSchema, localDateSchema, timestampSchema } from './fields';
+import {
+  AMOUNT_UNITS,
+  AREAS,
+  idSchema,
+  localDateSchema,
+  nameSchema,
+  positiveNumberSchema,
+  timestampSchema,
+} from './fields';
 
 /** `status` is derived from `skipped`, the referencing session and the clock. */
 export const scheduleItemSchema = z.object({
+  /** Derived from `stepId` and `date`, which makes an occurrence unique. */
   id: idSchema,
   routineId: idSchema,
   stepId: idSchema,
@@ -11,5 +20,13 @@ export const scheduleItemSchema = z.object({
   dueAt: timestampSchema,
   skipped: z.boolean().optional(),
   snoozedUntil: timestampSchema.optional(),
+
+  // Copied from the step while the item is due, so that changing the step leaves history intact.
+  title: nameSchema,
+  treatmentTypeId: idSchema,
+  area: z.enum(AREAS),
+  productId: idSchema.optional(),
+  dose: positiveNumberSchema.optional(),
+  doseUnit: z.enum(AMOUNT_UNITS).optional(),
 });
 export type ScheduleItem = z.infer<typeof scheduleItemSchema>;

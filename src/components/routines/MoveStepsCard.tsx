@@ -1,0 +1,3 @@
+export function MoveStepsCard(_props: { vialId: string }) {
+  return null;
+}

@@ -1,0 +1,56 @@
+import type { Changes } from '@/domain/records/collections';
+import type { Timestamp } from '@/domain/records/fields';
+import type { Routine, RoutineStep } from '@/domain/records/routine';
+import { MISSED_AFTER_MS } from '@/domain/schedule/itemStatus';
+import { planStepItems } from '@/domain/schedule/planStepItems';
+
+import { selectItemStatus } from './scheduleSelectors';
+import { selectStepItems, selectStepSchedule, selectStepTitle } from './stepSelectors';
+import type { Tables } from './tables';
+
+interface PlanningScope {
+  /** Every routine, as it will be once the caller's commit applies. Defaults to the stored ones. */
+  routines?: readonly Routine[];
+  /** Leaves out the steps whose items are known to be current. */
+  needsPlanning?: (routine: Routine, step: RoutineStep) => boolean;
+}
+
+/** The changes that bring the schedule items in line with the routines. Empty when they are. */
+export function planScheduleItems(
+  tables: Tables,
+  now: Timestamp,
+  { routines = tables.routines.records, needsPlanning = () => true }: PlanningScope = {},
+): Pick<Changes, 'scheduleItems'> {
+  const stepChanges = routines.flatMap((routine) =>
+    routine.steps
+      .filter((step) => needsPlanning(routine, step))
+      .map((step) =>
+        planStepItems({
+          schedule: selectStepSchedule(tables, routine, step),
+          title: selectStepTitle(tables, step),
+          items: selectStepItems(tables, step.id),
+          getStatus: (item) => selectItemStatus(tables, item, now),
+          now,
+        }),
+      ),
+  );
+  const put = stepChanges.flatMap((change) => change.put);
+  const remove = [
+    ...stepChanges.flatMap((change) => change.remove),
+    ...selectOrphanedItemIds(tables, routines, now),
+  ];
+  return put.length + remove.length > 0 ? { scheduleItems: { put, remove } } : {};
+}
+
+/** The due items of deleted steps. Their logged, skipped and missed items remain as history. */
+function selectOrphanedItemIds(
+  tables: Tables,
+  routines: readonly Routine[],
+  now: Timestamp,
+): string[] {
+  const stepIds = new Set(routines.flatMap((routine) => routine.steps.map((step) => step.id)));
+  return tables.scheduleItems
+    .getRange(now - MISSED_AFTER_MS, Infinity)
+    .filter((item) => !stepIds.has(item.stepId) && selectItemStatus(tables, item, now) === 'due')
+    .map((item) => item.id);
+}

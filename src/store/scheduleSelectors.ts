@@ -1,0 +1,185 @@
+import { type Dose, toDose, toSubstanceKey } from '@/domain/dose';
+import { DAY_MS, toLocalDate } from '@/domain/localDate';
+import type { Timestamp } from '@/domain/records/fields';
+import type { Routine, RoutineStep } from '@/domain/records/routine';
+import type { ScheduleItem } from '@/domain/records/scheduleItem';
+import type { Session } from '@/domain/records/session';
+import {
+  getItemStatus,
+  type ItemStatus,
+  MISSED_AFTER_MS,
+  RECENT_DAY_COUNT,
+} from '@/domain/schedule/itemStatus';
+import {
+  getCyclePosition,
+  getScheduledDose,
+  getTitrationPhase,
+  type Position,
+} from '@/domain/schedule/stepProgress';
+import { dateToEpochDay } from '@/domain/schedule/wallClock';
+import { convertAmount } from '@/domain/units';
+
+import { SESSIONS_BY_SCHEDULE_ITEM } from './sessionIndexes';
+import { selectStepItems, selectStepSchedule, selectStepTitle } from './stepSelectors';
+import type { Tables } from './tables';
+
+/** The session that logging an item creates. */
+export type SessionDefaults = Pick<
+  Session,
+  | 'treatmentTypeId'
+  | 'area'
+  | 'vialId'
+  | 'productId'
+  | 'productName'
+  | 'dose'
+  | 'doseUnit'
+  | 'doseBasis'
+  | 'durationMinutes'
+> & { scheduleItemId: string };
+
+export interface ItemDetails {
+  /** Absent once deleted, like `step`. */
+  routine?: Routine;
+  step?: RoutineStep;
+  /** The step's position in its routine, for ordering items that are due together. */
+  stepIndex: number;
+  title: string;
+  /** The dose that was scheduled for the item. For display only: log `sessionDefaults`. */
+  dose?: Dose;
+  /** "Day 2 of 5" of a cycle's on days, or of a rotation such as skin cycling. */
+  cyclePosition?: Position;
+  titrationPhase?: Position;
+  /** From the step as it is now, so that a late log never brings back a replaced dose or vial. */
+  sessionDefaults: SessionDefaults;
+}
+
+export function selectItemSession(tables: Tables, itemId: string): Session | undefined {
+  return tables.sessions.getGroup(SESSIONS_BY_SCHEDULE_ITEM, itemId).at(-1);
+}
+
+export function selectItemStatus(tables: Tables, item: ScheduleItem, now: Timestamp): ItemStatus {
+  return getItemStatus(item, selectItemSession(tables, item.id) !== undefined, now);
+}
+
+export function selectItemDetails(tables: Tables, item: ScheduleItem): ItemDetails {
+  const { id: scheduleItemId, title } = item;
+  const routine = tables.routines.getById(item.routineId);
+  const stepIndex = routine?.steps.findIndex(({ id }) => id === item.stepId) ?? -1;
+  const step = routine?.steps[stepIndex];
+  const dose = toDose(item.dose, item.doseUnit ?? 'none', step?.doseBasis);
+
+  if (!routine || !step) {
+    const sessionDefaults: SessionDefaults = {
+      scheduleItemId,
+      treatmentTypeId: item.treatmentTypeId,
+      area: item.area,
+      productId: tables.products.getById(item.productId)?.id,
+      productName: title,
+      dose: dose?.amount,
+      doseUnit: dose?.unit ?? 'none',
+    };
+    return { routine, stepIndex, title, dose, sessionDefaults };
+  }
+
+  const schedule = selectStepSchedule(tables, routine, step);
+  const day = dateToEpochDay(item.date);
+  const currentDose = toDose(getScheduledDose(schedule, day), step.doseUnit, step.doseBasis);
+  const isNamed = (step.name ?? step.productId ?? step.vialId) !== undefined;
+  return {
+    routine,
+    step,
+    stepIndex,
+    title,
+    dose,
+    cyclePosition: getCyclePosition(schedule, day),
+    titrationPhase: getTitrationPhase(schedule, day),
+    sessionDefaults: {
+      scheduleItemId,
+      treatmentTypeId: step.treatmentTypeId,
+      area: step.area,
+      vialId: tables.vials.getById(step.vialId)?.id,
+      productId: tables.products.getById(step.productId)?.id,
+      productName: isNamed ? selectStepTitle(tables, step) : undefined,
+      dose: currentDose?.amount,
+      doseUnit: currentDose?.unit ?? 'none',
+      doseBasis: currentDose?.basis,
+      durationMinutes: step.durationMinutes,
+    },
+  };
+}
+
+/** The items that are missed at `now` and were due at or after `startAt`, oldest first. */
+export function selectMissedItems(
+  tables: Tables,
+  now: Timestamp,
+  startAt: Timestamp = -Infinity,
+): ScheduleItem[] {
+  const sessionsByItem = tables.sessions.getGroups(SESSIONS_BY_SCHEDULE_ITEM);
+  return tables.scheduleItems
+    .getRange(startAt, now - MISSED_AFTER_MS + 1)
+    .filter((item) => !item.skipped && !sessionsByItem.has(item.id));
+}
+
+/** Both doses, when the one that `item` would log differs from its step's last logged dose. */
+export function selectDoseChange(
+  tables: Tables,
+  item: ScheduleItem,
+): { lastDose: Dose; scheduledDose: Dose } | undefined {
+  const { dose, doseUnit, doseBasis } = selectItemDetails(tables, item).sessionDefaults;
+  const scheduledDose = toDose(dose, doseUnit, doseBasis);
+  if (!scheduledDose) return undefined;
+
+  const lastItem = selectStepItems(tables, item.stepId).findLast(
+    ({ id }) => id !== item.id && selectItemSession(tables, id)?.dose !== undefined,
+  );
+  const session = lastItem && selectItemSession(tables, lastItem.id);
+  const lastDose = session && toDose(session.dose, session.doseUnit, session.doseBasis);
+  if (!lastDose) return undefined;
+
+  const getBasisKey = ({ basis }: Dose) =>
+    basis?.kind === 'component' ? toSubstanceKey(basis.substance) : undefined;
+  const isSameDose =
+    convertAmount(lastDose.amount, lastDose.unit, scheduledDose.unit) === scheduledDose.amount &&
+    getBasisKey(lastDose) === getBasisKey(scheduledDose);
+  return isSameDose ? undefined : { lastDose, scheduledDose };
+}
+
+type UnlinkedSession = Pick<Session, 'treatmentTypeId' | 'vialId' | 'productId' | 'occurredAt'>;
+
+/**
+ * The due or missed item that a session logged with + most likely stands for. Each step offers
+ * only its occurrence nearest to the session, so a second dose is not linked to another day's item.
+ */
+export function selectMatchingOpenItem(
+  tables: Tables,
+  session: UnlinkedSession,
+): ScheduleItem | undefined {
+  const { occurredAt } = session;
+  const sessionDate = toLocalDate(occurredAt);
+  const getDistance = (item: ScheduleItem) =>
+    Math.abs(item.dueAt - occurredAt) + (item.date === sessionDate ? 0 : DAY_MS);
+  const windowMs = RECENT_DAY_COUNT * DAY_MS;
+  const candidates = tables.scheduleItems
+    .getRange(occurredAt - windowMs, occurredAt + windowMs)
+    .filter((item) => item.treatmentTypeId === session.treatmentTypeId)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+
+  const visitedStepIds = new Set<string>();
+  return candidates.find((item) => {
+    if (visitedStepIds.has(item.stepId)) return false;
+    visitedStepIds.add(item.stepId);
+    const isOpen = !item.skipped && !selectItemSession(tables, item.id);
+    return (
+      isOpen && hasSameSupply(tables, selectItemDetails(tables, item).sessionDefaults, session)
+    );
+  });
+}
+
+/** True when both use one product, vials of one substance, or when the step names neither. */
+function hasSameSupply(tables: Tables, step: SessionDefaults, session: UnlinkedSession): boolean {
+  if (step.productId !== undefined) return step.productId === session.productId;
+  const stepVial = tables.vials.getById(step.vialId);
+  if (!stepVial) return true;
+  const sessionSubstance = tables.vials.getById(session.vialId)?.substance ?? '';
+  return toSubstanceKey(sessionSubstance) === toSubstanceKey(stepVial.substance);
+}

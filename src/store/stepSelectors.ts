@@ -1,0 +1,92 @@
+import { toSubstanceKey } from '@/domain/dose';
+import { toEpochDay } from '@/domain/localDate';
+import type { Routine, RoutineStep } from '@/domain/records/routine';
+import type { ScheduleItem } from '@/domain/records/scheduleItem';
+import type { Session } from '@/domain/records/session';
+import { createStepSchedule, type StepSchedule } from '@/domain/schedule/stepSchedule';
+
+import type { RecordIndex } from './RecordTable';
+import { SESSIONS_BY_PRODUCT, SESSIONS_BY_TREATMENT_TYPE } from './sessionIndexes';
+import type { Tables } from './tables';
+
+const ITEMS_BY_STEP: RecordIndex<ScheduleItem> = (item) => item.stepId;
+
+const scheduleCache = new WeakMap<
+  RoutineStep,
+  { schedule: StepSchedule; pauseTriggers?: readonly Session[] }
+>();
+
+/** Ascending by `dueAt`. */
+export function selectStepItems(tables: Tables, stepId: string): readonly ScheduleItem[] {
+  return tables.scheduleItems.getGroup(ITEMS_BY_STEP, stepId);
+}
+
+export function selectStepTitle(
+  tables: Tables,
+  step: Pick<RoutineStep, 'name' | 'productId' | 'vialId' | 'treatmentTypeId'>,
+): string {
+  return (
+    step.name ??
+    tables.products.getById(step.productId)?.name ??
+    tables.vials.getById(step.vialId)?.productName ??
+    tables.treatmentTypes.getById(step.treatmentTypeId)?.name ??
+    'Step'
+  );
+}
+
+/** The latest session of the step's treatment type and of its product or substance, if it has one. */
+function selectLastSession(tables: Tables, step: RoutineStep): Session | undefined {
+  const sessions =
+    step.productId === undefined
+      ? tables.sessions.getGroup(SESSIONS_BY_TREATMENT_TYPE, step.treatmentTypeId)
+      : tables.sessions.getGroup(SESSIONS_BY_PRODUCT, step.productId);
+  const substance = tables.vials.getById(step.vialId)?.substance;
+  return sessions.findLast(
+    (session) =>
+      session.treatmentTypeId === step.treatmentTypeId &&
+      (substance === undefined ||
+        session.substance === undefined ||
+        toSubstanceKey(session.substance) === toSubstanceKey(substance)),
+  );
+}
+
+function getSessionDay(session: Session): number {
+  return toEpochDay(session.occurredAt, session.utcOffsetMinutes);
+}
+
+/** The result keeps its identity until the routine or a session that the step depends on changes. */
+export function selectStepSchedule(
+  tables: Tables,
+  routine: Routine,
+  step: RoutineStep,
+): StepSchedule {
+  const lastSession =
+    step.recurrence === 'after_last_session' ? selectLastSession(tables, step) : undefined;
+  const lastSessionDay = lastSession && getSessionDay(lastSession);
+  const pauseTriggers =
+    step.pauseAfter &&
+    tables.sessions.getGroup(SESSIONS_BY_TREATMENT_TYPE, step.pauseAfter.treatmentTypeId);
+
+  const cached = scheduleCache.get(step);
+  if (
+    cached?.schedule.routine === routine &&
+    cached.schedule.lastSessionDay === lastSessionDay &&
+    cached.pauseTriggers === pauseTriggers
+  ) {
+    return cached.schedule;
+  }
+  const pauseTriggerDays = pauseTriggers?.map(getSessionDay);
+  const schedule = createStepSchedule(routine, step, { lastSessionDay, pauseTriggerDays });
+  scheduleCache.set(step, { schedule, pauseTriggers });
+  return schedule;
+}
+
+/** The steps that draw from the vial, those of paused routines included. */
+export function selectVialSteps(
+  tables: Tables,
+  vialId: string,
+): { routine: Routine; step: RoutineStep }[] {
+  return tables.routines.records.flatMap((routine) =>
+    routine.steps.filter((step) => step.vialId === vialId).map((step) => ({ routine, step })),
+  );
+}

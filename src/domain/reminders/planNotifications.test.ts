@@ -1,3 +1,5 @@
+import { buildScheduleItem } from '@tests/support/routineFixtures';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '../localDate';
 import type { ScheduleItem } from '../records/scheduleItem';
 import { planNotifications, type NotificationPlanInput } from './planNotifications';
@@ -7,7 +9,8 @@ const HORIZON_AT = Date.parse('2027-02-10T09:00:00Z');
 
 function createItem(stepId: string, dayIndex: number, hour: number, routineId = 'routine') {
   const dueAt = NOW + dayIndex * DAY_MS + hour * HOUR_MS;
-  return { id: `${stepId}:${dayIndex}`, routineId, stepId, date: toLocalDate(dueAt, 0), dueAt };
+  const date = toLocalDate(dueAt, 0);
+  return buildScheduleItem({ id: `${stepId}:${dayIndex}`, routineId, stepId, date, dueAt });
 }
 
 /** 30 days of `stepCount` daily steps at 01:00, 02:00 and so on. */

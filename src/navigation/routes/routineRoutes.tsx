@@ -1,3 +1,4 @@
+import { MoveStepsScreen } from '@/screens/routines/MoveStepsScreen';
 import { RoutinesScreen } from '@/screens/routines/RoutinesScreen';
 import { RoutineEditorScreen } from '@/screens/routines/RoutineEditorScreen';
 
@@ -5,7 +6,8 @@ import { Stack } from '../Stack';
 
 export type RoutineRouteParams = {
   Routines: undefined;
-  RoutineEditor: { routineId?: string } | undefined;
+  RoutineEditor: { routineId?: string; copyOfRoutineId?: string } | undefined;
+  MoveSteps: { vialId: string };
 };
 
 export function renderRoutineRoutes() {
@@ -13,6 +15,7 @@ export function renderRoutineRoutes() {
     <Stack.Group>
       <Stack.Screen name="Routines" component={RoutinesScreen} />
       <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+      <Stack.Screen name="MoveSteps" component={MoveStepsScreen} />
     </Stack.Group>
   );
 }

@@ -1,0 +1,3 @@
+export function MoveStepsScreen() {
+  return null;
+}

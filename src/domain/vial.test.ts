@@ -1,4 +1,4 @@
-import { createPowderVial, createVialSession } from '@tests/support/vialFixtures';
+import { buildSession, buildVial } from '@tests/support/records';
 
 import type { Vial } from './records/vial';
 import { createSealedCopy, getVialContents, getVialState } from './vial';
@@ -7,13 +7,13 @@ const TODAY = '2027-01-11';
 
 function createSessions(vial: Vial, count: number, amountMg: number) {
   return Array.from({ length: count }, () =>
-    createVialSession(vial, { amount: amountMg, unit: 'mg' }),
+    buildSession({ dose: amountMg }, vial),
   );
 }
 
 describe('the balance', () => {
   test('is exactly 0 after ten doses of 0.1 mg from 1 mg', () => {
-    const vial = createPowderVial({ amount: 1 });
+    const vial = buildVial({ amount: 1 });
     expect(getVialState(vial, createSessions(vial, 10, 0.1), TODAY)).toMatchObject({
       remainingAmount: 0,
       status: 'empty',
@@ -21,18 +21,18 @@ describe('the balance', () => {
   });
 
   test('is exactly 0 after three doses of a third', () => {
-    const vial = createPowderVial({ amount: 1 });
+    const vial = buildVial({ amount: 1 });
     const sessions = createSessions(vial, 3, 0.333333333333333);
     expect(getVialState(vial, sessions, TODAY).remainingAmount).toBe(0);
   });
 
   test('is shown as 0 when overdrawn', () => {
-    const vial = createPowderVial({ amount: 0.2 });
+    const vial = buildVial({ amount: 0.2 });
     expect(getVialState(vial, createSessions(vial, 1, 0.5), TODAY).remainingAmount).toBe(0);
   });
 
   test('is 0.2 mg and active again without the session that overdrew it', () => {
-    const vial = createPowderVial();
+    const vial = buildVial();
     const sessions = [...createSessions(vial, 1, 4.8), ...createSessions(vial, 1, 0.5)];
     expect(getVialState(vial, sessions.slice(0, 1), TODAY)).toMatchObject({
       remainingAmount: 0.2,
@@ -41,34 +41,34 @@ describe('the balance', () => {
   });
 
   test('includes adjustments', () => {
-    const vial = createPowderVial({
+    const vial = buildVial({
       adjustments: [{ id: 'a', kind: 'waste', amount: -300, amountUnit: 'mcg', createdAt: 0 }],
     });
     expect(getVialState(vial, [], TODAY).remainingAmount).toBe(4.7);
   });
 
   test("converts earlier deductions after the vial's unit changes", () => {
-    const sessions = createSessions(createPowderVial(), 1, 0.25);
-    const editedVial = createPowderVial({ amount: 5000, amountUnit: 'mcg' });
+    const sessions = createSessions(buildVial(), 1, 0.25);
+    const editedVial = buildVial({ amount: 5000, amountUnit: 'mcg' });
     expect(getVialState(editedVial, sessions, TODAY).remainingAmount).toBe(4750);
   });
 });
 
 describe('the status', () => {
-  const premixedVial = createPowderVial({
+  const premixedVial = buildVial({
     kind: 'premixed',
     diluentMl: undefined,
     fillVolumeMl: 2,
   });
 
   test('of a powder without diluent is sealed', () => {
-    expect(getVialState(createPowderVial({ diluentMl: undefined }), [], TODAY).status).toBe(
+    expect(getVialState(buildVial({ diluentMl: undefined }), [], TODAY).status).toBe(
       'sealed',
     );
   });
 
   test('of a mixed powder is active', () => {
-    expect(getVialState(createPowderVial(), [], TODAY).status).toBe('active');
+    expect(getVialState(buildVial(), [], TODAY).status).toBe('active');
   });
 
   test.each([
@@ -80,7 +80,7 @@ describe('the status', () => {
   });
 
   test('of a discarded vial is discarded', () => {
-    expect(getVialState(createPowderVial({ discardedAt: 0 }), [], TODAY).status).toBe('discarded');
+    expect(getVialState(buildVial({ discardedAt: 0 }), [], TODAY).status).toBe('discarded');
   });
 });
 
@@ -89,11 +89,11 @@ describe('expiry', () => {
     ['2027-01-11', false],
     ['2027-01-10', true],
   ])('on %s has passed on 2027-01-11: %s', (expiry, isExpired) => {
-    expect(getVialState(createPowderVial({ expiry }), [], TODAY).isExpired).toBe(isExpired);
+    expect(getVialState(buildVial({ expiry }), [], TODAY).isExpired).toBe(isExpired);
   });
 
   test('"discard after" counts from reconstitution', () => {
-    const vial = createPowderVial({ reconstitutedAt: '2026-12-13', discardAfterDays: 28 });
+    const vial = buildVial({ reconstitutedAt: '2026-12-13', discardAfterDays: 28 });
     expect(getVialState(vial, [], TODAY)).toMatchObject({
       useByDate: '2027-01-10',
       isExpired: true,
@@ -101,18 +101,18 @@ describe('expiry', () => {
   });
 
   test('"discard after" counts from first use without a reconstitution date', () => {
-    const vial = createPowderVial({ discardAfterDays: 28 });
-    expect(getVialState(vial, createSessions(vial, 1, 1), TODAY).useByDate).toBe('2027-02-01');
+    const vial = buildVial({ reconstitutedAt: undefined, discardAfterDays: 28 });
+    expect(getVialState(vial, createSessions(vial, 1, 1), TODAY).useByDate).toBe('2027-02-08');
   });
 
   test('"discard after" does not count before the vial is opened', () => {
     expect(
-      getVialState(createPowderVial({ discardAfterDays: 1 }), [], TODAY).useByDate,
+      getVialState(buildVial({ reconstitutedAt: undefined, discardAfterDays: 1 }), [], TODAY).useByDate,
     ).toBeUndefined();
   });
 
   test('the earlier of expiry and discard date applies', () => {
-    const vial = createPowderVial({
+    const vial = buildVial({
       expiry: '2027-01-20',
       reconstitutedAt: TODAY,
       discardAfterDays: 28,
@@ -126,8 +126,8 @@ test('the volume of a vial that is measured by volume is its amount', () => {
 });
 
 test('a sealed copy has no batch, expiry or diluent', () => {
-  const vial = createPowderVial({ batch: 'B1', expiry: TODAY, reconstitutedAt: TODAY });
+  const vial = buildVial({ batch: 'B1', expiry: TODAY, reconstitutedAt: TODAY });
   expect(createSealedCopy(vial, { id: 'copy', createdAt: 1 })).toEqual(
-    createPowderVial({ id: 'copy', createdAt: 1, diluentMl: undefined }),
+    buildVial({ id: 'copy', createdAt: 1, diluentMl: undefined, reconstitutedAt: undefined }),
   );
 });

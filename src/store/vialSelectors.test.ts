@@ -1,4 +1,5 @@
-import { BLEND_CONTENTS, createPowderVial, createVialSession } from '@tests/support/vialFixtures';
+import { buildSession, buildVial, NOW } from '@tests/support/records';
+import { BLEND_CONTENTS } from '@tests/support/vialFixtures';
 
 import { EMPTY_DATASET } from '@/domain/records/collections';
 import type { Session } from '@/domain/records/session';
@@ -6,9 +7,8 @@ import type { Session } from '@/domain/records/session';
 import { applyChanges, createTables } from './tables';
 import { selectDoseWarnings, selectVialState } from './vialSelectors';
 
-const NOW = Date.UTC(2027, 0, 11, 12);
-const vial = createPowderVial();
-const previousSession = createVialSession(vial, { amount: 250, unit: 'mcg' });
+const vial = buildVial();
+const previousSession = buildSession({ dose: 250, doseUnit: 'mcg' }, vial);
 
 function selectWarnings(
   sessions: Session[],
@@ -51,14 +51,14 @@ describe('selectDoseWarnings', () => {
   });
 
   test('compares doses of a blend by their totals', () => {
-    const blend = createPowderVial({ amount: 10, components: BLEND_CONTENTS.components });
+    const blend = buildVial({ amount: 10, components: BLEND_CONTENTS.components });
     const basis = { kind: 'component', substance: 'BPC-157' } as const;
-    const session = createVialSession(blend, { amount: 250, unit: 'mcg', basis });
+    const session = buildSession({ dose: 250, doseUnit: 'mcg', doseBasis: basis }, blend);
     expect(selectWarnings([session], 0.6, { vial: blend })).toEqual([]);
   });
 
   test("warns when the concentration differs from the previous vial's", () => {
-    const nextVial = createPowderVial({ id: 'vial-2', diluentMl: 1 });
+    const nextVial = buildVial({ id: 'vial-2', diluentMl: 1 });
     expect(selectWarnings([previousSession], 0.25, { vial: nextVial })).toEqual([
       {
         kind: 'concentration_change',
@@ -69,7 +69,7 @@ describe('selectDoseWarnings', () => {
   });
 
   test('accepts the same concentration in another unit and vial size', () => {
-    const nextVial = createPowderVial({
+    const nextVial = buildVial({
       id: 'vial-2',
       amount: 10_000,
       amountUnit: 'mcg',
@@ -97,13 +97,13 @@ describe('selectDoseWarnings', () => {
   });
 
   test("warns when the vial had expired on the session's day", () => {
-    expect(selectWarnings([], 1, { vial: createPowderVial({ expiry: '2027-01-05' }) })).toEqual([
+    expect(selectWarnings([], 1, { vial: buildVial({ expiry: '2027-01-05' }) })).toEqual([
       { kind: 'expired', useByDate: '2027-01-05' },
     ]);
   });
 
   test('warns when the vial is discarded', () => {
-    const warnings = selectWarnings([], 1, { vial: createPowderVial({ discardedAt: 0 }) });
+    const warnings = selectWarnings([], 1, { vial: buildVial({ discardedAt: 0 }) });
     expect(warnings).toEqual([{ kind: 'discarded' }]);
   });
 });

@@ -6,9 +6,7 @@ import { createSealedCopy, getVialContents, getVialState } from './vial';
 const TODAY = '2027-01-11';
 
 function createSessions(vial: Vial, count: number, amountMg: number) {
-  return Array.from({ length: count }, () =>
-    buildSession({ dose: amountMg }, vial),
-  );
+  return Array.from({ length: count }, () => buildSession({ dose: amountMg }, vial));
 }
 
 describe('the balance', () => {
@@ -62,9 +60,7 @@ describe('the status', () => {
   });
 
   test('of a powder without diluent is sealed', () => {
-    expect(getVialState(buildVial({ diluentMl: undefined }), [], TODAY).status).toBe(
-      'sealed',
-    );
+    expect(getVialState(buildVial({ diluentMl: undefined }), [], TODAY).status).toBe('sealed');
   });
 
   test('of a mixed powder is active', () => {
@@ -107,7 +103,8 @@ describe('expiry', () => {
 
   test('"discard after" does not count before the vial is opened', () => {
     expect(
-      getVialState(buildVial({ reconstitutedAt: undefined, discardAfterDays: 1 }), [], TODAY).useByDate,
+      getVialState(buildVial({ reconstitutedAt: undefined, discardAfterDays: 1 }), [], TODAY)
+        .useByDate,
     ).toBeUndefined();
   });
 

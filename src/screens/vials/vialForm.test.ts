@@ -9,7 +9,11 @@ const TODAY = '2027-01-11';
 const PREMIXED = { kind: 'premixed', diluentMl: undefined, reconstitutedAt: undefined } as const;
 
 function parseForm(overrides: Partial<VialFormValues>) {
-  const values = createVialFormValues(buildVial(), { unit: 'mg', today: TODAY, decimalSeparator: '.' });
+  const values = createVialFormValues(buildVial(), {
+    unit: 'mg',
+    today: TODAY,
+    decimalSeparator: '.',
+  });
   return createVialFormSchema('.', TODAY).safeParse({ ...values, ...overrides });
 }
 
@@ -21,7 +25,10 @@ describe.each(['.', ','] as const)('with the decimal separator "%s"', (decimalSe
   test.each<[string, Partial<Vial>]>([
     ['a 5000 IU vial', { amount: 5000, amountUnit: 'IU' }],
     ['a vial of 1.125 mg', { amount: 1.125 }],
-    ['a blend', { amount: 10, substance: 'BPC-157 + TB-500', components: BLEND_CONTENTS.components }],
+    [
+      'a blend',
+      { amount: 10, substance: 'BPC-157 + TB-500', components: BLEND_CONTENTS.components },
+    ],
     ['a premixed vial', { ...PREMIXED, amount: 2000, fillVolumeMl: 10 }],
     ['a pen of 8 mg in 3 mL', { ...PREMIXED, amount: 8, fillVolumeMl: 3 }],
     ['a filler', { ...PREMIXED, kind: 'volume', amount: 1.2, amountUnit: 'mL' }],

@@ -189,7 +189,11 @@ function readVialInput(values: VialFormValues, today: LocalDate, reader: FieldRe
       min: 1,
       max: 3650,
     }),
-    reorderDays: readNumber('reorderDays', values.reorderDays, { isInteger: true, min: 0, max: 365 }),
+    reorderDays: readNumber('reorderDays', values.reorderDays, {
+      isInteger: true,
+      min: 0,
+      max: 365,
+    }),
     notes: values.notes.trim() || undefined,
   };
 }

@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import { createDeviceSubstanceLookup } from './createDeviceSubstanceLookup';
 
 // The React Native build of axios needs XMLHttpRequest, which Jest lacks. The Node build sends real requests.
-jest.mock('axios', () => jest.requireActual<unknown>('axios/dist/node/axios.cjs'));
+jest.mock('axios', () => jest.requireActual<object>('axios/dist/node/axios.cjs'));
 
 const ASPIRIN = { CID: 2244, MolecularFormula: 'C9H8O4', MolecularWeight: '180.16' };
 const PROPERTY_PATH = 'property/MolecularFormula,MolecularWeight/JSON';

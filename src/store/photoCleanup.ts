@@ -70,7 +70,7 @@ function listReferencedFileNames(sessions: readonly Session[]): string[] {
 
 /** Recovery opens older or partial records, so such a file may be the only trace of a session. */
 async function predatesRecovery({ store, services }: AppContext, fileName: string) {
-  const { recoveredAt }: { id: string; recoveredAt?: number } = selectDeviceState(store.getState());
+  const { recoveredAt } = selectDeviceState(store.getState());
   if (recoveredAt === undefined) return false;
   const writeTime = await services.photoFiles.getWriteTime(fileName);
   return writeTime === undefined || writeTime <= recoveredAt;

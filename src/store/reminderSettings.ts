@@ -14,10 +14,7 @@ export async function saveNotificationPermission(
   permission: PermissionState,
 ): Promise<void> {
   if (permission === selectNotificationPermission(context.store.getState())) return;
-  await updateDeviceState(context, {
-    notificationPermission: permission,
-    notificationBannerDismissedAt: undefined,
-  });
+  await updateDeviceState(context, { notificationPermission: permission });
 }
 
 export async function requestNotificationPermission(context: AppContext): Promise<void> {

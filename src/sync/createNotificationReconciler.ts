@@ -1,5 +1,163 @@
+import {
+  addLocalDays,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  toLocalDate,
+  toTimestamp,
+} from '@/domain/localDate';
+import type { Timestamp } from '@/domain/records/fields';
+import type { LocalNotification } from '@/domain/reminders/notification';
+import { MAX_PENDING_NOTIFICATIONS, planNotifications } from '@/domain/reminders/planNotifications';
+import { HORIZON_DAYS } from '@/domain/schedule/planStepItems';
+import type { Notifier } from '@/services/notifier/Notifier';
+import type { AppContext } from '@/store/AppContext';
+import { saveNotificationPermission } from '@/store/reminderSettings';
+import { selectLowVials } from '@/store/lowVials';
+import { isItemOpen, selectOpenItems } from '@/store/scheduleItemActions';
+import { selectDeviceState, selectSettings, updateDeviceState } from '@/store/settings';
+import type { Tables } from '@/store/tables';
+
 import type { Reconciler } from './Reconciler';
+import { createItemDescriber } from './reminderDetails';
+
+/** Android may deliver an inexact alarm this long after its time. */
+const MAX_DELIVERY_DELAY_MS = HOUR_MS;
+/** An item is snoozed within a day of its `dueAt`, and for less than a day. */
+const SNOOZE_LOOKBACK_MS = 2 * DAY_MS;
+const REORDER_NOTICE_DELAY_MS = MINUTE_MS;
+const QUEUE_END_TIME_OF_DAY = '10:00';
+
+type ReorderNoticeTimes = Record<string, Timestamp>;
 
 export function createNotificationReconciler(): Reconciler {
-  return { dependencies: [], reconcile: () => Promise.resolve() };
+  return {
+    dependencies: ['routines', 'scheduleItems', 'sessions', 'vials', 'settings', 'deviceState'],
+
+    async reconcile(context, triggers) {
+      const { notifier, clock } = context.services;
+      const [permission, pending, delivered] = await Promise.all([
+        notifier.permission(),
+        notifier.getPendingNotifications(),
+        notifier.getDeliveredNotifications(),
+      ]);
+      if (permission !== 'granted') {
+        await saveNotificationPermission(context, permission);
+        await Promise.all(pending.map(({ id }) => notifier.cancel(id)));
+        return;
+      }
+
+      const tables = context.store.getState();
+      const now = clock.getNow();
+      const noticeTimes = selectReorderNoticeTimes(tables, now);
+      const isRelevant = (notification: LocalNotification) =>
+        isNotificationRelevant(tables, noticeTimes, notification);
+      const delayed = pending.filter((entry) => isDelayed(entry, now) && isRelevant(entry));
+      const planned = createPlan(context, noticeTimes, MAX_PENDING_NOTIFICATIONS - delayed.length);
+      const keptIds = new Set([...delayed, ...planned].map(({ id }) => id));
+
+      // Android still lists alarms that a force stop erased, and keeps them inexact after exact
+      // alarms are allowed. Both happen outside the app, so returning to it renews every request.
+      const renewsAll = triggers.has('launch') || triggers.has('foreground');
+      const unscheduled = planned.filter(
+        (notification) => renewsAll || !pending.some((other) => areEqual(notification, other)),
+      );
+      const obsoletePending = pending.filter(({ id }) => !keptIds.has(id));
+      const obsoleteDelivered = delivered.filter((notification) => !isRelevant(notification));
+
+      // Cancellation comes first, which keeps the queue within the limit throughout.
+      await Promise.all(obsoletePending.map(({ id }) => notifier.cancel(id)));
+      await scheduleNotifications(notifier, unscheduled);
+      await saveReorderNoticeTimes(context, noticeTimes);
+      await saveNotificationPermission(context, permission);
+      await Promise.all(obsoleteDelivered.map(({ id }) => notifier.dismiss(id)));
+    },
+  };
+}
+
+/** A vial keeps its time while it stays low, so its notice is sent once. */
+function selectReorderNoticeTimes(tables: Tables, now: Timestamp): ReorderNoticeTimes {
+  const storedTimes = selectDeviceState(tables).reorderNoticeTimes;
+  return Object.fromEntries(
+    selectLowVials(tables, now).map(({ vial: { id } }) => [
+      id,
+      storedTimes?.[id] ?? now + REORDER_NOTICE_DELAY_MS,
+    ]),
+  );
+}
+
+async function saveReorderNoticeTimes(
+  context: AppContext,
+  reorderNoticeTimes: ReorderNoticeTimes,
+): Promise<void> {
+  const storedTimes = selectDeviceState(context.store.getState()).reorderNoticeTimes ?? {};
+  if (JSON.stringify(storedTimes) === JSON.stringify(reorderNoticeTimes)) return;
+  await updateDeviceState(context, { reorderNoticeTimes });
+}
+
+function createPlan(
+  { services, store }: AppContext,
+  noticeTimes: ReorderNoticeTimes,
+  maxCount: number,
+): LocalNotification[] {
+  const tables = store.getState();
+  const now = services.clock.getNow();
+  const { showsReminderDetails } = selectSettings(tables);
+  return planNotifications({
+    items: tables.scheduleItems
+      .getRange(now - SNOOZE_LOOKBACK_MS, Infinity)
+      .filter((item) => tables.routines.getById(item.routineId)?.remindersOn)
+      .filter((item) => isItemOpen(tables, item)),
+    reorderNotices: Object.entries(noticeTimes).map(([vialId, dueAt]) => ({
+      vialId,
+      dueAt,
+      vialName: showsReminderDetails ? tables.vials.getById(vialId)?.productName : undefined,
+    })),
+    now,
+    horizonAt: toTimestamp(addLocalDays(toLocalDate(now), HORIZON_DAYS + 1), QUEUE_END_TIME_OF_DAY),
+    describeItems: createItemDescriber(services, tables),
+    maxCount,
+  });
+}
+
+function isDelayed({ dueAt }: LocalNotification, now: Timestamp): boolean {
+  return dueAt <= now && now - dueAt < MAX_DELIVERY_DELAY_MS;
+}
+
+/** A reminder that outlives its item could prompt a second dose. */
+function isNotificationRelevant(
+  tables: Tables,
+  noticeTimes: ReorderNoticeTimes,
+  { target }: LocalNotification,
+): boolean {
+  switch (target.kind) {
+    case 'scheduleItems':
+      return selectOpenItems(tables, target.itemIds).length > 0;
+    case 'vial':
+      return target.vialId in noticeTimes;
+    case 'today':
+      return false;
+  }
+}
+
+function areEqual(first: LocalNotification, second: LocalNotification): boolean {
+  return (
+    first.id === second.id &&
+    first.dueAt === second.dueAt &&
+    first.title === second.title &&
+    first.body === second.body &&
+    JSON.stringify(first.target) === JSON.stringify(second.target)
+  );
+}
+
+/** Attempts every request before it reports a failure, so one rejection loses one reminder. */
+async function scheduleNotifications(
+  notifier: Notifier,
+  notifications: readonly LocalNotification[],
+): Promise<void> {
+  const requests = notifications.map(({ id, dueAt, ...content }) =>
+    notifier.schedule(id, dueAt, content),
+  );
+  await Promise.allSettled(requests);
+  await Promise.all(requests);
 }

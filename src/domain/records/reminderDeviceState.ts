@@ -15,7 +15,6 @@ export interface CalendarSyncScope {
 export interface ReminderDeviceState {
   /** The last observed system permission. */
   notificationPermission?: PermissionState;
-  notificationBannerDismissedAt?: Timestamp;
   /** Delivery time of the reorder notification, by ID of a vial that is still low. */
   reorderNoticeTimes?: Record<string, Timestamp>;
   /** Calendar sync is on exactly when this is set. */

@@ -14,7 +14,7 @@ import {
   type WallMinute,
 } from './wallClock';
 
-const HORIZON_DAYS = 30;
+export const HORIZON_DAYS = 30;
 const GENERATED_FIELDS = [
   'dueAt',
   'title',

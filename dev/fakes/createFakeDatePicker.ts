@@ -1,5 +1,0 @@
-import type { DatePicker } from '@/services/datePicker/DatePicker';
-
-export function createFakeDatePicker(): DatePicker {
-  return {};
-}

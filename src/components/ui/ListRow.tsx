@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  caption?: string;
+  icon?: IconName;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  value?: string;
+  /** Static content before `value`, such as a `StatusChip`. */
+  trailing?: ReactNode;
+  /** A control beside the row's own press target, such as a `Checkbox`. */
+  action?: ReactNode;
+  /** Defaults to true for a pressable row without `value`, `trailing` or `action`. */
+  chevron?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  /** Removes the horizontal padding, for a row inside a sheet or a padded card. */
+  flush?: boolean;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  caption,
+  icon,
+  leading,
+  value,
+  trailing,
+  action,
+  onPress,
+  chevron = Boolean(onPress) && !value && !trailing && !action,
+  destructive,
+  disabled,
+  flush,
+  ...accessibilityProps
+}: ListRowProps) {
+  const style = [styles.row, flush && styles.flush, Boolean(action) && styles.beforeAction];
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile name={icon} tone={destructive ? 'error' : 'accent'} />)}
+      <View style={styles.labels}>
+        <Text variant="rowTitle" color={destructive ? 'onErrorContainer' : 'text'}>
+          {title}
+        </Text>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+      </View>
+      {trailing}
+      {value ? (
+        <Text variant="rowTitle" align="right" tabular style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {chevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+    </>
+  );
+  const row = onPress ? (
+    <PressableScale
+      feedback="card"
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={style}
+      {...accessibilityProps}
+    >
+      {content}
+    </PressableScale>
+  ) : (
+    <View style={style} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+  if (!action) return row;
+  return (
+    <View style={[styles.withAction, flush && styles.flushAction]}>
+      {row}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  flush: { paddingHorizontal: 0 },
+  beforeAction: { flex: 1, paddingRight: SPACING.xs },
+  withAction: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  flushAction: { paddingRight: 0 },
+  labels: { flex: 1, gap: 1 },
+  value: { maxWidth: '55%' },
+});

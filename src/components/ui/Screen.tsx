@@ -1,0 +1,125 @@
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import { useTheme } from '@/theme/ThemeProvider';
+import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { ScreenBackground } from './ScreenBackground';
+import { Text } from './Text';
+import { useBottomInset } from './useTabBarInset';
+
+/** Keeps a focused input's error line visible above the footer. */
+const FOCUSED_INPUT_MARGIN = 48;
+
+/** Scrolls the enclosing `Screen` to one of its descendants. */
+export const ScrollToViewContext = createContext<((view: View) => void) | undefined>(undefined);
+
+interface ScreenProps {
+  title: string;
+  /** `close` suits a form and `back` a detail screen. */
+  leading?: 'back' | 'close' | 'none';
+  /** Defaults to going back in the navigator. */
+  onBack?: () => void;
+  headerRight?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** Pass false for a list or canvas body, which then applies its own margins. */
+  scrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  leading = 'back',
+  onBack,
+  headerRight,
+  footer,
+  scrollable = true,
+  children,
+}: ScreenProps) {
+  const navigation = use(NavigationContext);
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef & ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const keyboardOffset = bottomInset - SPACING.md;
+
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_x, y) => {
+      scrollRef.current?.scrollTo({ y: Math.max(y - SPACING.lg, 0) });
+    });
+  }, []);
+
+  return (
+    <ScreenBackground>
+      <View style={styles.header}>
+        {leading !== 'none' && (
+          <IconButton
+            icon={leading === 'close' ? 'close' : 'chevron-back'}
+            label={leading === 'close' ? 'Close' : 'Back'}
+            onPress={onBack ?? (() => navigation?.goBack())}
+          />
+        )}
+        <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.4} style={styles.fill}>
+          {title}
+        </Text>
+        {headerRight}
+      </View>
+      {scrollable ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          bottomOffset={(footer ? footerHeight - keyboardOffset : 0) + FOCUSED_INPUT_MARGIN}
+          style={styles.fill}
+        >
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) }]}
+          >
+            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: keyboardOffset }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { paddingBottom: bottomInset, backgroundColor: colors.backgroundGradientEnd },
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.lg },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, gap: SPACING.sm },
+});

@@ -1,0 +1,33 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeProvider';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to `secondaryText` for captions and overlines, and to `text` otherwise. */
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives every digit the same width. Set it on doses and measurements. */
+  tabular?: boolean;
+}
+
+export function Text({ variant = 'body', color, align, tabular, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  const defaultColor = variant === 'caption' || variant === 'overline' ? 'secondaryText' : 'text';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color ?? defaultColor], textAlign: align },
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,5 +1,0 @@
-import type { DatePicker } from './DatePicker';
-
-export function createDeviceDatePicker(): DatePicker {
-  return {};
-}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { describeSites } from '@/domain/map/sites';
+import type { Session } from '@/domain/records/session';
+import { getSessionTitle } from '@/domain/session';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import { joinCaption, type Formatter } from '@/strings/createFormatter';
+import { AREA_LABELS } from '@/strings/labels';
+
+import { MiniMap } from './siteMap/MiniMap';
+import { TreatmentIcon } from './TreatmentIcon';
+import { ListRow } from './ui/ListRow';
+import { StatusChip } from './ui/StatusChip';
+
+const MINI_MAP_SIZE = 40;
+/** In a narrower window, the map takes the place of the icon so that the title keeps its room. */
+const MIN_WIDTH_FOR_ICON_AND_MAP = 375;
+
+interface SessionRowProps {
+  session: Session;
+  /** For a list that is not grouped by day. */
+  showsDate?: boolean;
+  /** Shows a Logged chip and moves the dose into the caption. */
+  showsStatus?: boolean;
+  /** Defaults to opening the session. */
+  onPress?: () => void;
+}
+
+function describeAmount(session: Session, formatter: Formatter): string {
+  if (session.dose !== undefined) return formatter.formatDose(session.dose, session.doseUnit);
+  if (session.durationMinutes) return formatter.formatMinutes(session.durationMinutes);
+  return session.photos.length > 0 ? formatter.formatCount(session.photos.length, 'photo') : '';
+}
+
+function describeLocation({ points, area }: Session, formatter: Formatter): string {
+  if (points.length === 0) return AREA_LABELS[area];
+  return points.length === 1
+    ? describeSites(points)
+    : formatter.formatCount(points.length, 'point');
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  showsDate,
+  showsStatus,
+  onPress,
+}: SessionRowProps) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
+  const { occurredAt, utcOffsetMinutes, points } = session;
+
+  const title = getSessionTitle(session, type);
+  const amount = describeAmount(session, formatter);
+  const time = showsDate
+    ? formatter.formatDateTime(occurredAt, today, utcOffsetMinutes)
+    : formatter.formatTime(occurredAt, utcOffsetMinutes);
+  const location = describeLocation(session, formatter);
+  const miniMap = points.length > 0 && <MiniMap points={points} size={MINI_MAP_SIZE} />;
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON_AND_MAP;
+
+  return (
+    <ListRow
+      aria-label={[title, amount, time, location, showsStatus && 'Logged']
+        .filter(Boolean)
+        .join(', ')}
+      leading={(isNarrow && miniMap) || <TreatmentIcon category={type?.category} />}
+      title={title}
+      caption={joinCaption(time, (showsStatus && amount) || location)}
+      trailing={showsStatus ? <StatusChip label="Logged" tone="success" /> : !isNarrow && miniMap}
+      value={showsStatus ? undefined : amount}
+      chevron={false}
+      onPress={onPress ?? (() => navigation.navigate('SessionDetail', { sessionId: session.id }))}
+    />
+  );
+});

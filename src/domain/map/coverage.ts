@@ -1,3 +1,4 @@
+import { toSubstanceKey } from '../dose';
 import type { AmountUnit } from '../records/fields';
 import type { Session } from '../records/session';
 import { convertAmount } from '../units';
@@ -38,7 +39,7 @@ function groupPoints<Key>(
 
 function getSubstanceKey(session: Session): string {
   const name = session.substance ?? session.productName ?? session.treatmentTypeId;
-  return `${name.trim().toLowerCase()}:${JSON.stringify(session.doseBasis)}`;
+  return `${toSubstanceKey(name)}:${JSON.stringify(session.doseBasis)}`;
 }
 
 /** Binary addition leaves an error near the 16th digit. Decimal addition is too slow for a year. */

@@ -1,4 +1,4 @@
-import type { SitePoint, SitePosition } from '../records/sitePoint';
+import type { SitePoint, SitePosition, SiteView } from '../records/sitePoint';
 
 import {
   getAnchorPosition,
@@ -77,6 +77,10 @@ export function addMirrorPoints(
     .filter((point) => lacksMirrorPoint(points, point))
     .map((point) => createPoint(createId(), mirrorPosition(point), point));
   return [...points, ...mirrorPoints];
+}
+
+export function listDraggablePoints(points: readonly SitePoint[], view: SiteView): SitePoint[] {
+  return points.filter((point) => point.view === view && !point.coversZone);
 }
 
 /** Moves `point`, and `mirrorPoint` opposite it. A moved point returns to its default label. */

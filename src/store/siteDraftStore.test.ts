@@ -39,7 +39,7 @@ describe('a tap', () => {
   test('on a point selects it', () => {
     const draft = createDraft([buildPoint()]);
     draft.applyTap({ ...RIGHT_FOREHEAD, x: 0.61 }, RADIUS);
-    expect(draft.store.getState()).toMatchObject({ points: [buildPoint()], selectedId: 'point' });
+    expect(draft.store.getState()).toMatchObject({ points: [buildPoint()], selectedIds: ['point'] });
   });
 
   test('offers the previous dose', () => {
@@ -52,7 +52,7 @@ describe('a tap', () => {
     const draft = createDraft();
     draft.setFixedDose(2);
     draft.applyTap(LEFT_CHEEK, RADIUS);
-    expect(draft.store.getState()).toMatchObject({ points: [{ dose: 2 }], selectedId: undefined });
+    expect(draft.store.getState()).toMatchObject({ points: [{ dose: 2 }], selectedIds: [] });
   });
 
   test('is reverted without leaving an undo step', () => {

@@ -1,0 +1,244 @@
+import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
+import { toTimestamp } from '@/domain/localDate';
+import type { Routine, RoutineStep } from '@/domain/records/routine';
+import * as stepPlanning from '@/domain/schedule/planStepItems';
+import { deleteRoutine, saveRoutine, setRoutineActive } from '@/store/routineActions';
+import { deleteSessions } from '@/store/sessionActions';
+import { createScheduleDriver } from '@tests/support/createScheduleDriver';
+import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
+
+const { microneedling, muscleRelaxant } = BUILTIN_TYPES;
+const FAR_FUTURE = '2099-01-01';
+
+/** The clock is at Monday 2027-01-11 08:04. */
+function createDriver(step: Partial<RoutineStep> = {}, routine: Partial<Routine> = {}) {
+  return createScheduleDriver({
+    routines: [buildRoutine({ steps: [buildStep(step)], ...routine })],
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('generation', () => {
+  it('generates 30 days ahead', async () => {
+    const driver = await createDriver();
+    expect(driver.describeItems('2027-02-10', FAR_FUTURE)).toEqual(['2027-02-10 08:00 due']);
+  });
+
+  it('creates no item that was due before the routine was created', async () => {
+    const driver = await createScheduleDriver({});
+    await saveRoutine(driver.context, buildRoutine({ startDate: '2027-01-01' }));
+    await driver.reconcile();
+    expect(driver.describeItems('2027-01-01', '2027-01-12')).toEqual(['2027-01-12 08:00 due']);
+  });
+
+  it('backfills missed items after a long absence', async () => {
+    const driver = await createDriver();
+    await driver.openAt('2027-05-11', '09:00');
+    expect(driver.getItems('2027-01-11', '2027-05-11')).toHaveLength(121);
+  });
+
+  it('creates the next occurrence even when it is more than 30 days away', async () => {
+    const driver = await createDriver({ recurrence: 'every_n', everyN: 90 });
+    expect(driver.describeItems('2027-01-12', FAR_FUTURE)).toEqual(['2027-04-11 08:00 due']);
+  });
+
+  it('creates the following occurrence when a distant one is skipped', async () => {
+    const driver = await createDriver({ recurrence: 'every_n', everyN: 90 });
+    await driver.skipItem('2027-04-11');
+    expect(driver.describeItems('2027-04-12', FAR_FUTURE)).toEqual(['2027-07-10 08:00 due']);
+  });
+
+  it('keeps one skipped item when tomorrow is skipped and regenerated', async () => {
+    const driver = await createDriver();
+    await driver.skipItem('2027-01-12');
+    await driver.reconcile('launch');
+    expect(driver.describeItems('2027-01-12')).toEqual(['2027-01-12 08:00 skipped']);
+  });
+
+  it('retries after a failed write', async () => {
+    const driver = await createDriver();
+    const { storage } = driver.context.services;
+    storage.setFailure('write');
+    await expect(driver.openAt('2027-01-12', '09:00')).rejects.toThrow();
+    storage.setFailure(undefined);
+    await driver.reconcile();
+    expect(driver.getItems('2027-02-11')).toHaveLength(1);
+  });
+});
+
+describe('changing a step', () => {
+  it('has nothing more due today when the logged 08:00 step moves to 20:00', async () => {
+    const driver = await createDriver();
+    await driver.logItem('2027-01-11');
+    await driver.changeSteps({ timeOfDay: '20:00' });
+    expect(driver.describeItems('2027-01-11', '2027-01-12')).toEqual([
+      '2027-01-11 08:00 logged',
+      '2027-01-12 20:00 due',
+    ]);
+  });
+
+  it('keeps the open item of today when the step moves to a time that has passed', async () => {
+    const driver = await createDriver({ timeOfDay: '20:00' });
+    await driver.changeSteps({ timeOfDay: '07:00' });
+    expect(driver.describeItems('2027-01-11')).toEqual(['2027-01-11 07:00 due']);
+  });
+
+  it('does not turn a due item into a missed one', async () => {
+    const driver = await createDriver({ timeOfDay: '20:00' });
+    await driver.openAt('2027-01-12', '09:00');
+    await driver.changeSteps({ timeOfDay: '07:00' });
+    expect(driver.describeItems('2027-01-11')).toEqual(['2027-01-11 20:00 due']);
+  });
+
+  it('keeps a skipped item on a day that the step no longer has', async () => {
+    const driver = await createDriver();
+    await driver.skipItem('2027-01-12');
+    await driver.changeSteps({ recurrence: 'every_n', everyN: 7 });
+    expect(driver.describeItems('2027-01-12', '2027-01-18')).toEqual([
+      '2027-01-12 08:00 skipped',
+      '2027-01-18 08:00 due',
+    ]);
+  });
+
+  it('adds no missed items for the days before the change', async () => {
+    const driver = await createDriver({ recurrence: 'every_n', everyN: 7 });
+    await driver.openAt('2027-01-15', '09:00');
+    await driver.changeSteps({ recurrence: 'daily' });
+    expect(driver.describeItems('2027-01-11', '2027-01-16')).toEqual([
+      '2027-01-11 08:00 missed',
+      '2027-01-16 08:00 due',
+    ]);
+  });
+
+  it('changes the dose of due items and not of missed ones', async () => {
+    const driver = await createDriver({ defaultDose: 5 });
+    await driver.openAt('2027-01-12', '09:00');
+    await driver.changeSteps({ defaultDose: 2.5 });
+    const doses = driver.getItems('2027-01-11', '2027-01-13').map((item) => item.dose);
+    expect(doses).toEqual([5, 2.5, 2.5]);
+  });
+
+  it('keeps a snooze when the time stays the same', async () => {
+    const driver = await createDriver();
+    const snoozedUntil = toTimestamp('2027-01-11', '09:00');
+    const snoozedItem = { ...driver.getItem('2027-01-11'), snoozedUntil };
+    await driver.context.store.commit(() => ({ scheduleItems: { put: [snoozedItem] } }));
+    await driver.changeSteps({ name: 'Retinol' });
+    expect(driver.getItem('2027-01-11')).toMatchObject({ title: 'Retinol', snoozedUntil });
+  });
+});
+
+describe('pausing and deleting a routine', () => {
+  it('removes future items on pause', async () => {
+    const driver = await createDriver();
+    await setRoutineActive(driver.context, 'routine-1', false);
+    expect(driver.describeItems('2027-01-11', FAR_FUTURE)).toEqual(['2027-01-11 08:00 due']);
+  });
+
+  it('creates no item for the paused time on resume', async () => {
+    const driver = await createDriver();
+    await setRoutineActive(driver.context, 'routine-1', false);
+    await driver.openAt('2027-01-15', '09:00');
+    await setRoutineActive(driver.context, 'routine-1', true);
+    await driver.reconcile();
+    expect(driver.describeItems('2027-01-12', '2027-01-16')).toEqual(['2027-01-16 08:00 due']);
+  });
+
+  it('keeps logged, skipped and missed items on delete', async () => {
+    const driver = await createDriver();
+    await driver.logItem('2027-01-11');
+    await driver.skipItem('2027-01-12');
+    await driver.openAt('2027-01-14', '09:00');
+    await deleteRoutine(driver.context, 'routine-1');
+    expect(driver.describeItems('2027-01-11', FAR_FUTURE)).toEqual([
+      '2027-01-11 08:00 logged',
+      '2027-01-12 08:00 skipped',
+      '2027-01-13 08:00 missed',
+    ]);
+  });
+});
+
+describe('sessions', () => {
+  const pauseAfter = { treatmentTypeId: microneedling.id, dayCount: 5 };
+  const toxinStep = {
+    treatmentTypeId: muscleRelaxant.id,
+    recurrence: 'after_last_session',
+    everyN: 90,
+  } as const;
+
+  it('makes an item due again, at the current time of its step, when its session is deleted', async () => {
+    const driver = await createDriver();
+    await driver.logItem('2027-01-11', { id: 'session-1' });
+    await driver.changeSteps({ timeOfDay: '20:00' });
+    await deleteSessions(driver.context, ['session-1']);
+    await driver.reconcile();
+    expect(driver.describeItems('2027-01-11')).toEqual(['2027-01-11 20:00 due']);
+  });
+
+  it('makes an old item missed again when its session is deleted', async () => {
+    const driver = await createDriver();
+    await driver.logItem('2027-01-11', { id: 'session-1' });
+    await driver.openAt('2027-01-13', '09:00');
+    await deleteSessions(driver.context, ['session-1']);
+    await driver.reconcile();
+    expect(driver.describeItems('2027-01-11')).toEqual(['2027-01-11 08:00 missed']);
+  });
+
+  it('removes the items that a session of another treatment pauses', async () => {
+    const driver = await createDriver({ pauseAfter });
+    await driver.saveSession({ treatmentTypeId: microneedling.id });
+    expect(driver.describeItems('2027-01-11', '2027-01-17')).toEqual(['2027-01-17 08:00 due']);
+  });
+
+  it('restores the paused items when that session is deleted', async () => {
+    const driver = await createDriver({ pauseAfter });
+    await driver.saveSession({ id: 'session-1', treatmentTypeId: microneedling.id });
+    await deleteSessions(driver.context, ['session-1']);
+    await driver.reconcile();
+    expect(driver.getItems('2027-01-11', '2027-01-17')).toHaveLength(7);
+  });
+
+  it('removes the missed items that a backdated session pauses', async () => {
+    const driver = await createDriver({ pauseAfter });
+    await driver.openAt('2027-01-15', '09:00');
+    const occurredAt = toTimestamp('2027-01-12', '07:00');
+    await driver.saveSession({ treatmentTypeId: microneedling.id, occurredAt });
+    expect(driver.describeItems('2027-01-11', '2027-01-17')).toEqual(['2027-01-11 08:00 missed']);
+  });
+
+  it('moves the next item to N days after an unlinked session', async () => {
+    const driver = await createDriver(toxinStep);
+    await driver.openAt('2027-01-14', '15:00');
+    await driver.saveSession({ treatmentTypeId: muscleRelaxant.id });
+    expect(driver.describeItems('2027-01-11', FAR_FUTURE)).toEqual([
+      '2027-01-11 08:00 missed',
+      '2027-04-14 08:00 due',
+    ]);
+  });
+
+  it('counts from the day of a late log, not from the day of its item', async () => {
+    const driver = await createDriver(toxinStep);
+    await driver.openAt('2027-01-14', '15:00');
+    await driver.logItem('2027-01-11');
+    expect(driver.describeItems('2027-01-12', FAR_FUTURE)).toEqual(['2027-04-14 08:00 due']);
+  });
+});
+
+describe('incremental runs', () => {
+  const steps = [buildStep(), buildStep({ id: 'step-2', timeOfDay: '21:00' })];
+
+  it('plans only the logged step after a session is saved', async () => {
+    const driver = await createDriver({}, { steps });
+    const planStepItems = jest.spyOn(stepPlanning, 'planStepItems');
+    await driver.logItem('2027-01-11');
+    expect(planStepItems.mock.calls.map(([input]) => input.schedule.step.id)).toEqual(['step-1']);
+  });
+
+  it('does not commit when the items are current', async () => {
+    const driver = await createDriver({}, { steps });
+    const commit = jest.spyOn(driver.context.store, 'commit');
+    await driver.reconcile('foreground');
+    expect(commit).not.toHaveBeenCalled();
+  });
+});

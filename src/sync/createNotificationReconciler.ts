@@ -7,6 +7,7 @@ import {
   toTimestamp,
 } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
+import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { LocalNotification } from '@/domain/reminders/notification';
 import { MAX_PENDING_NOTIFICATIONS, planNotifications } from '@/domain/reminders/planNotifications';
 import { HORIZON_DAYS } from '@/domain/schedule/planStepItems';
@@ -106,8 +107,7 @@ function createPlan(
   return planNotifications({
     items: tables.scheduleItems
       .getRange(now - SNOOZE_LOOKBACK_MS, Infinity)
-      .filter((item) => tables.routines.getById(item.routineId)?.remindersOn)
-      .filter((item) => isItemOpen(tables, item)),
+      .filter((item) => hasRemindersOn(tables, item) && isItemOpen(tables, item)),
     reorderNotices: Object.entries(noticeTimes).map(([vialId, dueAt]) => ({
       vialId,
       dueAt,
@@ -118,6 +118,10 @@ function createPlan(
     describeItems: createItemDescriber(services, tables),
     maxCount,
   });
+}
+
+function hasRemindersOn(tables: Tables, item: ScheduleItem): boolean {
+  return tables.routines.getById(item.routineId)?.remindersOn === true;
 }
 
 function isDelayed({ dueAt }: LocalNotification, now: Timestamp): boolean {
@@ -132,7 +136,7 @@ function isNotificationRelevant(
 ): boolean {
   switch (target.kind) {
     case 'scheduleItems':
-      return selectOpenItems(tables, target.itemIds).length > 0;
+      return selectOpenItems(tables, target.itemIds).some((item) => hasRemindersOn(tables, item));
     case 'vial':
       return target.vialId in noticeTimes;
     case 'today':

@@ -24,6 +24,7 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/mockLibraries.ts',
     ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/configureTestingLibrary.ts'],
     transform: {
       '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },

@@ -28,10 +28,12 @@ function isReadable(value: string | null): boolean {
 
 /** Adds Android's per-value limit and injectable failures to `backingStorage`. */
 export function createFakeStorage(backingStorage = createMemoryStorage()) {
+  let failingOperation: StorageOperation | 'none' = 'none';
   let shouldFail: FailurePredicate = () => false;
 
   function assertAvailable(operation: StorageOperation, keys: readonly string[]): void {
-    if (shouldFail(operation, keys)) throw new Error(`Injected ${operation} failure`);
+    if (operation === failingOperation || shouldFail(operation, keys))
+      throw new Error(`Injected ${operation} failure`);
   }
 
   return {
@@ -57,10 +59,12 @@ export function createFakeStorage(backingStorage = createMemoryStorage()) {
     failWhen(predicate: FailurePredicate) {
       shouldFail = predicate;
     },
-    /** Fails every `failingOperation`. Without an argument, ends all failures. */
-    setFailure(failingOperation?: StorageOperation) {
-      shouldFail = (operation) => operation === failingOperation;
+    /** Fails every such `operation`. Without an argument, ends all failures. */
+    setFailure(operation: StorageOperation | 'none' = 'none') {
+      failingOperation = operation;
+      shouldFail = () => false;
     },
+    getFailure: () => failingOperation,
     async clear() {
       await backingStorage.removeValues(await backingStorage.getKeys());
     },

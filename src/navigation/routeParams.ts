@@ -20,6 +20,7 @@ export type TabParams = {
 };
 
 export type RootStackParams = {
+  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & BackupRouteParams &
   ImportExportRouteParams &

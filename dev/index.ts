@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DevelopmentApp } from './DevelopmentApp';
+
+registerRootComponent(DevelopmentApp);

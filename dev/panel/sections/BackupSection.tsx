@@ -1,0 +1,3 @@
+import type { SectionProps } from '../PanelControls';
+
+export const BackupSection: (props: SectionProps) => null = () => null;

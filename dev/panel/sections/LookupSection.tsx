@@ -1,0 +1,3 @@
+import type { SectionProps } from '../PanelControls';
+
+export const LookupSection: (props: SectionProps) => null = () => null;

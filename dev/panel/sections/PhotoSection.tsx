@@ -1,0 +1,3 @@
+import type { SectionProps } from '../PanelControls';
+
+export const PhotoSection: (props: SectionProps) => null = () => null;

@@ -1,0 +1,3 @@
+import type { SectionProps } from '../PanelControls';
+
+export const ReminderSection: (props: SectionProps) => null = () => null;

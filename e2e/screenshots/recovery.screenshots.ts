@@ -1,0 +1,21 @@
+import { test } from '../support/fixtures';
+
+const SNAPSHOT_DELAY_MS = 4000;
+
+test('recovery', async ({ app, page, capture }) => {
+  await app.open({ sample: 'sixMonths' });
+  await page.waitForTimeout(SNAPSHOT_DELAY_MS);
+  await page.evaluate(() => stipple.corruptSessions());
+  await page.getByText('Your records didn’t open').waitFor();
+  await capture('recovery');
+  await app.press('Recover records');
+  await capture('recovery-confirmation');
+});
+
+test('newer format', async ({ app, page, capture }) => {
+  await app.open({ records: {} });
+  await page.evaluate(() =>
+    stipple.restartApp(() => stipple.fakes.storage.setValue('manifest', '{"formatVersion":2}')),
+  );
+  await capture('recovery-newer-format');
+});

@@ -1,0 +1,190 @@
+import { EMPTY_DATASET } from '@/domain/records/collections';
+import { createFakeServices, type FakeServices } from '@dev/fakes/createFakeServices';
+import { createTestContext, loadContext } from '@tests/support/createTestContext';
+import { buildSession, buildVial, NOW } from '@tests/support/records';
+
+import { loadRecords, recoverRecords } from './loadRecords';
+import { saveSessions } from './sessionActions';
+import { selectDeviceState } from './settings';
+
+const SESSION_COUNT = 300;
+
+/** Stores one vial and three partitions of sessions. */
+async function createStoredContext() {
+  const sessions = Array.from({ length: SESSION_COUNT }, (_, index) =>
+    buildSession({ id: `session-${index}` }),
+  );
+  return createTestContext({ sessions, vials: [buildVial()] });
+}
+
+async function createSnapshotContext() {
+  const context = await createStoredContext();
+  await context.store.refreshSnapshot();
+  return context;
+}
+
+async function findKey({ storage }: FakeServices, suffix: string): Promise<string> {
+  const key = (await storage.getKeys()).find((candidate) => candidate.endsWith(suffix));
+  if (!key) throw new Error(`No key ends with ${suffix}`);
+  return key;
+}
+
+async function getRecoveryPlan(services: FakeServices) {
+  const result = await loadRecords(services);
+  if (result.status !== 'failed') throw new Error(`loadRecords returned status ${result.status}`);
+  return result.recoveryPlan;
+}
+
+describe('loadRecords', () => {
+  test('treats empty storage as a fresh install', async () => {
+    expect((await loadRecords(createFakeServices())).status).toBe('loaded');
+  });
+
+  test('fails on empty storage beside a snapshot', async () => {
+    const { services } = await createSnapshotContext();
+    await services.storage.clear();
+
+    expect((await loadRecords(services)).status).toBe('failed');
+  });
+
+  test('fails on empty storage beside a photo file', async () => {
+    const services = createFakeServices();
+    await services.photoFiles.writeBytes('photo.jpg', 'full', new Uint8Array([1]));
+
+    expect((await loadRecords(services)).status).toBe('failed');
+  });
+
+  test.each(['[{"id":"sess', '{}', ''])('fails on the partition value %p', async (value) => {
+    const { services } = await createStoredContext();
+    await services.storage.setValue(await findKey(services, 'sessions.1'), value);
+
+    expect((await loadRecords(services)).status).toBe('failed');
+  });
+
+  test.each(['manifest', 'sessions.0', 'vials.0'])(
+    'fails when the key %s is missing',
+    async (suffix) => {
+      const { services } = await createSnapshotContext();
+      await services.storage.removeValues([await findKey(services, suffix)]);
+
+      expect((await loadRecords(services)).status).toBe('failed');
+    },
+  );
+
+  test('loads although the snapshot is unreadable', async () => {
+    const { services } = await createSnapshotContext();
+    services.snapshotStorage.setFailure('read');
+
+    expect((await loadRecords(services)).status).toBe('loaded');
+  });
+
+  test('refuses a newer format version', async () => {
+    const { services } = await createStoredContext();
+    await services.storage.setValue('manifest', '{"formatVersion":2}');
+
+    expect((await loadRecords(services)).status).toBe('newerFormat');
+  });
+
+  test('writes nothing after a failed load', async () => {
+    const { services } = await createSnapshotContext();
+    await services.storage.setValue(await findKey(services, 'sessions.1'), 'corrupt');
+    const onOperation = jest.fn((_operation: string) => false);
+    services.storage.failWhen(onOperation);
+    services.snapshotStorage.failWhen(onOperation);
+
+    await loadRecords(services);
+
+    expect(new Set(onOperation.mock.calls.map(([operation]) => operation))).toEqual(
+      new Set(['read']),
+    );
+  });
+});
+
+describe('recovery', () => {
+  test('offers every record of the snapshot, with its date, when the storage is empty', async () => {
+    const { services } = await createSnapshotContext();
+    await services.storage.clear();
+
+    const { dataset, ...summary } = await getRecoveryPlan(services);
+
+    expect(dataset.sessions).toHaveLength(SESSION_COUNT);
+    expect(summary).toEqual({ snapshotSavedAt: NOW, lostPartitionCount: 0 });
+  });
+
+  test('keeps a readable partition that is newer than the snapshot', async () => {
+    const context = await createSnapshotContext();
+    await saveSessions(context, [buildSession({ id: 'after-snapshot' })]);
+    await context.services.storage.setValue(
+      await findKey(context.services, 'sessions.0'),
+      'corrupt',
+    );
+
+    expect((await getRecoveryPlan(context.services)).dataset.sessions).toHaveLength(
+      SESSION_COUNT + 1,
+    );
+  });
+
+  test('counts a partition that is readable nowhere', async () => {
+    const { services } = await createStoredContext();
+    await services.storage.setValue(await findKey(services, 'sessions.0'), 'corrupt');
+
+    expect((await getRecoveryPlan(services)).lostPartitionCount).toBe(1);
+  });
+
+  test('finds the records without any manifest', async () => {
+    const { services } = await createStoredContext();
+    await services.storage.removeValues(['manifest']);
+
+    expect((await getRecoveryPlan(services)).dataset.sessions).toHaveLength(SESSION_COUNT);
+  });
+
+  test('stores the recovered records for the next launch', async () => {
+    const { services } = await createSnapshotContext();
+    await services.storage.clear();
+    await recoverRecords(services, await getRecoveryPlan(services));
+
+    expect((await loadContext(services)).store.getState().sessions.records).toHaveLength(
+      SESSION_COUNT,
+    );
+  });
+
+  test('records its time, which protects older photo files from cleanup', async () => {
+    const { services } = await createSnapshotContext();
+    await services.storage.clear();
+    await recoverRecords(services, await getRecoveryPlan(services));
+
+    expect(selectDeviceState((await loadContext(services)).store.getState()).recoveredAt).toBe(NOW);
+  });
+});
+
+describe('the snapshot', () => {
+  test('holds no replaced record once replaceAll has resolved', async () => {
+    const { services, store } = await createSnapshotContext();
+    await store.replaceAll(() => EMPTY_DATASET);
+
+    expect(await services.snapshotStorage.getKeys()).toEqual(['manifest']);
+  });
+
+  test('rewrites only the changed partition and its manifest', async () => {
+    const context = await createSnapshotContext();
+    const setValue = jest.spyOn(context.services.snapshotStorage, 'setValue');
+    await saveSessions(context, [buildSession({ id: 'session-0', notes: 'Edited' })]);
+    await context.store.refreshSnapshot();
+
+    expect(setValue.mock.calls.map(([key]) => key)).toEqual([
+      await findKey(context.services, 'sessions.0'),
+      'manifest',
+    ]);
+  });
+
+  test('catches up after a restart that preceded its refresh', async () => {
+    const context = await createSnapshotContext();
+    await saveSessions(context, [buildSession({ id: 'after-snapshot' })]);
+    await (await loadContext(context.services)).store.refreshSnapshot();
+    await context.services.storage.clear();
+
+    expect((await getRecoveryPlan(context.services)).dataset.sessions).toHaveLength(
+      SESSION_COUNT + 1,
+    );
+  });
+});

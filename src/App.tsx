@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -16,7 +17,7 @@ import { FONTS } from '@/theme/fonts';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function App({ services }: { services: Services }) {
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
   const [loadResult, setLoadResult] = useState<LoadResult>();
   const isReady = loadResult !== undefined && (areFontsLoaded || fontError !== null);
 

@@ -29,7 +29,7 @@ export class PreviewApp {
     await this.page.waitForFunction(() => 'stipple' in globalThis);
     if (sample) await this.page.evaluate((name) => stipple.loadSample(name), sample);
     if (records) await this.page.evaluate((dataset) => stipple.loadRecords(dataset), records);
-    await this.page.getByRole('button').first().waitFor();
+    await this.page.locator('[role=button], [role=tab]').first().waitFor();
   }
 
   async press(

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
-import { toLocalDate, toTimeOfDay } from '@/domain/localDate';
+import { toLocalDate } from '@/domain/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import type { RecoveryPlan } from '@/storage/planRecovery';
@@ -99,7 +99,7 @@ function RecoverySummary({ plan }: { plan: RecoveryPlan }) {
         {snapshotSavedAt !== undefined && (
           <ListRow
             icon="time-outline"
-            title={`Safety copy from ${format.formatDate(toLocalDate(snapshotSavedAt))}, ${format.formatTime(toTimeOfDay(snapshotSavedAt))}`}
+            title={`Safety copy from ${format.formatDate(toLocalDate(snapshotSavedAt))}, ${format.formatTime(snapshotSavedAt)}`}
             caption="Used only for the records that can’t be read"
           />
         )}

@@ -1,7 +1,7 @@
 import type { Changes } from '@/domain/records/collections';
 import { createTestContext } from '@tests/support/createTestContext';
 import { buildSession, buildVial } from '@tests/support/records';
-import { buildRoutine } from '@tests/support/routineRecords';
+import { buildRoutine } from '@tests/support/routineFixtures';
 
 import { refreshEntitlement } from './entitlementActions';
 import { ReadOnlyError } from './readOnly';

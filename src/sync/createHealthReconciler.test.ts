@@ -5,7 +5,7 @@ import { removeAllHealthSamples, setHealthSync } from '@/store/healthActions';
 import { selectHealthSynced } from '@/store/healthSelectors';
 import { selectDeviceState } from '@/store/settings';
 import { createTestContext } from '@tests/support/createTestContext';
-import { ZINC_PRODUCT, buildZincSession } from '@tests/support/healthRecords';
+import { ZINC_PRODUCT, buildZincSession } from '@tests/support/healthFixtures';
 import { NOW, buildSession } from '@tests/support/records';
 
 import { createHealthReconciler } from './createHealthReconciler';

@@ -1,13 +1,14 @@
 import Big from 'big.js';
 
+import { formatDecimalInput } from '@/domain/decimalInput';
 import type { DoseUnit } from '@/domain/records/fields';
 import type { LocalePreferences } from '@/services/locale/Locale';
 
 /** A narrow no-break space. A comma or a full stop could be read as a decimal separator. */
 const GROUP_SEPARATOR = '\u202f';
 const MIN_GROUPED_DIGIT_COUNT = 5;
-/** A double holds 15 decimal digits. Any beyond those are binary rounding error. */
-const DOUBLE_PRECISION = 15;
+/** Digits beyond these are the residue of storing a repeating decimal in a double. */
+const MEANINGFUL_DIGIT_COUNT = 13;
 const MAX_EXACT_FRACTION_DIGITS = 6;
 const APPROXIMATE_PRECISION = 4;
 
@@ -27,7 +28,7 @@ export function createNumberFormatter({ decimalSeparator }: LocalePreferences) {
 
   /** Exact up to six decimals. A longer fraction is shortened and marked: `≈0.3333`. */
   function formatNumber(value: number, minFractionDigits = 0): string {
-    const exactValue = new Big(value).prec(DOUBLE_PRECISION);
+    const exactValue = new Big(value).prec(MEANINGFUL_DIGIT_COUNT);
     const shownValue =
       countFractionDigits(exactValue) <= MAX_EXACT_FRACTION_DIGITS
         ? exactValue
@@ -51,8 +52,7 @@ export function createNumberFormatter({ decimalSeparator }: LocalePreferences) {
       localizeDigits(new Big(value).round(maxFractionDigits).toFixed()),
 
     /** Every digit and no grouping, so that the text parses back to `value`. */
-    formatInput: (value: number | undefined) =>
-      value === undefined ? '' : new Big(value).toFixed().replace('.', decimalSeparator),
+    formatInput: (value: number | undefined) => formatDecimalInput(value, decimalSeparator),
 
     /** `250 mcg`, `1 unit`. Empty without a dose. */
     formatDose(dose: number | undefined, unit: DoseUnit): string {

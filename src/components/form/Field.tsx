@@ -16,6 +16,8 @@ export interface FieldProps {
   error?: string;
   /** Shown below the control while there is no error. */
   hint?: string;
+  /** Shown last, below the error or hint. */
+  footer?: ReactNode;
   style?: StyleProp<ViewStyle>;
   /** Its `focus` scrolls the field into view. */
   ref?: Ref<FieldHandle>;
@@ -32,6 +34,7 @@ export function Field({
   label,
   error,
   hint,
+  footer,
   style,
   ref,
   onFocusRequest,
@@ -57,6 +60,7 @@ export function Field({
         </Text>
       ) : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+      {footer}
     </View>
   );
 }

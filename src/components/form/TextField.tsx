@@ -20,6 +20,7 @@ export function TextField({
   label,
   error,
   hint,
+  footer,
   style,
   ref,
   suffix,
@@ -39,6 +40,7 @@ export function TextField({
       label={hidesLabel ? undefined : label}
       error={error}
       hint={hint}
+      footer={footer}
       style={style}
       onFocusRequest={() => inputRef.current?.focus()}
     >

@@ -1,6 +1,8 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { toSearchText } from '@/domain/searchText';
 
 import { SearchField } from '../form/SearchField';
 import { playHaptic } from './haptics';
@@ -70,14 +72,14 @@ export function OptionSheet<Value extends string | number | undefined>({
 
 interface SearchableOptionsProps<Value> {
   options: readonly Option<Value>[];
-  renderOption: (option: Option<Value>) => React.ReactElement;
+  renderOption: (option: Option<Value>) => ReactElement;
 }
 
 function SearchableOptions<Value>({ options, renderOption }: SearchableOptionsProps<Value>) {
   const [query, setQuery] = useState('');
-  const searchText = query.trim().toLowerCase();
+  const searchText = toSearchText(query.trim());
   const matches = options.filter(({ label, caption = '' }) =>
-    `${label} ${caption}`.toLowerCase().includes(searchText),
+    toSearchText(`${label} ${caption}`).includes(searchText),
   );
   return (
     <>

@@ -1,0 +1,146 @@
+import { useState } from 'react';
+
+import { CATEGORY_ICONS } from '@/components/TreatmentIcon';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { toOptions, type Option } from '@/components/ui/Option';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { toLocalDate } from '@/domain/localDate';
+import type { Area } from '@/domain/records/fields';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTables } from '@/hooks/useRecords';
+import { selectProductNames, type LogFilter } from '@/store/logSelectors';
+import { SESSIONS_BY_TREATMENT_TYPE } from '@/store/sessionIndexes';
+import type { Tables } from '@/store/tables';
+import { joinCaption, type Formatter } from '@/strings/createFormatter';
+import { AREA_LABELS } from '@/strings/labels';
+
+interface ProductOption extends Option<string> {
+  filter: Pick<LogFilter, 'productName' | 'vialId'>;
+}
+
+function getProductKey({ productName, vialId }: LogFilter): string | undefined {
+  if (vialId !== undefined) return `vial:${vialId}`;
+  return productName === undefined ? undefined : `name:${productName}`;
+}
+
+function createTreatmentOptions(tables: Tables): Option<string>[] {
+  const sessionsByType = tables.sessions.getGroups(SESSIONS_BY_TREATMENT_TYPE);
+  const types = tables.treatmentTypes.records;
+  return [
+    ...types.filter((type) => sessionsByType.has(type.id)),
+    ...types.filter((type) => !sessionsByType.has(type.id) && !type.archived),
+  ].map((type) => ({ value: type.id, label: type.name, icon: CATEGORY_ICONS[type.category] }));
+}
+
+/** Each name, followed by its single vials where there are several to tell apart. */
+function createProductOptions(tables: Tables, formatter: Formatter): ProductOption[] {
+  return selectProductNames(tables).flatMap((productName) => {
+    const nameOption = {
+      value: `name:${productName}`,
+      label: productName,
+      filter: { productName },
+    };
+    const vials = tables.vials.records.filter((vial) => vial.productName === productName);
+    if (vials.length < 2) return [nameOption];
+    const vialOptions = vials.reverse().map((vial) => ({
+      value: `vial:${vial.id}`,
+      label: productName,
+      caption: joinCaption(
+        `Vial added ${formatter.formatDate(toLocalDate(vial.createdAt))}`,
+        vial.batch && `batch ${vial.batch}`,
+      ),
+      filter: { productName, vialId: vial.id },
+    }));
+    return [{ ...nameOption, caption: 'All vials' }, ...vialOptions];
+  });
+}
+
+interface FilterChipProps<Choice extends Option<string>> {
+  name: string;
+  allLabel: string;
+  value: Choice['value'] | undefined;
+  valueLabel: string | undefined;
+  /** Called when the sheet opens, so that typing a search does not rebuild the options. */
+  createOptions: () => Choice[];
+  onSelect: (option: Choice | undefined) => void;
+}
+
+function FilterChip<Choice extends Option<string>>({
+  name,
+  allLabel,
+  value,
+  valueLabel,
+  createOptions,
+  onSelect,
+}: FilterChipProps<Choice>) {
+  const [options, setOptions] = useState<Choice[]>();
+  return (
+    <>
+      <Chip
+        dropdown
+        label={valueLabel ?? name}
+        aria-label={`${name} filter, ${valueLabel ?? allLabel}`}
+        selected={value !== undefined}
+        onPress={() => setOptions(createOptions())}
+      />
+      {options && (
+        <OptionSheet<string | undefined>
+          visible
+          title={name}
+          options={[
+            { value: undefined, label: allLabel, icon: options[0]?.icon && 'apps-outline' },
+            ...options,
+          ]}
+          value={value}
+          onSelect={(selected) => onSelect(options.find((option) => option.value === selected))}
+          onClose={() => setOptions(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+interface LogFiltersProps {
+  filter: LogFilter;
+  onChange: (filter: LogFilter) => void;
+}
+
+export function LogFilters({ filter, onChange }: LogFiltersProps) {
+  const tables = useTables();
+  const formatter = useFormatter();
+  const { treatmentTypeId, area, productName, vialId } = filter;
+  return (
+    <ChipRow>
+      <FilterChip
+        name="Treatment"
+        allLabel="All treatments"
+        value={treatmentTypeId}
+        valueLabel={tables.treatmentTypes.getById(treatmentTypeId)?.name}
+        createOptions={() => createTreatmentOptions(tables)}
+        onSelect={(option) => onChange({ ...filter, treatmentTypeId: option?.value })}
+      />
+      <FilterChip<Option<Area>>
+        name="Area"
+        allLabel="All areas"
+        value={area}
+        valueLabel={area && AREA_LABELS[area]}
+        createOptions={() => toOptions(AREA_LABELS)}
+        onSelect={(option) => onChange({ ...filter, area: option?.value })}
+      />
+      <FilterChip
+        name="Product"
+        allLabel="All products"
+        value={getProductKey(filter)}
+        valueLabel={productName && joinCaption(productName, vialId && 'one vial')}
+        createOptions={() => createProductOptions(tables, formatter)}
+        onSelect={(option) =>
+          onChange({
+            ...filter,
+            productName: option?.filter.productName,
+            vialId: option?.filter.vialId,
+          })
+        }
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,32 @@
+import { memo } from 'react';
+
+import { TreatmentIcon } from '@/components/TreatmentIcon';
+import { ListRow } from '@/components/ui/ListRow';
+import { StatusChip } from '@/components/ui/StatusChip';
+import type { ScheduleItem } from '@/domain/records/scheduleItem';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRecords } from '@/hooks/useRecords';
+import { joinCaption } from '@/strings/createFormatter';
+import { AREA_LABELS } from '@/strings/labels';
+
+interface MissedItemRowProps {
+  item: ScheduleItem;
+  onPress: (item: ScheduleItem) => void;
+}
+
+export const MissedItemRow = memo(function MissedItemRow({ item, onPress }: MissedItemRowProps) {
+  const formatter = useFormatter();
+  const type = useRecords((tables) => tables.treatmentTypes.getById(item.treatmentTypeId));
+  const time = formatter.formatTime(item.dueAt);
+  const detail = formatter.formatDose(item.dose, item.doseUnit ?? 'none') || AREA_LABELS[item.area];
+  return (
+    <ListRow
+      aria-label={`${item.title}, Missed, ${time}, ${detail}`}
+      leading={<TreatmentIcon category={type?.category} />}
+      title={item.title}
+      caption={joinCaption(time, detail)}
+      trailing={<StatusChip label="Missed" tone="error" />}
+      onPress={() => onPress(item)}
+    />
+  );
+});

@@ -1,3 +1,5 @@
+import { StorageFullError } from '@/services/photoFiles/PhotoFiles';
+
 export type BackupErrorReason =
   | 'notABackup'
   | 'newerVersion'
@@ -19,11 +21,13 @@ export class BackupError extends Error {
 }
 
 /** expo-file-system has no error code for a full disk, only the system's message. */
-const DISK_FULL_PATTERN = /ENOSPC|no space left|out of space|enough space|disk is full|SQLITE_FULL/i;
+const DISK_FULL_PATTERN =
+  /ENOSPC|no space left|out of space|enough space|disk is full|SQLITE_FULL/i;
 
 /** Classifies anything that a backup or restore rejects with. */
 export function getBackupErrorReason(error: unknown): BackupErrorReason | 'unknown' {
   if (error instanceof BackupError) return error.reason;
+  if (error instanceof StorageFullError) return 'diskFull';
   return error instanceof Error && DISK_FULL_PATTERN.test(error.message) ? 'diskFull' : 'unknown';
 }
 

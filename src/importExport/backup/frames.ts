@@ -28,6 +28,7 @@ export const MAX_FRAME_PLAINTEXT_BYTES = MAX_SEALED_BYTES - SEAL_BYTES;
 export interface FrameWriter {
   /** `plaintext` holds 1 to `MAX_FRAME_PLAINTEXT_BYTES` bytes. */
   writeFrame(plaintext: Uint8Array, isFinal: boolean): Promise<void>;
+  getOffset(): number;
 }
 
 export interface FrameReader {
@@ -45,14 +46,17 @@ export async function createFrameWriter(
   const header = concatBytes(utf8ToBytes(MAGIC), encodeUint32(CONTAINER_VERSION), salt);
   const fileKey = await deriveFileKey(cipher, recoveryKey, header);
   file.writeBytes(header);
+  let offset = header.length;
   let frameIndex = 0;
 
   return {
+    getOffset: () => offset,
     async writeFrame(plaintext, isFinal) {
       const additionalData = createAdditionalData(header, frameIndex, isFinal);
       const sealedData = await fileKey.encrypt(plaintext, additionalData);
       file.writeBytes(concatBytes(Uint8Array.of(Number(isFinal)), encodeUint32(sealedData.length)));
       file.writeBytes(sealedData);
+      offset += FRAME_PREFIX_BYTES + sealedData.length;
       frameIndex += 1;
     },
   };

@@ -1,0 +1,48 @@
+import { EMPTY_DATASET } from '@/domain/records/collections';
+import { DEFAULT_DEVICE_STATE } from '@/domain/records/deviceState';
+import type { Services } from '@/services/Services';
+import type { AppContext } from '@/store/AppContext';
+import { removeAllHealthSamples } from '@/store/healthActions';
+import { selectDeviceState } from '@/store/settings';
+import { removeAllReminders } from '@/sync/removeAllReminders';
+
+import { deleteRecoveryKeys } from './backup/recoveryKeyStorage';
+
+export type DeletionPart = 'reminders' | 'healthSamples' | 'files' | 'recoveryCode';
+
+/**
+ * Erases everything but the cached subscription, and returns the parts that could not be erased:
+ * a failing calendar or health app must not keep the records on the phone. Rejects, leaving the
+ * photos and the recovery code too, when the records cannot be erased.
+ */
+export async function deleteAllData(
+  context: AppContext,
+  { includesHealthSamples }: { includesHealthSamples: boolean },
+): Promise<DeletionPart[]> {
+  const { services, store } = context;
+  const failedParts = new Set<DeletionPart>();
+  const deletePart = (part: DeletionPart, deletion: Promise<void>) =>
+    deletion.catch(() => void failedParts.add(part));
+
+  // These two read the device state, so they precede its erasure.
+  await deletePart('reminders', removeAllReminders(context));
+  if (includesHealthSamples) await deletePart('healthSamples', removeAllHealthSamples(context));
+
+  await store.replaceAll((tables) => ({
+    ...EMPTY_DATASET,
+    deviceState: [{ ...DEFAULT_DEVICE_STATE, entitlement: selectDeviceState(tables).entitlement }],
+  }));
+
+  await deletePart('recoveryCode', deleteRecoveryKeys(services));
+  await deletePart('files', deletePhotoFiles(services));
+  await deletePart('files', services.fileExchange.clearCaches());
+  // replaceAll tolerates a failure to replace the snapshot, which then still holds the records.
+  await deletePart('files', store.refreshSnapshot());
+  return [...failedParts];
+}
+
+async function deletePhotoFiles({ photoFiles }: Services): Promise<void> {
+  const fileNames = await photoFiles.listFileNames();
+  await Promise.all(fileNames.map((fileName) => photoFiles.deletePhoto(fileName)));
+  await photoFiles.deleteTemporaryImages();
+}

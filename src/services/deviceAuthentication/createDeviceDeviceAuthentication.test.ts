@@ -1,0 +1,44 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
+import { createDeviceDeviceAuthentication } from './createDeviceDeviceAuthentication';
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+
+const authenticate = () => createDeviceDeviceAuthentication().authenticate('Unlock Stipple');
+
+beforeEach(() => {
+  jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.SECRET);
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+});
+
+test('allows the device passcode', async () => {
+  expect(await authenticate()).toBe('authenticated');
+  expect(authenticateAsync).toHaveBeenCalledWith({
+    promptMessage: 'Unlock Stipple',
+    disableDeviceFallback: false,
+  });
+});
+
+test('is unavailable when the phone has no passcode', async () => {
+  jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.NONE);
+  expect(await authenticate()).toBe('unavailable');
+});
+
+test.each([
+  ['user_cancel', 'cancelled'],
+  ['system_cancel', 'cancelled'],
+  ['lockout', 'failed'],
+  ['not_available', 'failed'],
+] as const)('maps the error %s to %s', async (error, expected) => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
+  expect(await authenticate()).toBe(expected);
+});
+
+test('fails when the library throws', async () => {
+  jest.mocked(authenticateAsync).mockRejectedValue(new Error('No activity'));
+  expect(await authenticate()).toBe('failed');
+});

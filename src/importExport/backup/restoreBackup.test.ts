@@ -18,7 +18,7 @@ import { getBackupErrorReason } from './BackupError';
 import { confirmRecoveryKey, loadConfirmedRecoveryKey } from './recoveryKeyStorage';
 import { restoreBackup } from './restoreBackup';
 
-const HEALTH_SYNC_ENTRY = { id: 'sample', version: 1 };
+const HEALTH_SYNC_ENTRY = { id: 'sample', type: 'weight', version: 1 } as const;
 
 let backupBytes: Uint8Array;
 beforeAll(async () => {

@@ -1,5 +1,82 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useStore } from 'zustand';
 
+import { useAppContext } from '@/hooks/useAppContext';
+import { AppLockContext } from '@/hooks/useAuthenticate';
+import { useRecords } from '@/hooks/useRecords';
+import { createAppLock } from '@/store/createAppLock';
+import { selectDeviceState } from '@/store/settings';
+
+import { LockScreen } from './LockScreen';
+
+/** Covers `children` while the app is locked. They stay mounted, so open forms keep their input. */
 export function AppLockGate({ children }: PropsWithChildren) {
-  return children;
+  const context = useAppContext();
+  const appLock = useMemo(() => createAppLock(context), [context]);
+  const isEnabled = useRecords((tables) => selectDeviceState(tables).appLock === true);
+  const { isLocked, isForeground, isAuthenticating, hasFailed } = useStore(appLock.state);
+  const isCovered = isEnabled && (isLocked || !isForeground);
+  const { screenPrivacy } = context.services;
+
+  useEffect(() => appLock.start(), [appLock]);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    // The cover below hides the content too, so a failure here needs no handling.
+    screenPrivacy.setProtected(true).catch(() => undefined);
+    return () => void screenPrivacy.setProtected(false).catch(() => undefined);
+  }, [isEnabled, screenPrivacy]);
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    // A notification link can open a form, and focus its input, behind the lock.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [isLocked]);
+
+  return (
+    <AppLockContext value={appLock}>
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        style={[styles.content, isCovered && styles.covered]}
+      >
+        {children}
+      </View>
+      {isCovered && (
+        <WindowOverlay>
+          <LockScreen
+            isLocked={isLocked}
+            isAuthenticating={isAuthenticating}
+            hasFailed={hasFailed}
+            onUnlock={appLock.unlock}
+          />
+        </WindowOverlay>
+      )}
+    </AppLockContext>
+  );
 }
+
+/** Draws above native modals too. On iOS a `Modal` cannot open while another is presented. */
+function WindowOverlay({ children }: PropsWithChildren) {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={() => BackHandler.exitApp()}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // The native overlay appears a frame after this view renders.
+  covered: { opacity: 0, pointerEvents: 'none' },
+});

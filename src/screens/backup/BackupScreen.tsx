@@ -1,3 +1,7 @@
-export function BackupScreen() {
-  return null;
+import type { ScreenProps } from '@/navigation/routeParams';
+
+import { BackupFlow } from './BackupFlow';
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
+  return <BackupFlow onClose={() => navigation.goBack()} />;
 }

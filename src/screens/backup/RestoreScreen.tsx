@@ -1,3 +1,7 @@
-export function RestoreScreen() {
-  return null;
+import type { ScreenProps } from '@/navigation/routeParams';
+
+import { RestoreFlow } from './RestoreFlow';
+
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
+  return <RestoreFlow onClose={() => navigation.goBack()} />;
 }

@@ -1,0 +1,86 @@
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useAction } from '@/components/ui/useAction';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { BACKUP_FILE_TYPE } from '@/importExport/backup/backupContents';
+import type { CreatedBackup } from '@/importExport/backup/createBackup';
+
+import { ContentsCard } from './ContentsCard';
+import { FileRow } from './FileRow';
+import { LeaveGuard } from './LeaveGuard';
+
+interface SaveFileStepProps {
+  backup: CreatedBackup;
+  onSaved: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function SaveFileStep({ backup, onSaved, onClose }: SaveFileStepProps) {
+  const { file, counts, missingPhotoCount } = backup;
+  const { fileExchange } = useServices();
+  const { formatCount } = useFormatter();
+  const confirm = useConfirm();
+
+  const saveFile = useAction(async () => {
+    if ((await fileExchange.saveFile(file.uri)) === 'saved') await onSaved();
+  }, 'Couldn’t save there. Choose another folder, or use Share.');
+
+  const shareFile = useAction(async () => {
+    await fileExchange.shareFile(file.uri, BACKUP_FILE_TYPE);
+    // The share sheet does not report whether the user completed or cancelled it.
+    const isSaved = await confirm({
+      title: 'Is your backup saved?',
+      message: 'Check that the file has arrived where you sent it.',
+      confirmLabel: 'Yes, it’s saved',
+      cancelLabel: 'Not yet',
+    });
+    if (isSaved) await onSaved();
+  }, 'Couldn’t share the file. Try again, or save it to a folder.');
+
+  return (
+    <Screen
+      title="Backup"
+      onBack={onClose}
+      footer={
+        <>
+          <Button
+            label="Save to a folder"
+            icon="folder-outline"
+            loading={saveFile.isPending}
+            disabled={shareFile.isPending}
+            onPress={saveFile.run}
+          />
+          <Button
+            label="Share"
+            icon="share-outline"
+            variant="secondary"
+            disabled={saveFile.isPending}
+            onPress={shareFile.run}
+          />
+        </>
+      }
+    >
+      <ContentsCard
+        overline="One step left"
+        title="Save your backup"
+        caption="It has been checked and it restores. Put it somewhere other than this phone, such as a cloud drive."
+        counts={{ ...counts, photos: counts.photos - missingPhotoCount }}
+      />
+      <FileRow file={file} />
+      {missingPhotoCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(missingPhotoCount, 'photo')} not included`}
+          message="The image is no longer on this phone. Every session is still in the backup."
+        />
+      )}
+      <LeaveGuard
+        title="Leave without saving?"
+        message="This backup isn’t saved anywhere yet, and leaving discards it."
+      />
+    </Screen>
+  );
+}

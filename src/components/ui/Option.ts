@@ -1,3 +1,5 @@
+import type { Tone } from '@/theme/colors';
+
 import type { IconName } from './Icon';
 
 /** One choice of a segmented control, option sheet or select field. */
@@ -6,6 +8,7 @@ export interface Option<Value> {
   label: string;
   caption?: string;
   icon?: IconName;
+  status?: { label: string; tone: Tone };
 }
 
 /** Turns a label table such as `AREA_LABELS` into options, in the table's order. */

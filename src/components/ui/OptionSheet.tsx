@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import type { Option } from './Option';
 import { Sheet } from './Sheet';
+import { StatusChip } from './StatusChip';
 import { Text } from './Text';
 
 /** Above this many options, the list is virtualized and searchable. */
@@ -41,13 +42,18 @@ export function OptionSheet<Value extends string | number | undefined>({
         key={String(option.value)}
         flush
         role="radio"
-        aria-label={option.caption ? `${option.label}, ${option.caption}` : option.label}
+        aria-label={[option.label, option.caption, option.status?.label].filter(Boolean).join(', ')}
         aria-checked={isSelected}
         title={option.label}
         caption={option.caption}
         icon={option.icon}
         chevron={false}
-        trailing={isSelected && <Icon name="checkmark" size={22} color="onAccentContainer" />}
+        trailing={
+          <>
+            {option.status && <StatusChip {...option.status} />}
+            {isSelected && <Icon name="checkmark" size={22} color="onAccentContainer" />}
+          </>
+        }
         onPress={() => {
           playHaptic('selection');
           sheetProps.onClose();

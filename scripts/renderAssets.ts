@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from '../e2e/support/chromium';
 import { BRAND_MARK_DOTS, BRAND_MARK_SIZE } from '../src/components/brandMarkDots';
 
 interface Asset {
@@ -49,10 +50,7 @@ function createHtml({ sizePx, mark, hasBackground }: Asset): string {
 
 async function renderAssets(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  const browser = await chromium.launch({
-    executablePath: '/usr/bin/chromium',
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
-  });
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
     for (const asset of ASSETS) {
       const page = await browser.newPage({

@@ -1,6 +1,7 @@
 import type { Network } from '@/services/network/Network';
 
 export interface FakeNetwork extends Network {
+  getOnline(): boolean;
   setOnline(isOnline: boolean): void;
 }
 
@@ -8,6 +9,7 @@ export function createFakeNetwork(): FakeNetwork {
   let isOnline = true;
   return {
     isOnline: async () => isOnline,
+    getOnline: () => isOnline,
     setOnline(value) {
       isOnline = value;
     },

@@ -1,18 +1,33 @@
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { HealthSyncScreen } from '@/screens/settings/HealthSyncScreen';
+import { LegalScreen } from '@/screens/settings/LegalScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import type { LegalDocumentName } from '@/strings/legalDocuments';
 
 import { Stack } from '../Stack';
 
 export type SettingsRouteParams = {
   Settings: undefined;
+  HealthSync: undefined;
   Paywall: undefined;
+  Legal: { documentName: LegalDocumentName };
 };
 
 export function renderSettingsRoutes() {
   return (
     <Stack.Group>
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="HealthSync" component={HealthSyncScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
     </Stack.Group>
   );
+}
+
+/** Separate from the group above because onboarding links to it too. */
+export function renderLegalRoute() {
+  return <Stack.Screen name="Legal" component={LegalScreen} />;
 }

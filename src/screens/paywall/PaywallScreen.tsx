@@ -1,3 +1,7 @@
-export function PaywallScreen() {
-  return null;
+import type { ScreenProps } from '@/navigation/routeParams';
+
+import { Paywall } from './Paywall';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  return <Paywall onClose={() => navigation.goBack()} />;
 }

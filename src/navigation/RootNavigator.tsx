@@ -18,9 +18,10 @@ import { renderProgressRoutes } from './routes/progressRoutes';
 import { renderReminderRoutes } from './routes/reminderRoutes';
 import { renderRoutineRoutes } from './routes/routineRoutes';
 import { renderSessionRoutes } from './routes/sessionRoutes';
-import { renderSettingsRoutes } from './routes/settingsRoutes';
+import { renderLegalRoute, renderSettingsRoutes } from './routes/settingsRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
+import { useHealthPrivacyNavigation } from './useHealthPrivacyNavigation';
 
 function selectIsOnboarded(tables: Tables): boolean {
   return (
@@ -50,6 +51,7 @@ export function RootNavigator() {
 function RootStack() {
   const isOnboarded = useRecords(selectIsOnboarded);
   const animation = useReducedMotion() ? 'fade' : 'default';
+  useHealthPrivacyNavigation();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {isOnboarded ? (
@@ -71,6 +73,7 @@ function RootStack() {
           <Stack.Screen name="Restore" component={RestoreScreen} navigationKey="onboarding" />
         </>
       )}
+      {renderLegalRoute()}
     </Stack.Navigator>
   );
 }

@@ -19,6 +19,7 @@ test('log', async ({ app, page, capture }) => {
   await app.press('Close');
 
   await page.getByRole('searchbox').fill('missed');
+  await capture('log-missed');
   await page
     .getByRole('button', { name: /, Missed, / })
     .first()

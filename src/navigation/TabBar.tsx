@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { playHaptic } from '@/components/ui/haptics';
@@ -7,6 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useBottomInset } from '@/components/ui/useTabBarInset';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/ThemeProvider';
 import { RADIUS, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/theme/tokens';
 
 import type { TabParams } from './routeParams';
@@ -26,50 +28,67 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const bottom = useBottomInset();
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const isActive = index === state.index;
-        const icons = TAB_ICONS[route.name as keyof TabParams];
-        const color = isActive ? 'text' : 'secondaryText';
+    <>
+      <ContentFade height={bottom + TAB_BAR_HEIGHT} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const isActive = index === state.index;
+          const icons = TAB_ICONS[route.name as keyof TabParams];
+          const color = isActive ? 'text' : 'secondaryText';
 
-        function selectTab() {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (isActive || event.defaultPrevented) return;
-          playHaptic('selection');
-          navigation.navigate(route.name, route.params);
-        }
+          function selectTab() {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (isActive || event.defaultPrevented) return;
+            playHaptic('selection');
+            navigation.navigate(route.name, route.params);
+          }
 
-        return (
-          <PressableScale
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isActive}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <Icon name={isActive ? icons.active : icons.inactive} size={22} color={color} />
-            <Text
-              variant="badge"
-              color={color}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              style={styles.label}
+          return (
+            <PressableScale
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isActive}
+              onPress={selectTab}
+              style={styles.tab}
             >
-              {route.name}
-            </Text>
-            <View style={[styles.dot, isActive && styles.activeDot]} />
-          </PressableScale>
-        );
-      })}
-    </View>
+              <Icon name={isActive ? icons.active : icons.inactive} size={22} color={color} />
+              <Text
+                variant="badge"
+                color={color}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                style={styles.label}
+              >
+                {route.name}
+              </Text>
+              <View style={[styles.dot, isActive && styles.activeDot]} />
+            </PressableScale>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+/** Fades out the content that scrolls behind the bar and the home indicator. */
+function ContentFade({ height }: { height: number }) {
+  const styles = useStyles();
+  const color = useTheme().colors.backgroundGradientEnd;
+  return (
+    <LinearGradient
+      colors={[`${color}00`, color]}
+      locations={[0, 0.6]}
+      style={[styles.fade, { height }]}
+    />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SPACING.lg,

@@ -49,7 +49,7 @@ test('a search hides the sessions that do not match', async () => {
   await typeText('Search the log', 'harbour');
 
   expect(queryRow(/^Muscle relaxant/)).toBeOnTheScreen();
-  expect(queryRow(/^BPC-157/)).toBeNull();
+  expect(queryRow(/^BPC-157, 250 mcg/)).toBeNull();
 });
 
 test.each([
@@ -62,7 +62,7 @@ test.each([
   await press(new RegExp(`^${filterName} filter`));
   await press(optionName, 'radio');
 
-  expect(queryRow(/^BPC-157/)).toBeOnTheScreen();
+  expect(queryRow(/^BPC-157, 250 mcg/)).toBeOnTheScreen();
   expect(queryRow(/^Muscle relaxant/)).toBeNull();
 });
 
@@ -72,7 +72,7 @@ test('clearing a search without matches lists the sessions again', async () => {
 
   await press('Clear filters');
 
-  expect(queryRow(/^BPC-157/)).toBeOnTheScreen();
+  expect(queryRow(/^BPC-157, 250 mcg/)).toBeOnTheScreen();
 });
 
 describe('a missed item', () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+
+/** Above this text size, the value moves below the title so that neither breaks mid-word. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.4;
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -17,9 +20,11 @@ interface ListRowProps extends AccessibilityProps {
   value?: string;
   /** Static content before `value`, such as a `StatusChip`. */
   trailing?: ReactNode;
+  /** Shows the row's own state at its end, such as a checkmark. */
+  indicator?: ReactNode;
   /** A control beside the row's own press target, such as a `Checkbox`. */
   action?: ReactNode;
-  /** Defaults to true for a pressable row without `value`, `trailing` or `action`. */
+  /** Defaults to true for a pressable row with nothing else at its end. */
   chevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
@@ -35,15 +40,32 @@ export function ListRow({
   leading,
   value,
   trailing,
+  indicator,
   action,
   onPress,
-  chevron = Boolean(onPress) && !value && !trailing && !action,
+  chevron = Boolean(onPress) && !value && !trailing && !indicator && !action,
   destructive,
   disabled,
   flush,
   ...accessibilityProps
 }: ListRowProps) {
   const style = [styles.row, flush && styles.flush, Boolean(action) && styles.beforeAction];
+  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const details = (
+    <>
+      {trailing}
+      {value ? (
+        <Text
+          variant="rowTitle"
+          align={isStacked ? 'left' : 'right'}
+          tabular
+          style={!isStacked && styles.value}
+        >
+          {value}
+        </Text>
+      ) : null}
+    </>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={destructive ? 'error' : 'accent'} />)}
@@ -52,13 +74,10 @@ export function ListRow({
           {title}
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
+        {isStacked && <View style={styles.stackedDetails}>{details}</View>}
       </View>
-      {trailing}
-      {value ? (
-        <Text variant="rowTitle" align="right" tabular style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isStacked && details}
+      {indicator}
       {chevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>
   );
@@ -100,5 +119,6 @@ const styles = StyleSheet.create({
   withAction: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
   flushAction: { paddingRight: 0 },
   labels: { flex: 1, gap: 1 },
+  stackedDetails: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   value: { maxWidth: '55%' },
 });

@@ -48,12 +48,8 @@ export function OptionSheet<Value extends string | number | undefined>({
         caption={option.caption}
         icon={option.icon}
         chevron={false}
-        trailing={
-          <>
-            {option.status && <StatusChip {...option.status} />}
-            {isSelected && <Icon name="checkmark" size={22} color="onAccentContainer" />}
-          </>
-        }
+        trailing={option.status && <StatusChip {...option.status} />}
+        indicator={isSelected && <Icon name="checkmark" size={22} color="onAccentContainer" />}
         onPress={() => {
           playHaptic('selection');
           sheetProps.onClose();

@@ -27,7 +27,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       aria-checked={value}
       accessibilityHint={rowProps.caption}
       onPress={() => onChange(!value)}
-      trailing={
+      indicator={
         <View style={[styles.track, value && styles.checkedTrack]}>
           <View style={styles.thumb} />
         </View>

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
   titles: { flex: 1, gap: 2 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, gap: SPACING.md },

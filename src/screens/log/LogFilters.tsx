@@ -32,27 +32,29 @@ function createTreatmentOptions(tables: Tables): Option<string>[] {
   ].map((type) => ({ value: type.id, label: type.name, icon: CATEGORY_ICONS[type.category] }));
 }
 
-/** Each name, followed by its single vials where there are several to tell apart. */
+/** Every name, then the single vials that share a name with another. */
 function createProductOptions(tables: Tables, formatter: Formatter): ProductOption[] {
-  return selectProductNames(tables).flatMap((productName) => {
-    const nameOption = {
-      value: `name:${productName}`,
-      label: productName,
-      filter: { productName },
-    };
-    const vials = tables.vials.records.filter((vial) => vial.productName === productName);
-    if (vials.length < 2) return [nameOption];
-    const vialOptions = vials.reverse().map((vial) => ({
-      value: `vial:${vial.id}`,
+  const vials = tables.vials.records;
+  const countVials = (name: string) => vials.filter((vial) => vial.productName === name).length;
+  const nameOptions = selectProductNames(tables).map((productName) => ({
+    value: `name:${productName}`,
+    label: productName,
+    caption: countVials(productName) > 1 ? `All ${countVials(productName)} vials` : undefined,
+    filter: { productName },
+  }));
+  const vialOptions = vials
+    .filter((vial) => countVials(vial.productName) > 1)
+    .reverse()
+    .map(({ id, productName, createdAt, batch }) => ({
+      value: `vial:${id}`,
       label: productName,
       caption: joinCaption(
-        `Vial added ${formatter.formatDate(toLocalDate(vial.createdAt))}`,
-        vial.batch && `batch ${vial.batch}`,
+        `Vial added ${formatter.formatDate(toLocalDate(createdAt))}`,
+        batch && `batch ${batch}`,
       ),
-      filter: { productName, vialId: vial.id },
+      filter: { productName, vialId: id },
     }));
-    return [{ ...nameOption, caption: 'All vials' }, ...vialOptions];
-  });
+  return [...nameOptions, ...vialOptions];
 }
 
 interface FilterChipProps<Choice extends Option<string>> {

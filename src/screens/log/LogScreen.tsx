@@ -87,6 +87,6 @@ export function LogScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm, gap: 6 },
+  controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md, gap: 6 },
   noMatch: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
 });

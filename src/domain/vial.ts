@@ -21,9 +21,13 @@ export interface VialState {
 /** A balance within this fraction of the full amount is the residue of repeating decimals. */
 const ZERO_BALANCE_TOLERANCE = 1e-12;
 
-export function getVialContents(
-  vial: Pick<Vial, 'kind' | 'amount' | 'amountUnit' | 'components' | 'diluentMl' | 'fillVolumeMl'>,
-): VialContents {
+/** The fields of a vial that decide its contents. */
+export type VialQuantities = Pick<
+  Vial,
+  'kind' | 'amount' | 'amountUnit' | 'components' | 'diluentMl' | 'fillVolumeMl'
+>;
+
+export function getVialContents(vial: VialQuantities): VialContents {
   const { kind, amount, amountUnit, components } = vial;
   const volumeMl = { powder: vial.diluentMl, premixed: vial.fillVolumeMl, volume: amount }[kind];
   return { amount, amountUnit, volumeMl, components };
@@ -84,6 +88,11 @@ export function getVialState(
     useByDate,
     isExpired: useByDate !== undefined && today > useByDate,
   };
+}
+
+/** Neither empty nor discarded. An expired vial is available after a confirmation. */
+export function isVialAvailable({ status }: VialState): boolean {
+  return status === 'sealed' || status === 'active';
 }
 
 /** A sealed vial of the same product, without the batch, dates and history of `vial`. */

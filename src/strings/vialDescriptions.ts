@@ -1,6 +1,11 @@
 import { calculateConcentration } from '@/domain/dose';
 import type { Vial } from '@/domain/records/vial';
-import { getVialContents, type VialState, type VialStatus } from '@/domain/vial';
+import {
+  getVialContents,
+  type VialQuantities,
+  type VialState,
+  type VialStatus,
+} from '@/domain/vial';
 
 import type { Formatter } from './createFormatter';
 import { describeConcentration } from './doseDescriptions';
@@ -13,7 +18,7 @@ export const VIAL_STATUS_LABELS: Record<VialStatus, string> = {
 };
 
 /** The concentration (`2.5 mg/mL`), or the amount (`5 mg`) of a vial that has none. */
-export function describeVialStrength(vial: Vial, formatter: Formatter): string {
+export function describeVialStrength(vial: VialQuantities, formatter: Formatter): string {
   const concentration = calculateConcentration(getVialContents(vial));
   if (!concentration) return formatter.formatDose(vial.amount, vial.amountUnit);
   const text = describeConcentration(concentration, formatter);

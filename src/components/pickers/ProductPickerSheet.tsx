@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { getProductIcon } from '@/components/productCategories';
 import { Button } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -17,7 +18,7 @@ export function ProductPickerSheet(props: PickerSheetProps<string | undefined>) 
     value: id,
     label: name,
     caption: joinCaption(brand, category),
-    icon: 'cube-outline',
+    icon: getProductIcon(category),
   }));
 
   return (

@@ -6,7 +6,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useConfirm } from '@/components/ui/useConfirm';
 import type { LocalDate } from '@/domain/records/fields';
 import type { Vial } from '@/domain/records/vial';
-import type { VialState } from '@/domain/vial';
+import { isVialAvailable, type VialState } from '@/domain/vial';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
@@ -59,9 +59,7 @@ export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetPro
 
   const entries = tables.vials.records
     .map((vial) => ({ vial, state: selectVialState(tables, vial, date ?? today) }))
-    .filter(
-      ({ vial, state }) => ['active', 'sealed'].includes(state.status) || vial.id === props.value,
-    )
+    .filter(({ vial, state }) => isVialAvailable(state) || vial.id === props.value)
     .sort(
       (first, second) =>
         Number(first.state.status === 'sealed') - Number(second.state.status === 'sealed'),

@@ -19,12 +19,14 @@ export const TREATMENT_CATEGORIES = [
 ] as const;
 export type TreatmentCategory = (typeof TREATMENT_CATEGORIES)[number];
 
+export const MAX_INTERVAL_DAYS = 3650;
+
 export const treatmentTypeSchema = z.object({
   id: idSchema,
   name: nameSchema,
   category: z.enum(TREATMENT_CATEGORIES),
   /** 0 disables the over-treatment warning. */
-  minIntervalDays: z.number().int().min(0).max(3650),
+  minIntervalDays: z.number().int().min(0).max(MAX_INTERVAL_DAYS),
   usesSiteMap: z.boolean(),
   builtin: z.boolean(),
   /** Hidden from pickers. Sessions and steps keep referencing the type. */

@@ -10,7 +10,9 @@ import {
   timestampSchema,
 } from './fields';
 
-export const VIAL_KINDS = ['powder', 'premixed', 'volume'] as const;
+export const MAX_BLEND_COMPONENT_COUNT = 10;
+
+const VIAL_KINDS = ['powder', 'premixed', 'volume'] as const;
 export type VialKind = (typeof VIAL_KINDS)[number];
 
 /** `amount` is in the vial's `amountUnit`. */
@@ -30,7 +32,7 @@ export const vialContentsSchema = z.object({
   amountUnit: z.enum(AMOUNT_UNITS),
   /** Absent for a powder that has no diluent yet. */
   volumeMl: positiveNumberSchema.optional(),
-  components: z.array(blendComponentSchema).max(10).optional(),
+  components: z.array(blendComponentSchema).max(MAX_BLEND_COMPONENT_COUNT).optional(),
 });
 export type VialContents = z.infer<typeof vialContentsSchema>;
 
@@ -57,7 +59,7 @@ export const vialSchema = z.object({
   /** Total content of a full vial. For a blend, the sum of its components. */
   amount: positiveNumberSchema,
   amountUnit: z.enum(AMOUNT_UNITS),
-  components: z.array(blendComponentSchema).max(10).optional(),
+  components: z.array(blendComponentSchema).max(MAX_BLEND_COMPONENT_COUNT).optional(),
   /** Powder only. */
   diluentMl: positiveNumberSchema.optional(),
   reconstitutedAt: localDateSchema.optional(),

@@ -14,7 +14,7 @@ export interface InventoryEntry {
   runway?: Runway;
 }
 
-interface Inventory {
+export interface Inventory {
   /** Opened vials and any vial that a step draws from, the shortest runway first. */
   inUse: InventoryEntry[];
   sealed: InventoryEntry[];
@@ -27,12 +27,15 @@ function getSection({ state, runway }: InventoryEntry): keyof Inventory {
   return state.status === 'sealed' ? 'sealed' : 'finished';
 }
 
+export function selectInventoryEntry(tables: Tables, vial: Vial, now: Timestamp): InventoryEntry {
+  const state = selectVialState(tables, vial, toLocalDate(now));
+  return { vial, state, runway: selectVialRunway(tables, vial, now) };
+}
+
 export function selectInventory(tables: Tables, now: Timestamp): Inventory {
-  const today = toLocalDate(now);
   const inventory: Inventory = { inUse: [], sealed: [], finished: [] };
   for (const vial of tables.vials.records) {
-    const state = selectVialState(tables, vial, today);
-    const entry = { vial, state, runway: selectVialRunway(tables, vial, now) };
+    const entry = selectInventoryEntry(tables, vial, now);
     inventory[getSection(entry)].push(entry);
   }
   const getDays = ({ runway }: InventoryEntry) => runway?.days ?? Number.MAX_SAFE_INTEGER;

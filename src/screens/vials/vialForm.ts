@@ -1,3 +1,4 @@
+import type { Control } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { validateDecimalText, type DecimalRules } from '@/components/form/decimalSchemas';
@@ -6,7 +7,7 @@ import { formatDecimalInput, type DecimalSeparator } from '@/domain/decimalInput
 import { toSubstanceKey } from '@/domain/dose';
 import { MAX_NAME_LENGTH, type AmountUnit, type LocalDate } from '@/domain/records/fields';
 import type { Vial, VialContents, VialKind } from '@/domain/records/vial';
-import { getVialContents } from '@/domain/vial';
+import { getVialContents, type VialQuantities } from '@/domain/vial';
 import type { SubstanceRecord } from '@/services/substanceLookup/SubstanceLookup';
 import type { VialInput } from '@/store/vialActions';
 
@@ -17,7 +18,8 @@ export interface VialFormValues {
   components: { substance: string; amount: string }[];
   amountUnit: AmountUnit;
   diluentMl: string;
-  reconstitutedAt: LocalDate | null;
+  /** Dates are the empty string when not set. */
+  reconstitutedAt: LocalDate;
   /** The volume that the label states the strength for: 0.5 in "2.5 mg/0.5 mL". */
   labelVolumeMl: string;
   /** Premixed and by volume. */
@@ -25,12 +27,14 @@ export interface VialFormValues {
   openingAmount: string;
   vendor: string;
   batch: string;
-  expiry: LocalDate | null;
+  expiry: LocalDate;
   discardAfterDays: string;
   reorderDays: string;
   notes: string;
   substanceRecord: SubstanceRecord | null;
 }
+
+export type VialFormControl = Control<VialFormValues, unknown, VialInput>;
 
 const DEFAULT_REORDER_DAYS = 7;
 const AMOUNT_RULES: DecimalRules = { min: 0.0001, max: 10_000_000 };
@@ -70,13 +74,13 @@ export function createVialFormValues(
       : [{ substance: '', amount: '' }],
     amountUnit: amountUnit === 'mL' ? 'mg' : amountUnit,
     diluentMl: toText(vial?.diluentMl),
-    reconstitutedAt: vial?.diluentMl ? (vial.reconstitutedAt ?? null) : defaults.today,
+    reconstitutedAt: vial?.diluentMl ? (vial.reconstitutedAt ?? '') : defaults.today,
     labelVolumeMl: toText(labelVolumeMl),
     fillVolumeMl: toText(isByVolume ? vial.amount : fillVolumeMl),
     openingAmount: '',
     vendor: vial?.vendor ?? '',
     batch: vial?.batch ?? '',
-    expiry: vial?.expiry ?? null,
+    expiry: vial?.expiry ?? '',
     discardAfterDays: toText(vial?.discardAfterDays),
     reorderDays: toText(vial?.reorderDays ?? DEFAULT_REORDER_DAYS),
     notes: vial?.notes ?? '',
@@ -107,7 +111,7 @@ type FieldReader = ReturnType<typeof createFieldReader>;
 function readQuantities(
   values: VialFormValues,
   { readNumber, readOptionalNumber }: FieldReader,
-): Parameters<typeof getVialContents>[0] {
+): VialQuantities {
   const { kind, amountUnit } = values;
   if (kind === 'volume') {
     const amount = readNumber('fillVolumeMl', values.fillVolumeMl, VOLUME_RULES);
@@ -183,7 +187,7 @@ function readVialInput(values: VialFormValues, today: LocalDate, reader: FieldRe
     }),
     vendor: values.vendor.trim() || undefined,
     batch: values.batch.trim() || undefined,
-    expiry: values.expiry ?? undefined,
+    expiry: values.expiry || undefined,
     discardAfterDays: readOptionalNumber('discardAfterDays', values.discardAfterDays, {
       isInteger: true,
       min: 1,

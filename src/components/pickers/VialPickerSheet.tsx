@@ -41,9 +41,9 @@ function createOption(
         ? describeVialSupply(vial, state, formatter)
         : VIAL_STATUS_LABELS[state.status],
       vial.batch && `batch ${vial.batch}`,
-      state.isExpired && 'Expired',
     ),
     icon: 'vial',
+    status: state.isExpired ? { label: 'Expired', tone: 'error' } : undefined,
   };
 }
 

@@ -50,9 +50,10 @@ export function AdjustmentSheet({ onClose, ...entry }: InventoryEntry & { onClos
   const { vial, state } = entry;
   const context = useAppContext();
   const formatter = useFormatter();
-  const { control, handleSubmit } = useForm({
+  const schema = createAdjustmentSchema(entry, formatter);
+  const { control, handleSubmit } = useForm<z.input<typeof schema>, unknown, AdjustmentInput>({
     defaultValues: { kind: 'correction', quantity: '', measure: 'amount', note: '' },
-    resolver: zodResolver(createAdjustmentSchema(entry, formatter)),
+    resolver: zodResolver(schema),
   });
   const [kind, measure] = useWatch({ control, name: ['kind', 'measure'] });
   const hasConcentration = vial.kind !== 'volume' && getVialContents(vial).volumeMl !== undefined;

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SitePreview } from '@/components/siteMap/SitePreview';
+import { Button } from '@/components/ui/Button';
+import { HighlightCard } from '@/components/ui/HighlightCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useItemActions } from '@/hooks/useItemActions';
+import { useLeastRecentSite } from '@/hooks/useLeastRecentSite';
+import { useNow } from '@/hooks/useNow';
+import type { AgendaEntry } from '@/store/agendaSelectors';
+import { SPACING } from '@/theme/tokens';
+
+import { describeStepProgress, describeTiming } from './agendaText';
+import { ItemDose, ItemDoseWarnings } from './ItemDose';
+import { ItemSheet } from './ItemSheet';
+
+const PREVIEW_WIDTH = 64;
+const PREVIEW_HEIGHT = 100;
+/** In a narrower window, or with large text, the dose needs the full width of the card. */
+const MIN_WIDTH_FOR_PREVIEW = 360;
+
+export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
+  const { item, details, status } = entry;
+  const now = useNow();
+  const formatter = useFormatter();
+  const actions = useItemActions();
+  const site = useLeastRecentSite(item.treatmentTypeId);
+  const { width, fontScale } = useWindowDimensions();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const stepProgress = describeStepProgress(entry);
+  const logLabel = details.sessionDefaults.dose === undefined ? 'Log session' : 'Log dose';
+
+  return (
+    <>
+      <HighlightCard>
+        <View style={styles.summary}>
+          <View style={styles.labels}>
+            <Text
+              variant="overline"
+              color={status === 'overdue' ? 'onWarningContainer' : 'onAccentContainer'}
+            >
+              {describeTiming(entry, now, formatter)}
+            </Text>
+            <Text role="heading" variant="cardTitle">
+              {item.title}
+            </Text>
+            <ItemDose entry={entry} />
+            {stepProgress ? <Text variant="caption">{stepProgress}</Text> : null}
+            {site && <Text variant="caption">{site.description}</Text>}
+          </View>
+          {site && width / fontScale >= MIN_WIDTH_FOR_PREVIEW && (
+            <View style={styles.preview}>
+              <SitePreview point={site.point} width={PREVIEW_WIDTH} height={PREVIEW_HEIGHT} />
+            </View>
+          )}
+        </View>
+        <ItemDoseWarnings entry={entry} />
+        <View style={styles.actions}>
+          <Button
+            label={logLabel}
+            aria-label={`${logLabel}, ${item.title}`}
+            style={styles.logButton}
+            onPress={() => actions.openForm(item)}
+          />
+          <Button
+            variant="plain"
+            label="Skip"
+            aria-label={`Skip ${item.title}`}
+            style={styles.skipButton}
+            onPress={() => actions.skip([item])}
+          />
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label={`More options for ${item.title}`}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        </View>
+      </HighlightCard>
+      {isSheetVisible && <ItemSheet entry={entry} onClose={() => setIsSheetVisible(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row' },
+  labels: { flex: 1, gap: 5 },
+  preview: { marginRight: -SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: SPACING.sm,
+    marginRight: -SPACING.sm,
+  },
+  logButton: { flexGrow: 1, marginRight: SPACING.sm },
+  skipButton: { paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { StatusChip } from '@/components/ui/StatusChip';
+import type { AgendaStatus } from '@/store/agendaSelectors';
+import { joinCaption } from '@/strings/createFormatter';
+
+import { STATUS_CHIPS } from './agendaText';
+
+/** In a narrower window, or with large text, the icon gives its room to the title. */
+const MIN_WIDTH_FOR_ICON = 350;
+/** Below this, the status moves from its chip into the caption as well. */
+const MIN_WIDTH_FOR_CHIP = 280;
+
+interface StatusRowProps {
+  leading: ReactNode;
+  title: string;
+  caption: string;
+  status: AgendaStatus;
+  action?: ReactNode;
+  chevron?: boolean;
+  onPress: () => void;
+}
+
+export function StatusRow({ leading, caption, status, ...rowProps }: StatusRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const chip = STATUS_CHIPS[status];
+  const showsChip = width / fontScale >= MIN_WIDTH_FOR_CHIP;
+  return (
+    <ListRow
+      {...rowProps}
+      aria-label={`${rowProps.title}, ${caption}, ${chip.label}`}
+      leading={width / fontScale >= MIN_WIDTH_FOR_ICON ? leading : undefined}
+      caption={showsChip ? caption : joinCaption(chip.label, caption)}
+      trailing={showsChip && <StatusChip {...chip} />}
+    />
+  );
+}

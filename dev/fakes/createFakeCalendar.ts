@@ -15,6 +15,7 @@ export interface FakeCalendar extends Calendar {
   /** The events of every calendar, soonest first. */
   getAllEvents(): CalendarEvent[];
   setCalendars(calendars: WritableCalendar[]): void;
+  getPermissionState(): PermissionState;
   setPermission(permission: PermissionState): void;
   /** The user's answer to the next permission dialog. */
   setPermissionAnswer(answer: 'granted' | 'denied'): void;
@@ -85,6 +86,7 @@ export function createFakeCalendar(): FakeCalendar {
     setCalendars(value) {
       calendars = value;
     },
+    getPermissionState: () => permission,
     setPermission(value) {
       permission = value;
     },

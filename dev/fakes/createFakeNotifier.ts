@@ -8,6 +8,7 @@ const IOS_PENDING_LIMIT = 64;
 export interface FakeNotifier extends Notifier {
   /** Every `schedule` and `cancel` call, oldest first. */
   calls: { method: 'schedule' | 'cancel'; id: string }[];
+  getPermissionState(): PermissionState;
   setPermission(permission: PermissionState): void;
   /** The user's answer to the next permission dialog. */
   setPermissionAnswer(answer: 'granted' | 'denied'): void;
@@ -72,6 +73,7 @@ export function createFakeNotifier(): FakeNotifier {
     },
 
     calls,
+    getPermissionState: () => permission,
     setPermission(value) {
       permission = value;
     },

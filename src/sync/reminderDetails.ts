@@ -1,14 +1,15 @@
-import { formatDecimalInput } from '@/domain/decimalInput';
 import type { DescribeItems } from '@/domain/reminders/reminderGroup';
 import type { Services } from '@/services/Services';
 import { selectItemDetails } from '@/store/scheduleSelectors';
 import { selectSettings } from '@/store/settings';
 import type { Tables } from '@/store/tables';
+import { createFormatter } from '@/strings/createFormatter';
+import { describeDose } from '@/strings/doseDescriptions';
 
 /** `undefined` unless the user allows names and doses on the lock screen and in the calendar. */
 export function createItemDescriber(services: Services, tables: Tables): DescribeItems | undefined {
   if (!selectSettings(tables).showsReminderDetails) return undefined;
-  const { decimalSeparator } = services.locale.getPreferences();
+  const formatter = createFormatter(services.locale.getPreferences());
   return (items) => {
     const steps = items
       .map((item) => selectItemDetails(tables, item))
@@ -16,11 +17,7 @@ export function createItemDescriber(services: Services, tables: Tables): Describ
     return {
       title: steps[0]?.routine?.name ?? 'Routine',
       body: steps
-        .map(({ title, dose }) =>
-          dose
-            ? `${title} (${formatDecimalInput(dose.amount, decimalSeparator)} ${dose.unit})`
-            : title,
-        )
+        .map(({ title, dose }) => (dose ? `${title} (${describeDose(dose, formatter)})` : title))
         .join(', '),
     };
   };

@@ -35,7 +35,7 @@ export function useReminderNavigation(): void {
 
   /** Leaves a pushed screen in front, because it can hold unsaved input. */
   function showToday(): void {
-    if (navigation?.getRootState().routes.length !== 1) return;
+    if (navigation?.getRootState()?.routes.length !== 1) return;
     navigation.navigate('Tabs', { screen: 'Today' });
   }
 

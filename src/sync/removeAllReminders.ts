@@ -21,7 +21,7 @@ async function removeCalendarEvents(context: AppContext): Promise<void> {
   const { calendarSyncScope: scope } = selectDeviceState(context.store.getState());
   if (!scope) return;
   await disableCalendarSync(context);
-  if ((await calendar.getPermission()) !== 'granted') return;
+  // Rejects without calendar access, so that the caller can report the remaining events.
   for (const event of await calendar.getEvents(scope.calendarIds, scope.startAt, scope.endAt)) {
     if (parseItemReference(event.notes) !== undefined) await calendar.deleteEvent(event.id);
   }

@@ -15,6 +15,8 @@ import {
 } from '@/domain/zoomTransform';
 
 const DOUBLE_TAP_SCALE = 3;
+/** From this scale up, a double tap zooms out. */
+const DOUBLE_TAP_RESET_SCALE = 2;
 const DOUBLE_TAP_INTERVAL_MS = 300;
 const DOUBLE_TAP_DISTANCE = 20;
 const ZOOM_DURATION_MS = 240;
@@ -26,17 +28,23 @@ interface ZoomOptions {
   /** The size of the centred content at scale 1. Defaults to `viewportSize`. */
   contentSize?: Size;
   maxScale: number;
+  initialTransform?: ZoomTransform;
 }
 
 export type Zoom = ReturnType<typeof useZoom>;
 
 /** Zoom state. Apply `animatedStyle` to an `Animated.View` that fills the viewport. */
-export function useZoom({ viewportSize, contentSize = viewportSize, maxScale }: ZoomOptions) {
-  const scale = useSharedValue(1);
-  const translateX = useSharedValue(0);
-  const translateY = useSharedValue(0);
+export function useZoom({
+  viewportSize,
+  contentSize = viewportSize,
+  maxScale,
+  initialTransform = IDENTITY_TRANSFORM,
+}: ZoomOptions) {
+  const scale = useSharedValue(initialTransform.scale);
+  const translateX = useSharedValue(initialTransform.translateX);
+  const translateY = useSharedValue(initialTransform.translateY);
   const isPanLocked = useSharedValue(false);
-  const [settledTransform, setSettledTransform] = useState(IDENTITY_TRANSFORM);
+  const [settledTransform, setSettledTransform] = useState(initialTransform);
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
@@ -165,7 +173,7 @@ export function useZoomGesture(
         Math.hypot(x - previous.x, y - previous.y) <= DOUBLE_TAP_DISTANCE;
       previousTap.set(isDoubleTap ? null : { x, y, timeMs });
       if (isDoubleTap) {
-        zoomTo(getTransform().scale > 1 ? 1 : DOUBLE_TAP_SCALE, { x, y });
+        zoomTo(getTransform().scale < DOUBLE_TAP_RESET_SCALE ? DOUBLE_TAP_SCALE : 1, { x, y });
         if (onDoubleTap) scheduleOnRN(onDoubleTap);
       } else if (onTap) {
         scheduleOnRN(onTap, getContentPosition({ x, y }));

@@ -1,9 +1,11 @@
 import { DAY_MS, toEpochDay } from '@/domain/localDate';
-import { findLeastRecentSite } from '@/domain/map/leastRecentSite';
+import { findLeastRecentSite, getLatestPointsBySite } from '@/domain/map/leastRecentSite';
 import { listRecoveringPoints, type RecoveringPoint } from '@/domain/map/overTreatment';
+import { getSite, getSiteKey } from '@/domain/map/sites';
 import { listTreatedPoints, type TreatedPoint } from '@/domain/map/treatedPoints';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
+import type { SitePosition } from '@/domain/records/sitePoint';
 
 import { SESSIONS_BY_TREATMENT_TYPE } from './sessionIndexes';
 import type { Tables } from './tables';
@@ -95,4 +97,24 @@ export function selectLeastRecentSite(
     .filter((session) => session.occurredAt >= startTime)
     .filter(createEarlierSessionFilter(context));
   return findLeastRecentSite(listTreatedPoints(rotationSessions, context.occurredAt));
+}
+
+/** The latest point of any treatment in each site during the year before the session, by site key. */
+export function selectLatestPointsBySite(
+  sessions: Tables['sessions'],
+  context: SiteContext,
+): Map<string, TreatedPoint> {
+  const earlierSessions = selectSessionsAround(sessions, context.occurredAt, 365).filter(
+    createEarlierSessionFilter(context),
+  );
+  return getLatestPointsBySite(listTreatedPoints(earlierSessions, context.occurredAt));
+}
+
+/** Days between the session and the previous use of the site at `position`, if within a year. */
+export function selectSiteAge(
+  sessions: Tables['sessions'],
+  context: SiteContext,
+  position: SitePosition,
+): number | undefined {
+  return selectLatestPointsBySite(sessions, context).get(getSiteKey(getSite(position)))?.ageDays;
 }

@@ -39,7 +39,10 @@ describe('a tap', () => {
   test('on a point selects it', () => {
     const draft = createDraft([buildPoint()]);
     draft.applyTap({ ...RIGHT_FOREHEAD, x: 0.61 }, RADIUS);
-    expect(draft.store.getState()).toMatchObject({ points: [buildPoint()], selectedIds: ['point'] });
+    expect(draft.store.getState()).toMatchObject({
+      points: [buildPoint()],
+      selectedIds: ['point'],
+    });
   });
 
   test('offers the previous dose', () => {
@@ -173,4 +176,24 @@ test('a repeated pattern gets new point IDs', () => {
   const draft = createDraft();
   draft.addPattern([buildPoint({ dose: 2 })]);
   expect(draft.getPoints()).toEqual([buildPoint({ id: 'id-1', dose: 2 })]);
+});
+
+test('an invalid dose clears the earlier dose', () => {
+  const draft = createDraft([buildPoint({ dose: 4 })]);
+  draft.selectPoint('point');
+  draft.setSelectedDose('invalid');
+  expect(draft.getPoints()).toEqual([buildPoint()]);
+});
+
+test('a tap does not leave an invalid dose behind', () => {
+  const draft = createDraft([buildPoint()]);
+  draft.selectPoint('point');
+  draft.setSelectedDose('invalid');
+  expect(draft.applyTap(LEFT_CHEEK, RADIUS)).toBe('invalid_dose');
+});
+
+test('a blank label restores the default label', () => {
+  const draft = createDraft([buildPoint({ label: 'Old scar' })]);
+  draft.setPointLabel('point', ' ');
+  expect(draft.getPoints()).toEqual([buildPoint()]);
 });

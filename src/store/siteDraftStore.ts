@@ -30,11 +30,16 @@ export interface SiteDraft {
   isZoneMode: boolean;
   /** New points take this dose without a prompt. */
   fixedDose: number | undefined;
-  /** Further changes to the selected dose belong to the latest undo step. */
-  isTypingDose: boolean;
+  /** The text typed into the prompt. All changes to it form one undo step. */
+  doseInputStatus: 'untouched' | 'valid' | 'invalid';
 }
 
-export type DraftEditResult = 'changed' | 'selected' | 'outside_figure' | 'limit_reached';
+export type DraftEditResult =
+  'changed' | 'selected' | 'outside_figure' | 'limit_reached' | 'invalid_dose';
+
+function createSelection(selectedIds: string[] = []) {
+  return { selectedIds, doseInputStatus: 'untouched' as const };
+}
 
 /** `point`, followed by its mirror image if mirroring is on and both have the same dose. */
 function getLinkedPoints({ points, isMirrored }: SiteDraft, point: SitePoint): SitePoint[] {
@@ -52,18 +57,17 @@ export function createSiteDraftStore(
   const store = createStore<SiteDraft>(() => ({
     ...initialDraft,
     history: [],
-    selectedIds: [],
+    ...createSelection(),
     isMirrored: false,
     fixedDose: undefined,
-    isTypingDose: false,
   }));
   const { getState, setState } = store;
   let draftBeforeTap: SiteDraft | undefined;
 
-  function commitPoints(points: SitePoint[], selectedIds: string[] = []): DraftEditResult {
+  function commitPoints(points: SitePoint[], selectedIds?: string[]): DraftEditResult {
     if (points.length > MAX_POINTS_PER_SESSION) return 'limit_reached';
     const history = [...getState().history, getState().points];
-    setState({ points, history, selectedIds, isTypingDose: false });
+    setState({ points, history, ...createSelection(selectedIds) });
     return 'changed';
   }
 
@@ -71,7 +75,7 @@ export function createSiteDraftStore(
     const draft = getState();
     const point = draft.points.find(({ id }) => id === pointId);
     const selectedIds = point ? getLinkedPoints(draft, point).map(({ id }) => id) : [];
-    setState({ selectedIds, isTypingDose: false });
+    setState(createSelection(selectedIds));
   }
 
   function deletePoints(deletedPoints: readonly SitePoint[]): DraftEditResult {
@@ -98,6 +102,7 @@ export function createSiteDraftStore(
   function applyTap(position: SitePosition, selectionRadius: number): DraftEditResult {
     const draft = getState();
     draftBeforeTap = draft;
+    if (draft.doseInputStatus === 'invalid') return 'invalid_dose';
     const candidates = draft.isZoneMode ? [] : listDraggablePoints(draft.points, position.view);
     const point = findNearestPosition(candidates, position, selectionRadius);
     if (point) {
@@ -116,23 +121,38 @@ export function createSiteDraftStore(
   function dropPoint(pointId: string, position: SitePosition): DraftEditResult {
     const draft = getState();
     const point = draft.points.find(({ id }) => id === pointId);
+    if (draft.doseInputStatus === 'invalid') return 'invalid_dose';
     if (!point || !isOnFigure(position)) return 'outside_figure';
     const [, mirrorPoint] = getLinkedPoints(draft, point);
     return commitPoints(movePoint(draft.points, point, position, mirrorPoint), draft.selectedIds);
   }
 
-  function setSelectedDose(dose: number | undefined): void {
-    const draft = getState();
-    const points = setPointDoses(draft.points, draft.selectedIds, dose);
-    const history = draft.isTypingDose ? draft.history : [...draft.history, draft.points];
-    setState({ points, history, isTypingDose: true });
+  /** Invalid text clears the dose, so that no stale number is saved in its place. */
+  function setSelectedDose(dose: number | undefined | 'invalid'): void {
+    const { points, history, selectedIds, doseInputStatus } = getState();
+    setState({
+      points: setPointDoses(points, selectedIds, dose === 'invalid' ? undefined : dose),
+      history: doseInputStatus === 'untouched' ? [...history, points] : history,
+      doseInputStatus: dose === 'invalid' ? 'invalid' : 'valid',
+    });
+  }
+
+  /** A blank `label` restores the default. */
+  function setPointLabel(pointId: string, label: string): void {
+    const { points, history } = getState();
+    setState({
+      points: points.map((point) =>
+        point.id === pointId ? { ...point, label: label.trim() || undefined } : point,
+      ),
+      history: [...history, points],
+    });
   }
 
   function undoEdit(): void {
     const { history } = getState();
     const points = history.at(-1);
     if (!points) return;
-    setState({ points, history: history.slice(0, -1), selectedIds: [], isTypingDose: false });
+    setState({ points, history: history.slice(0, -1), ...createSelection() });
   }
 
   return {
@@ -144,6 +164,7 @@ export function createSiteDraftStore(
     selectPoint,
     deletePoints,
     setSelectedDose,
+    setPointLabel,
     undoEdit,
     addPattern: (pattern: readonly SitePoint[]) =>
       commitPoints([
@@ -152,8 +173,8 @@ export function createSiteDraftStore(
       ]),
     mirrorAllPoints: () =>
       commitPoints(addMirrorPoints(getState().points, getState().points, createId)),
-    setFixedDose: (fixedDose: number | undefined) => setState({ fixedDose, selectedIds: [] }),
-    setMirrored: (isMirrored: boolean) => setState({ isMirrored, selectedIds: [] }),
-    setZoneMode: (isZoneMode: boolean) => setState({ isZoneMode, selectedIds: [] }),
+    setFixedDose: (fixedDose: number | undefined) => setState({ fixedDose, ...createSelection() }),
+    setMirrored: (isMirrored: boolean) => setState({ isMirrored, ...createSelection() }),
+    setZoneMode: (isZoneMode: boolean) => setState({ isZoneMode, ...createSelection() }),
   };
 }

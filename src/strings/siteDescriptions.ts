@@ -1,5 +1,10 @@
+import { sumPointDoses } from '@/domain/map/pointDoses';
 import { getSite, getSiteLabel } from '@/domain/map/sites';
 import type { TreatedPoint } from '@/domain/map/treatedPoints';
+import type { DoseUnit } from '@/domain/records/fields';
+import type { SitePoint } from '@/domain/records/sitePoint';
+
+import { joinCaption, type Formatter } from './createFormatter';
 
 export function describeAge(ageDays: number): string {
   if (ageDays < 0) return 'tomorrow';
@@ -10,4 +15,24 @@ export function describeAge(ageDays: number): string {
 export function describeLeastRecentSite({ point, ageDays }: TreatedPoint): string {
   const age = ageDays > 1 ? `${ageDays} days` : describeAge(ageDays);
   return `Least recent site: ${getSiteLabel(getSite(point)).toLowerCase()}, ${age}`;
+}
+
+/** "20 points · 40 units", "2 whole zones", "3 points · 4 units · 1 without a dose". */
+export function describePoints(
+  points: readonly SitePoint[],
+  doseUnit: DoseUnit,
+  { formatCount, formatDose }: Formatter,
+): string {
+  const zoneCount = points.filter((point) => point.coversZone).length;
+  const dotCount = points.length - zoneCount;
+  const total = formatDose(sumPointDoses(points), doseUnit);
+  const undosedCount = points.filter(
+    (point) => !point.coversZone && point.dose === undefined,
+  ).length;
+  return joinCaption(
+    dotCount > 0 && formatCount(dotCount, 'point'),
+    zoneCount > 0 && formatCount(zoneCount, 'whole zone'),
+    total,
+    total !== '' && undosedCount > 0 && `${undosedCount} without a dose`,
+  );
 }

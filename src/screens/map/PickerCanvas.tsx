@@ -1,0 +1,117 @@
+import { useMemo } from 'react';
+import { Keyboard, View } from 'react-native';
+import { G } from 'react-native-svg';
+
+import { HistoryLayer } from '@/components/siteMap/HistoryLayer';
+import { LegendItem } from '@/components/siteMap/LegendItem';
+import { PointRings } from '@/components/siteMap/PointRings';
+import { SessionPointsLayer } from '@/components/siteMap/SessionPointsLayer';
+import { SiteCanvas } from '@/components/siteMap/SiteCanvas';
+import type { OverTreatment, RecoveringPoint } from '@/domain/map/overTreatment';
+import { listDraggablePoints } from '@/domain/map/pointEdits';
+import type { SiteView } from '@/domain/records/sitePoint';
+import type { DraftEditResult, SiteDraft, SiteDraftStore } from '@/store/siteDraftStore';
+import { SITE_VIEW_LABELS } from '@/strings/labels';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { RADIUS } from '@/theme/tokens';
+
+import { INTERVAL_OPACITY, IntervalLayer } from './IntervalLayer';
+import { useCanvasHeight } from './useCanvasHeight';
+
+/** The header, controls, legend, dose prompt and Done button. */
+const RESERVED_HEIGHT = 412;
+/** In pixels. Smaller than a touch target, so that points can be dropped close together. */
+const SELECTION_RADIUS = 10;
+
+interface PickerCanvasProps {
+  view: SiteView;
+  draft: SiteDraft;
+  actions: SiteDraftStore;
+  recoveringPoints: readonly RecoveringPoint[];
+  overTreatment: OverTreatment | undefined;
+  onEdit: (result: DraftEditResult) => void;
+}
+
+export function PickerCanvas({
+  view,
+  draft,
+  actions,
+  recoveringPoints,
+  overTreatment,
+  onEdit,
+}: PickerCanvasProps) {
+  const styles = useStyles();
+  const height = useCanvasHeight(RESERVED_HEIGHT);
+  const earlierPoints = useMemo(
+    () => recoveringPoints.filter(({ point }) => point.view === view),
+    [recoveringPoints, view],
+  );
+  const points = draft.points.filter((point) => point.view === view);
+  const selectedPoints = points.filter(({ id }) => draft.selectedIds.includes(id));
+  const warnedPoints = listDraggablePoints(overTreatment?.points ?? [], view);
+  return (
+    <SiteCanvas
+      key={view}
+      view={view}
+      height={height}
+      accessibilityLabel={`${SITE_VIEW_LABELS[view]} map. Use the zone list to add points.`}
+      initialPositions={points}
+      draggablePoints={listDraggablePoints(points, view)}
+      onTap={(position, pixelsPerCanvas) => {
+        Keyboard.dismiss();
+        onEdit(actions.applyTap(position, SELECTION_RADIUS / pixelsPerCanvas));
+      }}
+      onDoubleTap={actions.revertTap}
+      onDrop={(pointId, position) => onEdit(actions.dropPoint(pointId, position))}
+      legend={
+        <>
+          <LegendItem swatch={<View style={styles.draftSwatch} />} label="This session" />
+          <LegendItem swatch={<View style={styles.intervalSwatch} />} label="Inside its interval" />
+        </>
+      }
+      renderLayers={(pixelsPerCanvas) => (
+        <>
+          <IntervalLayer view={view} recoveringPoints={earlierPoints} />
+          <G opacity={0.45}>
+            <HistoryLayer
+              view={view}
+              treatedPoints={earlierPoints}
+              pixelsPerCanvas={pixelsPerCanvas}
+            />
+          </G>
+          <PointRings
+            positions={warnedPoints}
+            pixelsPerCanvas={pixelsPerCanvas}
+            radius={7}
+            color="onWarningContainer"
+          />
+          <PointRings
+            positions={selectedPoints}
+            pixelsPerCanvas={pixelsPerCanvas}
+            radius={18}
+            color="accent"
+          />
+          <SessionPointsLayer view={view} points={points} pixelsPerCanvas={pixelsPerCanvas} />
+        </>
+      )}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  draftSwatch: {
+    width: 10,
+    height: 10,
+    margin: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+  intervalSwatch: {
+    width: 16,
+    height: 16,
+    margin: 2,
+    borderRadius: RADIUS.pill,
+    opacity: INTERVAL_OPACITY,
+    backgroundColor: colors.pointAmber,
+  },
+}));

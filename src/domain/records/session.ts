@@ -17,6 +17,8 @@ import { doseBasisSchema, vialContentsSchema } from './vial';
 export const ROUTES = ['subcutaneous', 'intramuscular', 'intradermal'] as const;
 export type Route = (typeof ROUTES)[number];
 
+export const MAX_SIDE_EFFECT_COUNT = 30;
+
 export const sessionSchema = z.object({
   id: idSchema,
   occurredAt: timestampSchema,
@@ -45,7 +47,7 @@ export const sessionSchema = z.object({
   durationMinutes: positiveNumberSchema.optional(),
   needleDepthMm: positiveNumberSchema.optional(),
   route: z.enum(ROUTES).optional(),
-  sideEffects: z.array(nameSchema).max(30).optional(),
+  sideEffects: z.array(nameSchema).max(MAX_SIDE_EFFECT_COUNT).optional(),
   /** The user marked `durationMinutes` as mindful minutes for the health app. */
   isMindful: z.boolean().optional(),
   clinic: nameSchema.optional(),

@@ -1,18 +1,11 @@
-import { SessionEditorScreen } from '@/screens/session/SessionEditorScreen';
 import { SessionDetailScreen } from '@/screens/session/SessionDetailScreen';
+import { SessionEditorScreen } from '@/screens/session/SessionEditorScreen';
+import type { SessionSource } from '@/store/sessionPrefill';
 
 import { Stack } from '../Stack';
 
 export type SessionRouteParams = {
-  SessionEditor:
-    | {
-        sessionId?: string;
-        repeatSessionId?: string;
-        scheduleItemId?: string;
-        vialId?: string;
-        treatmentTypeId?: string;
-      }
-    | undefined;
+  SessionEditor: SessionSource | undefined;
   SessionDetail: { sessionId: string };
 };
 

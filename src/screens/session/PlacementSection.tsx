@@ -1,0 +1,110 @@
+import { useState } from 'react';
+
+import { FormSwitchRow } from '@/components/form/FormFields';
+import { SitePointsField } from '@/components/siteMap/SitePointsField';
+import { Banner } from '@/components/ui/Banner';
+import { ListRow } from '@/components/ui/ListRow';
+import { toOptions } from '@/components/ui/Option';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { createDoseEntry, isDoseEntryEmpty } from '@/domain/doseEntry';
+import { convertPointDoses, sumPointDoses } from '@/domain/map/pointDoses';
+import type { ScheduleItem } from '@/domain/records/scheduleItem';
+import type { SitePoint } from '@/domain/records/sitePoint';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { joinCaption } from '@/strings/createFormatter';
+import { AREA_LABELS } from '@/strings/labels';
+
+import { hasValue, type SessionForm } from './useSessionForm';
+
+interface PlacementSectionProps {
+  form: SessionForm;
+  scheduleItem: ScheduleItem | undefined;
+}
+
+/** Where the session belongs: its area, its points on the map and its place in a routine. */
+export function PlacementSection({ form, scheduleItem }: PlacementSectionProps) {
+  const { values, type, sessionDose, previous, setValues } = form;
+  const { dose, storedUnit } = sessionDose;
+  const formatter = useFormatter();
+  const today = useToday();
+  const [isAreaPickerOpen, setIsAreaPickerOpen] = useState(false);
+
+  const points = convertPointDoses(values.points, values.pointDoseUnit, storedUnit);
+  const pointTotal = sumPointDoses(points);
+  const losesPointDoses = pointTotal === undefined && sumPointDoses(values.points) !== undefined;
+  const takesDose = sessionDose.vial !== undefined || form.showsField('dose', 'dose');
+
+  function setTotal(amount: number) {
+    setValues({
+      dose: createDoseEntry({ amount, unit: storedUnit, basis: values.dose.basis }, storedUnit),
+    });
+  }
+
+  function changePoints(nextPoints: SitePoint[]) {
+    const nextTotal = sumPointDoses(nextPoints);
+    const isDosePrefilled = !previous && values.dose.prefilledAmount !== undefined;
+    const followsPoints =
+      isDoseEntryEmpty(values.dose) || isDosePrefilled || dose?.amount === pointTotal;
+    setValues({ points: nextPoints, pointDoseUnit: storedUnit });
+    if (nextTotal !== undefined && followsPoints) setTotal(nextTotal);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {(type.usesSiteMap || hasValue(form.initialValues, 'points') || points.length > 0) && (
+          <SitePointsField
+            points={points}
+            onChange={changePoints}
+            doseUnit={takesDose ? storedUnit : 'none'}
+            treatmentTypeId={type.id}
+            occurredAt={values.occurredAt}
+            sessionId={previous?.id}
+            area={values.area}
+          />
+        )}
+        <ListRow
+          aria-label={`Area, ${AREA_LABELS[values.area]}`}
+          icon="body-outline"
+          title={AREA_LABELS[values.area]}
+          caption="Area"
+          onPress={() => setIsAreaPickerOpen(true)}
+        />
+        {scheduleItem && (
+          <FormSwitchRow
+            control={form.control}
+            name="isLinkedToSchedule"
+            icon="calendar-outline"
+            title="Counts as scheduled"
+            caption={joinCaption(
+              scheduleItem.title,
+              formatter.formatDateTime(scheduleItem.dueAt, today),
+            )}
+          />
+        )}
+      </RowGroup>
+      {pointTotal !== undefined && pointTotal !== dose?.amount && (
+        <Banner
+          message={`Your points add up to ${formatter.formatDose(pointTotal, storedUnit)}. The dose above is the one that is recorded.`}
+          action={{ label: 'Use the points’ total', onPress: () => setTotal(pointTotal) }}
+        />
+      )}
+      {losesPointDoses && (
+        <Banner
+          tone="warning"
+          message={`Your points’ doses are in ${values.pointDoseUnit}. Saving in ${storedUnit} keeps the points without their doses.`}
+        />
+      )}
+      <OptionSheet
+        visible={isAreaPickerOpen}
+        title="Area"
+        options={toOptions(AREA_LABELS)}
+        value={values.area}
+        onSelect={(area) => setValues({ area })}
+        onClose={() => setIsAreaPickerOpen(false)}
+      />
+    </>
+  );
+}

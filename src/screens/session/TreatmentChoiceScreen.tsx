@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { CATEGORY_ICONS, TreatmentIcon } from '@/components/TreatmentIcon';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { toLocalDate } from '@/domain/localDate';
+import type { Session } from '@/domain/records/session';
+import { getSessionTitle } from '@/domain/session';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { useRecords, useTables } from '@/hooks/useRecords';
+import { selectRecentTreatments, type SessionSource } from '@/store/sessionPrefill';
+
+interface TreatmentChoiceScreenProps {
+  offersRecent: boolean;
+  onChoose: (source: SessionSource) => void;
+}
+
+/** The first step of a new session that nothing prefills. */
+export function TreatmentChoiceScreen({ offersRecent, onChoose }: TreatmentChoiceScreenProps) {
+  const navigation = useNavigation();
+  const tables = useTables();
+  const recentSessions = offersRecent ? selectRecentTreatments(tables) : [];
+  const types = tables.treatmentTypes.records.filter((type) => !type.archived);
+
+  return (
+    <Screen title="New session" leading="close">
+      {recentSessions.length > 0 && (
+        <Section title="Recent">
+          <RowGroup>
+            {recentSessions.map((session) => (
+              <RecentRow
+                key={session.id}
+                session={session}
+                onPress={() => onChoose({ repeatSessionId: session.id })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Section title={recentSessions.length > 0 ? 'All treatments' : 'What are you logging?'}>
+        <View role="radiogroup" aria-label="Treatment">
+          <ChipRow>
+            {types.map(({ id, name, category }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={name}
+                icon={CATEGORY_ICONS[category]}
+                onPress={() => onChoose({ treatmentTypeId: id })}
+              />
+            ))}
+          </ChipRow>
+        </View>
+        <Button
+          label="Add a treatment type"
+          variant="text"
+          icon="add"
+          onPress={() => navigation.navigate('TreatmentTypeEditor')}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+function RecentRow({ session, onPress }: { session: Session; onPress: () => void }) {
+  const formatter = useFormatter();
+  const today = useToday();
+  const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
+  const date = toLocalDate(session.occurredAt, session.utcOffsetMinutes);
+  return (
+    <ListRow
+      leading={<TreatmentIcon category={type?.category} />}
+      title={getSessionTitle(session, type)}
+      caption={`Last logged ${formatter.formatRelativeDay(date, today)}`}
+      value={formatter.formatDose(session.dose, session.doseUnit)}
+      chevron
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
+import { CATEGORY_FIELDS } from '@/domain/categoryFields';
+import { toSubstanceKey } from '@/domain/dose';
+import { toLocalDate } from '@/domain/localDate';
+import type { Timestamp } from '@/domain/records/fields';
+import type { Session } from '@/domain/records/session';
+import type { Vial } from '@/domain/records/vial';
+import type { SessionInput } from '@/domain/session';
+
+import { createItemSessionInput } from './itemSessionInput';
+import { SESSIONS_BY_TREATMENT_TYPE } from './sessionIndexes';
+import type { Tables } from './tables';
+import { selectVialSessions, selectVialState } from './vialSelectors';
+
+const MAX_RECENT_COUNT = 5;
+/** Bounds the search for recent treatments, so that its cost does not grow with history. */
+const RECENT_SEARCH_DEPTH = 200;
+
+/** Where a session form takes its first values from. At most one ID is set. */
+export interface SessionSource {
+  sessionId?: string;
+  repeatSessionId?: string;
+  scheduleItemId?: string;
+  vialId?: string;
+  treatmentTypeId?: string;
+}
+
+/** `undefined` when `source` does not determine a treatment type, so the user must choose one. */
+export function selectInitialInput(
+  tables: Tables,
+  source: SessionSource,
+  now: Timestamp,
+): SessionInput | undefined {
+  const editedSession = tables.sessions.getById(source.sessionId);
+  if (editedSession) return editedSession;
+
+  const repeatedSession = tables.sessions.getById(source.repeatSessionId);
+  if (repeatedSession) return selectRepeatInput(tables, repeatedSession, now);
+
+  const item = tables.scheduleItems.getById(source.scheduleItemId);
+  if (item) return createItemSessionInput(tables, item, now);
+
+  const lastVialSession = source.vialId
+    ? selectVialSessions(tables, source.vialId).at(-1)
+    : undefined;
+  const type = tables.treatmentTypes.getById(
+    source.treatmentTypeId ?? lastVialSession?.treatmentTypeId,
+  );
+  if (!type) return undefined;
+
+  const lastSession =
+    lastVialSession ?? tables.sessions.getGroup(SESSIONS_BY_TREATMENT_TYPE, type.id).at(-1);
+  return {
+    occurredAt: now,
+    treatmentTypeId: type.id,
+    area: lastSession?.area ?? CATEGORY_FIELDS[type.category].defaultArea,
+    route: lastSession?.route,
+    vialId: source.vialId,
+    doseUnit: 'none',
+  };
+}
+
+/** The treatment and dose of `session`, without what belongs to that one occasion. */
+function selectRepeatInput(tables: Tables, session: Session, now: Timestamp): SessionInput {
+  const { treatmentTypeId, area, productId, productName, substance, dose, doseUnit, doseBasis } =
+    session;
+  const { wasteMl, durationMinutes, needleDepthMm, route, isMindful, clinic } = session;
+  return {
+    ...{ treatmentTypeId, area, productId, productName, substance, dose, doseUnit, doseBasis },
+    ...{ wasteMl, durationMinutes, needleDepthMm, route, isMindful, clinic },
+    vialId: selectRepeatVial(tables, session, now)?.id,
+    occurredAt: now,
+  };
+}
+
+/** The session's vial while it is in use, otherwise the next vial of the same substance. */
+function selectRepeatVial(tables: Tables, session: Session, now: Timestamp): Vial | undefined {
+  if (!session.vialContents || !session.substance) return undefined;
+  const substanceKey = toSubstanceKey(session.substance);
+  const getStatus = (vial: Vial) => selectVialState(tables, vial, toLocalDate(now)).status;
+  const ownVial = tables.vials.getById(session.vialId);
+  if (ownVial && getStatus(ownVial) === 'active') return ownVial;
+
+  const vials = tables.vials.records.filter(
+    (vial) => toSubstanceKey(vial.substance) === substanceKey,
+  );
+  return (
+    vials.findLast((vial) => getStatus(vial) === 'active') ??
+    vials.findLast((vial) => getStatus(vial) === 'sealed')
+  );
+}
+
+/**
+ * The latest session of each recently logged treatment, newest first. Those that use a vial or
+ * were logged outside a routine come first, because Today already offers the routine steps.
+ */
+export function selectRecentTreatments(tables: Tables): Session[] {
+  const sessionsByTreatment = new Map<string, Session>();
+  for (const session of tables.sessions.records.slice(-RECENT_SEARCH_DEPTH).reverse()) {
+    const key = `${session.treatmentTypeId}:${session.productName ?? session.substance ?? ''}`;
+    const isCheckIn = session.treatmentTypeId === BUILTIN_TYPES.checkIn.id;
+    if (!isCheckIn && !sessionsByTreatment.has(key)) sessionsByTreatment.set(key, session);
+  }
+  const getRank = (session: Session) => Number(Boolean(session.scheduleItemId && !session.vialId));
+  return [...sessionsByTreatment.values()]
+    .sort(
+      (first, second) => getRank(first) - getRank(second) || second.occurredAt - first.occurredAt,
+    )
+    .slice(0, MAX_RECENT_COUNT);
+}

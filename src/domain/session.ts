@@ -68,7 +68,9 @@ export function createSession(input: SessionInput, sources: SessionSources): Ses
       (keepsTime ? previous.utcOffsetMinutes : getUtcOffsetMinutes(input.occurredAt)),
     vialId: vial?.id,
     productId: product?.id,
-    productName: product && !keepsProduct ? product.name : input.productName,
+    productName: keepsProduct
+      ? (input.productName ?? product?.name)
+      : (product?.name ?? input.productName),
     ...getVialFields(input, sources),
     createdAt: previous?.createdAt ?? now,
     updatedAt: now,

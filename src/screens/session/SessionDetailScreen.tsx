@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DrawCard } from '@/components/dose/DrawCard';
+import { HealthSyncRow } from '@/components/HealthSyncRow';
 import { SessionPhotos } from '@/components/photos/SessionPhotos';
 import { SessionSiteMap } from '@/components/siteMap/SessionSiteMap';
 import { TreatmentIcon } from '@/components/TreatmentIcon';
@@ -122,6 +123,7 @@ export function SessionDetailScreen({ route, navigation }: ScreenProps<'SessionD
         </Section>
       )}
       <SessionPhotos session={session} />
+      <HealthSyncRow session={session} />
       <Button label="Delete session" variant="destructiveText" onPress={confirmDeletion} />
     </Screen>
   );

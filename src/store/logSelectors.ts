@@ -52,6 +52,11 @@ function getSessionSearchText(session: Session): string {
   return text;
 }
 
+/** Builds the search text of `sessions` ahead of the first search that needs it. */
+export function cacheSearchText(sessions: readonly Session[]): void {
+  sessions.forEach(getSessionSearchText);
+}
+
 function matchesFields(tables: Tables, filter: LogFilter, record: Filterable): boolean {
   const { treatmentTypeId, area, vialId, productName } = filter;
   return (

@@ -64,7 +64,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  target: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', paddingVertical: SPACING.xs },
+  target: { minWidth: MIN_TOUCH_SIZE, flexShrink: 1, paddingVertical: SPACING.xs },
   chip: {
     minHeight: MIN_TOUCH_SIZE - 2 * SPACING.xs,
     flexDirection: 'row',

@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { CATEGORY_ICONS } from '@/components/TreatmentIcon';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { toOptions, type Option } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { toLocalDate } from '@/domain/localDate';
@@ -13,6 +14,7 @@ import { SESSIONS_BY_TREATMENT_TYPE } from '@/store/sessionIndexes';
 import type { Tables } from '@/store/tables';
 import { joinCaption, type Formatter } from '@/strings/createFormatter';
 import { AREA_LABELS } from '@/strings/labels';
+import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 
 interface ProductOption extends Option<string> {
   filter: Pick<LogFilter, 'productName' | 'vialId'>;
@@ -112,7 +114,13 @@ export function LogFilters({ filter, onChange }: LogFiltersProps) {
   const formatter = useFormatter();
   const { treatmentTypeId, area, productName, vialId } = filter;
   return (
-    <ChipRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
       <FilterChip
         name="Treatment"
         allLabel="All treatments"
@@ -143,6 +151,11 @@ export function LogFilters({ filter, onChange }: LogFiltersProps) {
           })
         }
       />
-    </ChipRow>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -SCREEN_MARGIN },
+  chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+});

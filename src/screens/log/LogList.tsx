@@ -17,6 +17,7 @@ import { SCREEN_MARGIN } from '@/theme/tokens';
 
 import { createLogRows, type LogRow } from './logRows';
 import { MissedItemRow } from './MissedItemRow';
+import { useSearchPreparation } from './useSearchPreparation';
 
 const PAGE_SIZE = 100;
 /** FlashList's default would keep a newly logged session hidden above the first visible row. */
@@ -56,6 +57,7 @@ export const LogList = memo(function LogList({
   );
   const rows = useMemo(() => createLogRows(page.entries), [page]);
 
+  useSearchPreparation();
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 

@@ -99,15 +99,24 @@ export function selectLeastRecentSite(
   return findLeastRecentSite(listTreatedPoints(rotationSessions, context.occurredAt));
 }
 
-/** The latest point of any treatment in each site during the year before the session, by site key. */
+/** The points of any treatment in about `dayCount` days before the session, newest first. */
+export function selectEarlierPoints(
+  sessions: Tables['sessions'],
+  context: SiteContext,
+  dayCount: number,
+): TreatedPoint[] {
+  const earlierSessions = selectSessionsAround(sessions, context.occurredAt, dayCount).filter(
+    createEarlierSessionFilter(context),
+  );
+  return listTreatedPoints(earlierSessions, context.occurredAt);
+}
+
+/** The latest point of each site in the year before the session, by site key. */
 export function selectLatestPointsBySite(
   sessions: Tables['sessions'],
   context: SiteContext,
 ): Map<string, TreatedPoint> {
-  const earlierSessions = selectSessionsAround(sessions, context.occurredAt, 365).filter(
-    createEarlierSessionFilter(context),
-  );
-  return getLatestPointsBySite(listTreatedPoints(earlierSessions, context.occurredAt));
+  return getLatestPointsBySite(selectEarlierPoints(sessions, context, 365));
 }
 
 /** Days between the session and the previous use of the site at `position`, if within a year. */
@@ -116,5 +125,8 @@ export function selectSiteAge(
   context: SiteContext,
   position: SitePosition,
 ): number | undefined {
-  return selectLatestPointsBySite(sessions, context).get(getSiteKey(getSite(position)))?.ageDays;
+  const siteKey = getSiteKey(getSite(position));
+  return selectEarlierPoints(sessions, context, 365).find(
+    ({ point }) => getSiteKey(getSite(point)) === siteKey,
+  )?.ageDays;
 }

@@ -27,11 +27,14 @@ export function usePointDrag(zoom: Zoom, { points, canvasSide, onDrop }: PointDr
     .enabled(handles.length > 0)
     .maxPointers(1)
     .minDistance(TOUCH_SLOP)
-    .onBegin(({ x, y }) => {
+    .onTouchesDown(({ allTouches }) => {
       'worklet';
+      // A second finger starts a pinch, which ends the drag.
+      const touch = allTouches.length === 1 ? allTouches[0] : undefined;
       const radius = MIN_TOUCH_SIZE / 2 / (canvasSide * getTransform().scale);
-      const handle = findNearestPosition(handles, getContentPosition({ x, y }), radius);
+      const handle = touch && findNearestPosition(handles, getContentPosition(touch), radius);
       draggedId.set(handle ? handle.id : null);
+      fingerPosition.set(null);
       isPanLocked.set(handle !== undefined);
     })
     .onUpdate(({ x, y }) => {

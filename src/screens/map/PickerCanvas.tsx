@@ -10,6 +10,8 @@ import { SiteCanvas } from '@/components/siteMap/SiteCanvas';
 import type { OverTreatment, RecoveringPoint } from '@/domain/map/overTreatment';
 import { listDraggablePoints } from '@/domain/map/pointEdits';
 import type { SiteView } from '@/domain/records/sitePoint';
+import { useRecords } from '@/hooks/useRecords';
+import { selectEarlierPoints, type SiteContext } from '@/store/mapSelectors';
 import type { DraftEditResult, SiteDraft, SiteDraftStore } from '@/store/siteDraftStore';
 import { SITE_VIEW_LABELS } from '@/strings/labels';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -22,11 +24,14 @@ import { useCanvasHeight } from './useCanvasHeight';
 const RESERVED_HEIGHT = 412;
 /** In pixels. Smaller than a touch target, so that points can be dropped close together. */
 const SELECTION_RADIUS = 10;
+const HISTORY_DAYS = 90;
+const HISTORY_OPACITY = 0.5;
 
 interface PickerCanvasProps {
   view: SiteView;
   draft: SiteDraft;
   actions: SiteDraftStore;
+  context: SiteContext;
   recoveringPoints: readonly RecoveringPoint[];
   overTreatment: OverTreatment | undefined;
   onEdit: (result: DraftEditResult) => void;
@@ -36,15 +41,24 @@ export function PickerCanvas({
   view,
   draft,
   actions,
+  context,
   recoveringPoints,
   overTreatment,
   onEdit,
 }: PickerCanvasProps) {
   const styles = useStyles();
   const height = useCanvasHeight(RESERVED_HEIGHT);
-  const earlierPoints = useMemo(
+  const shadedPoints = useMemo(
     () => recoveringPoints.filter(({ point }) => point.view === view),
     [recoveringPoints, view],
+  );
+  const sessions = useRecords((tables) => tables.sessions);
+  const earlierPoints = useMemo(
+    () =>
+      selectEarlierPoints(sessions, context, HISTORY_DAYS).filter(
+        ({ point }) => point.view === view,
+      ),
+    [sessions, context, view],
   );
   const points = draft.points.filter((point) => point.view === view);
   const selectedPoints = points.filter(({ id }) => draft.selectedIds.includes(id));
@@ -71,8 +85,8 @@ export function PickerCanvas({
       }
       renderLayers={(pixelsPerCanvas) => (
         <>
-          <IntervalLayer view={view} recoveringPoints={earlierPoints} />
-          <G opacity={0.45}>
+          <IntervalLayer view={view} recoveringPoints={shadedPoints} />
+          <G fillOpacity={HISTORY_OPACITY} strokeOpacity={HISTORY_OPACITY}>
             <HistoryLayer
               view={view}
               treatedPoints={earlierPoints}

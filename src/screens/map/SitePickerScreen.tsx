@@ -166,6 +166,7 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
         view={view}
         draft={draft}
         actions={actions}
+        context={context}
         recoveringPoints={recoveringPoints}
         overTreatment={overTreatment}
         onEdit={reportEdit}

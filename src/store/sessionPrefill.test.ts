@@ -1,0 +1,71 @@
+import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
+import { DAY_MS } from '@/domain/localDate';
+import { EMPTY_DATASET, type Dataset } from '@/domain/records/collections';
+import { buildSession, buildVial, NOW } from '@tests/support/records';
+
+import { selectInitialInput, selectRecentTreatments } from './sessionPrefill';
+import { createTables } from './tables';
+
+const toTables = (records: Partial<Dataset>) => createTables({ ...EMPTY_DATASET, ...records });
+const repeat = (records: Partial<Dataset>) =>
+  selectInitialInput(toTables(records), { repeatSessionId: 'session-1' }, NOW);
+const vial = buildVial();
+
+describe('Log again', () => {
+  test('keeps the vial and dose, at the current time', () => {
+    const sessions = [buildSession({ dose: 1, occurredAt: NOW - DAY_MS }, vial)];
+
+    expect(repeat({ vials: [vial], sessions })).toMatchObject({
+      vialId: 'vial-1',
+      dose: 1,
+      occurredAt: NOW,
+    });
+  });
+
+  test('leaves out the notes, points and schedule link', () => {
+    const points = [{ id: 'point', view: 'face' as const, x: 0.5, y: 0.5 }];
+    const input = repeat({
+      sessions: [buildSession({ notes: 'Sore', points, scheduleItemId: 'item' })],
+    });
+
+    expect([input?.id, input?.notes, input?.points, input?.scheduleItemId]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('moves to another vial of the substance when its own is empty', () => {
+    const vials = [
+      vial,
+      buildVial({ id: 'next' }),
+      buildVial({ id: 'unrelated', substance: 'TB-500' }),
+    ];
+
+    expect(repeat({ vials, sessions: [buildSession({ dose: 5 }, vial)] })?.vialId).toBe('next');
+  });
+});
+
+test('choosing a treatment type suggests no dose', () => {
+  const tables = toTables({ sessions: [buildSession({ dose: 1 })] });
+
+  expect(
+    selectInitialInput(tables, { treatmentTypeId: BUILTIN_TYPES.peptide.id }, NOW)?.dose,
+  ).toBeUndefined();
+});
+
+test('a vial that was never used leaves the treatment type to the user', () => {
+  expect(selectInitialInput(toTables({ vials: [vial] }), { vialId: vial.id }, NOW)).toBeUndefined();
+});
+
+test('recent treatments list the latest session of each, newest first', () => {
+  const sessions = ['Serum', 'Peel', 'Serum'].map((productName, index) =>
+    buildSession({ id: `session-${index}`, productName, occurredAt: NOW + index }),
+  );
+
+  expect(selectRecentTreatments(toTables({ sessions })).map(({ id }) => id)).toEqual([
+    'session-2',
+    'session-1',
+  ]);
+});

@@ -3,7 +3,7 @@ import type { Tone } from '@/theme/colors';
 
 export const BILLING_NOTICES = {
   pending: {
-    tone: 'accent',
+    tone: 'warning',
     title: 'Purchase pending',
     message: 'The store is waiting for approval or payment. Stipple unlocks once that’s done.',
   },

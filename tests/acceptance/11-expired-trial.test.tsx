@@ -4,7 +4,7 @@ import { DAY_MS } from '@/domain/localDate';
 import { createServicesWithAccount, queryPaywall } from '@tests/support/entitlementFixtures';
 import { openTab, press } from '@tests/support/interactions';
 import { buildSession, buildVial } from '@tests/support/records';
-import { renderApp } from '@tests/support/renderApp';
+import { flushAsyncWork, renderApp } from '@tests/support/renderApp';
 
 async function openLogAfterTrial(): Promise<void> {
   const vial = buildVial();
@@ -13,7 +13,7 @@ async function openLogAfterTrial(): Promise<void> {
     services: createServicesWithAccount('trial'),
     records: { vials: [vial], sessions: [session] },
   });
-  app.services.clock.advance(3 * DAY_MS);
+  await flushAsyncWork(() => app.services.clock.advance(3 * DAY_MS));
   await app.restart();
   await openTab('Log');
 }

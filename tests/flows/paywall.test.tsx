@@ -94,7 +94,7 @@ describe('a subscriber who is offline', () => {
   async function pressAddSessionAfter(offlineMs: number): Promise<void> {
     const app = await renderApp();
     app.services.network.setOnline(false);
-    app.services.clock.advance(offlineMs);
+    await flushAsyncWork(() => app.services.clock.advance(offlineMs));
     await app.restart();
     await pressAddSession();
   }

@@ -97,8 +97,10 @@ export function Paywall({ onClose }: { onClose: () => void }) {
         ))}
       </HighlightCard>
       <View style={styles.terms}>
-        <Text variant="caption" align="center">
-          {offerState.status === 'loaded' && `${describeRenewal(offerState.offer, formatter)} `}
+        {offerState.status === 'loaded' && (
+          <Text variant="caption">{describeRenewal(offerState.offer, formatter)}</Text>
+        )}
+        <Text variant="caption">
           Without a subscription, Stipple is read-only: you can still view and export your records.
         </Text>
         <LegalLinks />
@@ -111,5 +113,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   fill: { flex: 1 },
-  terms: { gap: SPACING.xs },
+  terms: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

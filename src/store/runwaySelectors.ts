@@ -1,20 +1,13 @@
 import { getBasisAmount, toSubstanceKey } from '@/domain/dose';
-import { toEpochDay, toLocalDate } from '@/domain/localDate';
+import { toLocalDate } from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
 import type { RoutineStep } from '@/domain/records/routine';
 import type { Vial } from '@/domain/records/vial';
-import { getItemId } from '@/domain/schedule/planStepItems';
 import { calculateRunway, type Runway } from '@/domain/schedule/runway';
-import {
-  epochDayToDate,
-  getWallDay,
-  resolveWallMinute,
-  type WallMinute,
-} from '@/domain/schedule/wallClock';
 import { areUnitsCompatible } from '@/domain/units';
 import { getVialContents } from '@/domain/vial';
 
-import { selectItemStatus } from './scheduleSelectors';
+import { isOccurrenceOpen } from './occurrenceSelectors';
 import { selectStepSchedule, selectVialSteps } from './stepSelectors';
 import type { Tables } from './tables';
 import { selectVialState } from './vialSelectors';
@@ -26,19 +19,12 @@ export function selectVialRunway(tables: Tables, vial: Vial, now: Timestamp): Ru
     .map(({ routine, step }) => selectStepSchedule(tables, routine, step));
   if (schedules.length === 0 || vial.discardedAt !== undefined) return undefined;
 
-  const today = toEpochDay(now);
-  const isOpen = (step: RoutineStep, minute: WallMinute) => {
-    const day = getWallDay(minute);
-    const item = tables.scheduleItems.getById(getItemId(step.id, epochDayToDate(day)));
-    if (item) return selectItemStatus(tables, item, now) === 'due';
-    return day > today || resolveWallMinute(minute) >= now;
-  };
   return calculateRunway({
     contents: getVialContents(vial),
     remainingAmount: selectVialState(tables, vial, toLocalDate(now)).remainingAmount,
     reorderDays: vial.reorderDays,
     schedules,
-    isOpen,
+    isOpen: (step, minute) => isOccurrenceOpen(tables, step, minute, now),
     now,
   });
 }

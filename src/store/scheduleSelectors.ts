@@ -12,7 +12,7 @@ import {
 } from '@/domain/schedule/itemStatus';
 import {
   getCyclePosition,
-  getScheduledDose,
+  getStepDose,
   getTitrationPhase,
   type Position,
 } from '@/domain/schedule/stepProgress';
@@ -83,7 +83,7 @@ export function selectItemDetails(tables: Tables, item: ScheduleItem): ItemDetai
 
   const schedule = selectStepSchedule(tables, routine, step);
   const day = dateToEpochDay(item.date);
-  const currentDose = toDose(getScheduledDose(schedule, day), step.doseUnit, step.doseBasis);
+  const currentDose = getStepDose(schedule, day);
   const isNamed = (step.name ?? step.productId ?? step.vialId) !== undefined;
   return {
     routine,

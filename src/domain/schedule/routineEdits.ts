@@ -123,3 +123,20 @@ export function clearProductFromSteps(
     ({ productId, ...step }) => ({ ...step, name: step.name ?? product.name }),
   );
 }
+
+/** Replaces the step with the same ID, or appends `step`. */
+export function putStep(steps: readonly RoutineStep[], step: RoutineStep): RoutineStep[] {
+  return steps.some(({ id }) => id === step.id)
+    ? steps.map((other) => (other.id === step.id ? step : other))
+    : [...steps, step];
+}
+
+export function moveStep(
+  steps: readonly RoutineStep[],
+  fromIndex: number,
+  toIndex: number,
+): RoutineStep[] {
+  const reorderedSteps = [...steps];
+  reorderedSteps.splice(toIndex, 0, ...reorderedSteps.splice(fromIndex, 1));
+  return reorderedSteps;
+}

@@ -1,11 +1,10 @@
-import type { Dose } from '../dose';
-import { calculateDeduction, toDose } from '../dose';
+import { calculateDeduction, type Dose, toDose } from '../dose';
 import { toEpochDay } from '../localDate';
 import type { LocalDate, Timestamp } from '../records/fields';
 import type { RoutineStep } from '../records/routine';
 import type { VialContents } from '../records/vial';
 import { getIntervalDays, iterateOccurrences } from './occurrences';
-import { getScheduledDose } from './stepProgress';
+import { getScheduledDose, getStepDose } from './stepProgress';
 import { isOnDay, type StepSchedule } from './stepSchedule';
 import {
   type EpochDay,
@@ -134,10 +133,9 @@ function findFirstUncoveredDose(
     const day = getWallDay(minute);
     if (day > today + FORECAST_DAYS) return undefined;
 
-    const { step } = consumer.schedule;
-    if (isOpen(step, minute)) usedAmount += getDeduction(consumer, day);
+    if (isOpen(consumer.schedule.step, minute)) usedAmount += getDeduction(consumer, day);
     if (usedAmount > supply) {
-      const dose = toDose(getScheduledDose(consumer.schedule, day), step.doseUnit, step.doseBasis);
+      const dose = getStepDose(consumer.schedule, day);
       const inDays = Math.max(0, day - today);
       return dose && { date: epochDayToDate(day), dueAt: resolveWallMinute(minute), inDays, dose };
     }

@@ -1,3 +1,4 @@
+import { type Dose, toDose } from '../dose';
 import type { StepSchedule } from './stepSchedule';
 import { type EpochDay, getWallDay } from './wallClock';
 
@@ -34,6 +35,11 @@ export function getTitrationPhase(schedule: StepSchedule, day: EpochDay): Positi
 export function getScheduledDose(schedule: StepSchedule, day: EpochDay): number | undefined {
   const phase = getTitrationPhase(schedule, day);
   return phase ? schedule.step.titration?.[phase.index - 1]?.dose : schedule.step.defaultDose;
+}
+
+export function getStepDose(schedule: StepSchedule, day: EpochDay): Dose | undefined {
+  const { doseUnit, doseBasis } = schedule.step;
+  return toDose(getScheduledDose(schedule, day), doseUnit, doseBasis);
 }
 
 /**

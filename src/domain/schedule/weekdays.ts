@@ -1,4 +1,4 @@
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** `weekday` is 0 for Sunday and 6 for Saturday. */
 export function hasWeekday(mask: number, weekday: number): boolean {

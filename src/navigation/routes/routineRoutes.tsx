@@ -1,3 +1,7 @@
+import type { RoutineStep } from '@/domain/records/routine';
+import type { RoutineInput } from '@/domain/schedule/routineEdits';
+import type { StarterLayoutId } from '@/domain/schedule/starterLayouts';
+import { StepEditorScreen } from '@/screens/routines/StepEditorScreen';
 import { MoveStepsScreen } from '@/screens/routines/MoveStepsScreen';
 import { RoutinesScreen } from '@/screens/routines/RoutinesScreen';
 import { RoutineEditorScreen } from '@/screens/routines/RoutineEditorScreen';
@@ -6,7 +10,17 @@ import { Stack } from '../Stack';
 
 export type RoutineRouteParams = {
   Routines: undefined;
-  RoutineEditor: { routineId?: string; copyOfRoutineId?: string } | undefined;
+  RoutineEditor:
+    | {
+        routineId?: string;
+        copyOfRoutineId?: string;
+        starterLayoutId?: StarterLayoutId;
+        /** Set by the step editor as it closes. An absent `step` removes the step `stepId`. */
+        stepChange?: { stepId: string; step?: RoutineStep };
+      }
+    | undefined;
+  /** Edits a step of the routine editor's draft, or adds one if the draft has no step `stepId`. */
+  StepEditor: { draft: RoutineInput; stepId: string };
   MoveSteps: { vialId: string };
 };
 
@@ -15,6 +29,7 @@ export function renderRoutineRoutes() {
     <Stack.Group>
       <Stack.Screen name="Routines" component={RoutinesScreen} />
       <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+      <Stack.Screen name="StepEditor" component={StepEditorScreen} />
       <Stack.Screen name="MoveSteps" component={MoveStepsScreen} />
     </Stack.Group>
   );

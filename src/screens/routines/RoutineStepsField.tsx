@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from '@/components/form/Field';
+import { TreatmentIcon } from '@/components/TreatmentIcon';
+import { playHaptic } from '@/components/ui/haptics';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { MAX_STEPS_PER_ROUTINE } from '@/domain/records/routine';
+import { moveStep, type RoutineInput } from '@/domain/schedule/routineEdits';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { useTables } from '@/hooks/useRecords';
+import { selectStepTitle } from '@/store/stepSelectors';
+import { joinCaption } from '@/strings/createFormatter';
+import { describeDoseSequence, describeSchedule } from '@/strings/scheduleDescriptions';
+
+interface RoutineStepsFieldProps {
+  control: Control<RoutineInput>;
+  /** Without `stepId`, adds a step. */
+  onOpenStep: (stepId?: string) => void;
+}
+
+export function RoutineStepsField({ control, onOpenStep }: RoutineStepsFieldProps) {
+  const tables = useTables();
+  const formatter = useFormatter();
+  const today = useToday();
+  const startDate = useWatch({ control, name: 'startDate' });
+  const { field, fieldState } = useController({ control, name: 'steps' });
+  const { ref, value: steps, onChange } = field;
+  const [isReordering, setIsReordering] = useState(false);
+
+  function renderMoveButton(title: string, index: number, direction: 'up' | 'down') {
+    const toIndex = direction === 'up' ? index - 1 : index + 1;
+    return (
+      <IconButton
+        icon={`arrow-${direction}`}
+        label={`Move ${title} ${direction}`}
+        variant="plain"
+        disabled={toIndex < 0 || toIndex === steps.length}
+        onPress={() => {
+          playHaptic('selection');
+          onChange(moveStep(steps, index, toIndex));
+        }}
+      />
+    );
+  }
+
+  const reorderAction = {
+    label: isReordering ? 'Done' : 'Reorder',
+    onPress: () => setIsReordering(!isReordering),
+  };
+  return (
+    <Section title="Steps" action={steps.length > 1 ? reorderAction : undefined}>
+      <Field ref={ref} error={fieldState.error?.message}>
+        <RowGroup>
+          {steps.map((step, index) => {
+            const title = selectStepTitle(tables, step);
+            const category = tables.treatmentTypes.getById(step.treatmentTypeId)?.category;
+            const icon = <TreatmentIcon category={category} />;
+            return isReordering ? (
+              <ListRow
+                key={step.id}
+                title={title}
+                leading={icon}
+                action={
+                  <View style={styles.moveButtons}>
+                    {renderMoveButton(title, index, 'up')}
+                    {renderMoveButton(title, index, 'down')}
+                  </View>
+                }
+              />
+            ) : (
+              <ListRow
+                key={step.id}
+                title={title}
+                leading={icon}
+                caption={joinCaption(
+                  describeDoseSequence(step, formatter),
+                  describeSchedule(step, { startDate, today, formatter }),
+                )}
+                onPress={() => onOpenStep(step.id)}
+              />
+            );
+          })}
+          {!isReordering && steps.length < MAX_STEPS_PER_ROUTINE && (
+            <ListRow
+              aria-label="Add a step"
+              icon="add"
+              title="Add a step"
+              caption={steps.length === 0 ? 'A treatment, its dose and when it is due' : undefined}
+              chevron={false}
+              onPress={() => onOpenStep()}
+            />
+          )}
+        </RowGroup>
+      </Field>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ moveButtons: { flexDirection: 'row' } });

@@ -13,7 +13,7 @@ import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
-import type { RootScreenProps } from '@/navigation/routeParams';
+import type { ScreenProps } from '@/navigation/routeParams';
 import { moveStepsToVial, moveStepsToVialCopy } from '@/store/routineActions';
 import { selectSpareVials } from '@/store/runwaySelectors';
 import { selectVialSteps } from '@/store/stepSelectors';
@@ -21,7 +21,7 @@ import { selectVialState } from '@/store/vialSelectors';
 import { joinCaption } from '@/strings/createFormatter';
 import { describeVialStrength, VIAL_STATUS_LABELS } from '@/strings/vialDescriptions';
 
-export function MoveStepsScreen({ navigation, route }: RootScreenProps<'MoveSteps'>) {
+export function MoveStepsScreen({ navigation, route }: ScreenProps<'MoveSteps'>) {
   const { vialId } = route.params;
   const context = useAppContext();
   const tables = useTables();

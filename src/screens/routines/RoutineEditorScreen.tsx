@@ -20,14 +20,14 @@ import { createRoutineInput } from '@/domain/schedule/starterLayouts';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useCalendarSync } from '@/hooks/useCalendarSync';
 import { useRecords } from '@/hooks/useRecords';
-import type { RootScreenProps } from '@/navigation/routeParams';
+import type { ScreenProps } from '@/navigation/routeParams';
 import type { AppContext } from '@/store/AppContext';
 import { saveRoutine } from '@/store/routineActions';
 
 import { RoutineStepsField } from './RoutineStepsField';
 import { useRoutineActions } from './useRoutineActions';
 
-type Props = RootScreenProps<'RoutineEditor'>;
+type Props = ScreenProps<'RoutineEditor'>;
 
 const routineFormSchema = routineSchema
   .pick({ id: true, startDate: true, remindersOn: true, calendarSyncOn: true })

@@ -13,7 +13,7 @@ import type { Routine } from '@/domain/records/routine';
 import { STARTER_LAYOUTS, type StarterLayoutId } from '@/domain/schedule/starterLayouts';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useRecords } from '@/hooks/useRecords';
-import type { RootScreenProps, RootStackParams } from '@/navigation/routeParams';
+import type { ScreenProps, RootStackParams } from '@/navigation/routeParams';
 
 import { RoutineCard } from './RoutineCard';
 import { useRoutineActions } from './useRoutineActions';
@@ -25,7 +25,7 @@ const STARTER_ROWS: { id: StarterLayoutId; icon: IconName; caption: string }[] =
   { id: 'weeklyInjection', icon: 'syringe', caption: 'One step, once a week' },
 ];
 
-export function RoutinesScreen({ navigation }: RootScreenProps<'Routines'>) {
+export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
   const routines = useRecords((tables) => tables.routines.records);
   const guard = useEntitlementGuard();
   const actions = useRoutineActions();

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { getCategoryFields } from '@/domain/categoryFields';
+import { CATEGORY_FIELDS } from '@/domain/categoryFields';
 import { calculateDraw } from '@/domain/dose';
 import { type DoseEntry, isDoseEntryEmpty, resolveDose } from '@/domain/doseEntry';
 import { MAX_TITRATION_PHASES } from '@/domain/records/routine';
@@ -27,24 +27,25 @@ export function StepDoseFields({ form }: { form: StepForm }) {
   const tables = useTables();
   const { fields: phases, append, remove } = useFieldArray({ control, name: 'phases' });
   const [treatmentTypeId, vialId] = useWatch({ control, name: ['treatmentTypeId', 'vialId'] });
-  const [isRequested, setIsRequested] = useState(false);
+  const [isShown, setIsShown] = useState(false);
 
   const category = tables.treatmentTypes.getById(treatmentTypeId)?.category;
   const vial = tables.vials.getById(vialId);
   const contents = vial && getVialContents(vial);
   const hasDose = phases.length > 1 || !isDoseEntryEmpty(getValues('phases.0.dose'));
+  const expectsDose = category !== undefined && CATEGORY_FIELDS[category].fields.includes('dose');
   // Once shown, the field stays, so that it does not vanish while its text is being replaced.
-  if (!isRequested && (hasDose || vial || (category && getCategoryFields(category).usesDose))) {
-    setIsRequested(true);
+  if (!isShown && (hasDose || vial || expectsDose)) {
+    setIsShown(true);
   }
-  if (!isRequested) {
+  if (!isShown) {
     return (
       <Button
         label="Add a dose"
         variant="text"
         icon="add"
         style={styles.link}
-        onPress={() => setIsRequested(true)}
+        onPress={() => setIsShown(true)}
       />
     );
   }

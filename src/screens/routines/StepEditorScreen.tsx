@@ -5,12 +5,15 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { CATEGORY_FIELDS } from '@/domain/categoryFields';
+import type { AmountUnit } from '@/domain/records/fields';
 import type { RoutineStep } from '@/domain/records/routine';
 import { getVialContents } from '@/domain/vial';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { RootScreenProps } from '@/navigation/routeParams';
+import type { ScreenProps } from '@/navigation/routeParams';
 import { selectSettings } from '@/store/settings';
+import type { Tables } from '@/store/tables';
 
 import { createStepFormSchema } from './createStepFormSchema';
 import { SchedulePreview } from './SchedulePreview';
@@ -27,12 +30,18 @@ function getNewStepDefaults(previousStep: RoutineStep | undefined): Partial<Rout
   return { treatmentTypeId, area, recurrence, everyN, weekdays, timeOfDay };
 }
 
+function getDefaultUnit(tables: Tables, { treatmentTypeId }: Partial<RoutineStep>): AmountUnit {
+  const type = tables.treatmentTypes.getById(treatmentTypeId);
+  return (type && CATEGORY_FIELDS[type.category].defaultUnit) ?? selectSettings(tables).defaultUnit;
+}
+
 /** Stores nothing: it hands the step back to the routine editor, which saves the routine. */
-export function StepEditorScreen({ navigation, route }: RootScreenProps<'StepEditor'>) {
+export function StepEditorScreen({ navigation, route }: ScreenProps<'StepEditor'>) {
   const { draft, stepId } = route.params;
   const { store } = useAppContext();
   const { decimalSeparator } = useFormatter().preferences;
   const existingStep = draft.steps.find(({ id }) => id === stepId);
+  const initialStep = existingStep ?? getNewStepDefaults(draft.steps.at(-1));
 
   const [schema] = useState(() =>
     createStepFormSchema({
@@ -48,8 +57,8 @@ export function StepEditorScreen({ navigation, route }: RootScreenProps<'StepEdi
   const form = useForm<StepFormValues, unknown, RoutineStep>({
     resolver: zodResolver(schema),
     defaultValues: toStepFormValues(
-      existingStep ?? getNewStepDefaults(draft.steps.at(-1)),
-      selectSettings(store.getState()).defaultUnit,
+      initialStep,
+      getDefaultUnit(store.getState(), initialStep),
       decimalSeparator,
     ),
   });

@@ -9,10 +9,12 @@ import { VialPickerSheet } from '@/components/pickers/VialPickerSheet';
 import { TreatmentIcon } from '@/components/TreatmentIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { getCategoryFields } from '@/domain/categoryFields';
+import { CATEGORY_FIELDS } from '@/domain/categoryFields';
+import { createDoseEntry, isDoseEntryEmpty } from '@/domain/doseEntry';
 import { MAX_NAME_LENGTH } from '@/domain/records/fields';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useRecords';
+import { selectSettings } from '@/store/settings';
 import { joinCaption } from '@/strings/createFormatter';
 import { AREA_LABELS } from '@/strings/labels';
 import { describeVialStrength } from '@/strings/vialDescriptions';
@@ -21,7 +23,11 @@ import type { StepForm } from './stepFormValues';
 
 const DIRTY = { shouldDirty: true };
 
-export function StepTreatmentFields({ form: { control, setValue } }: { form: StepForm }) {
+export function StepTreatmentFields({
+  form: { control, getValues, setValue },
+}: {
+  form: StepForm;
+}) {
   const tables = useTables();
   const formatter = useFormatter();
   const [openPicker, setOpenPicker] = useState<'treatment' | 'vial' | 'product'>();
@@ -32,14 +38,18 @@ export function StepTreatmentFields({ form: { control, setValue } }: { form: Ste
   const type = tables.treatmentTypes.getById(treatmentTypeId);
   const vial = tables.vials.getById(vialId);
   const product = tables.products.getById(productId);
-  const fields = type && getCategoryFields(type.category);
+  const fields = type ? CATEGORY_FIELDS[type.category].fields : [];
   const closePicker = () => setOpenPicker(undefined);
 
   function selectTreatmentType(id: string) {
     const category = tables.treatmentTypes.getById(id)?.category;
     onChange(id);
-    if (category && category !== type?.category) {
-      setValue('area', getCategoryFields(category).defaultArea, DIRTY);
+    if (!category || category === type?.category) return;
+    const { defaultArea, defaultUnit } = CATEGORY_FIELDS[category];
+    setValue('area', defaultArea, DIRTY);
+    if (isDoseEntryEmpty(getValues('phases.0.dose'))) {
+      const unit = defaultUnit ?? selectSettings(tables).defaultUnit;
+      setValue('phases.0.dose', createDoseEntry(undefined, unit));
     }
   }
 
@@ -60,7 +70,7 @@ export function StepTreatmentFields({ form: { control, setValue } }: { form: Ste
             leading={<TreatmentIcon category={type?.category} />}
             onPress={() => setOpenPicker('treatment')}
           />
-          {(vial ?? (fields?.usesVial && !product)) && (
+          {(vial ?? (fields.includes('vial') && !product)) && (
             <ListRow
               aria-label={`Vial, ${vial?.productName ?? 'none'}`}
               icon="vial"
@@ -73,7 +83,7 @@ export function StepTreatmentFields({ form: { control, setValue } }: { form: Ste
               onPress={() => setOpenPicker('vial')}
             />
           )}
-          {(product ?? (fields?.usesProduct && !vial)) && (
+          {(product ?? (fields.includes('product') && !vial)) && (
             <ListRow
               aria-label={`Product, ${product?.name ?? 'none'}`}
               icon="cube-outline"

@@ -5,7 +5,8 @@ import type { Session } from '@/domain/records/session';
 import { PHOTO_VARIANTS, type PhotoFiles } from '@/services/photoFiles/PhotoFiles';
 
 import { createTestContext, type TestContext } from './createTestContext';
-import { buildSession, NOW } from './records';
+import { buildPhoto } from './photoFixtures';
+import { buildSession } from './records';
 
 export const RECOVERY_KEY = Uint8Array.from({ length: 16 }, (_, index) => index);
 /** Spells `RECOVERY_KEY`. */
@@ -13,10 +14,7 @@ export const RECOVERY_CODE = '000G-40R4-0M30-E209-185G-R38E-1YZ4-BJS6';
 
 /** A session whose one photo is the file `<id>.jpg`. */
 export function buildPhotoSession(id: string): Session {
-  return buildSession({
-    id,
-    photos: [{ id, kind: 'before', filePath: `${id}.jpg`, takenAt: NOW, area: 'face' }],
-  });
+  return buildSession({ id, photos: [buildPhoto(id)] });
 }
 
 export async function writePhoto(photoFiles: PhotoFiles, fileName: string, bytes: Uint8Array) {

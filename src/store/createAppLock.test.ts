@@ -76,6 +76,15 @@ test('stays locked after a second absence that is shorter than the delay', async
   expect(isLocked()).toBe(true);
 });
 
+test('can be unlocked after a prompt that never settles', async () => {
+  const { appLock, leaveAndReturn, isLocked, deviceAuthentication } = await startAppLock();
+  jest.spyOn(deviceAuthentication, 'authenticate').mockReturnValueOnce(new Promise(() => {}));
+  await leaveAndReturn();
+  deviceAuthentication.setResult('authenticated');
+  await appLock.unlock();
+  expect(isLocked()).toBe(false);
+});
+
 test('does not lock for an iOS system dialog', async () => {
   const { appLifecycle, isLocked } = await startAppLock();
   appLifecycle.setState('inactive');

@@ -13,7 +13,6 @@ const UNLOCK_PROMPT = 'Unlock Stipple';
 interface AppLockState {
   isLocked: boolean;
   isForeground: boolean;
-  isAuthenticating: boolean;
   hasFailed: boolean;
 }
 
@@ -21,6 +20,7 @@ export interface AppLock {
   state: StoreApi<AppLockState>;
   /** Follows the app's lifecycle and prompts if locked. Returns the function that stops it. */
   start(): () => void;
+  /** Prompts even while an earlier prompt is pending, since that one may never settle. */
   unlock(): Promise<void>;
   /** Every prompt goes through here, because a prompt can itself background the app. */
   authenticate(promptMessage: string): Promise<AuthenticationResult>;
@@ -31,23 +31,22 @@ export function createAppLock({ services, store }: AppContext): AppLock {
   const state = createStore<AppLockState>(() => ({
     isLocked: getDeviceState().appLock === true,
     isForeground: true,
-    isAuthenticating: false,
     hasFailed: false,
   }));
+  let isAuthenticating = false;
   let backgroundedAt: Timestamp | undefined;
   /** Set by leaving the app and never by a prompt, so that cancelling one cannot open another. */
   let shouldPromptOnReturn = false;
 
   async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
-    if (state.getState().isAuthenticating) return 'cancelled';
-    state.setState({ isAuthenticating: true });
+    isAuthenticating = true;
     const result = await services.deviceAuthentication.authenticate(promptMessage);
+    isAuthenticating = false;
     // Removing the passcode requires knowing it, and without one no prompt could ever succeed.
     if (result === 'authenticated' || result === 'unavailable') {
       backgroundedAt = undefined;
       state.setState({ isLocked: false });
     }
-    state.setState({ isAuthenticating: false });
     return result;
   }
 
@@ -68,7 +67,7 @@ export function createAppLock({ services, store }: AppContext): AppLock {
   function handleLifecycleChange(lifecycleState: AppLifecycleState): void {
     if (lifecycleState === 'background') {
       backgroundedAt ??= services.clock.getNow();
-      shouldPromptOnReturn = !state.getState().isAuthenticating;
+      shouldPromptOnReturn = !isAuthenticating;
     }
     if (lifecycleState !== 'active') {
       state.setState({ isForeground: false });

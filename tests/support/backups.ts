@@ -17,7 +17,7 @@ export function buildPhotoSession(id: string): Session {
   return buildSession({ id, photos: [buildPhoto(id)] });
 }
 
-export async function writePhoto(photoFiles: PhotoFiles, fileName: string, bytes: Uint8Array) {
+async function writePhoto(photoFiles: PhotoFiles, fileName: string, bytes: Uint8Array) {
   for (const variant of PHOTO_VARIANTS) await photoFiles.writeBytes(fileName, variant, bytes);
 }
 

@@ -86,7 +86,7 @@ export async function createBackup(
 
     const file = { uri: writer.uri, name, sizeBytes };
     const counts = countContents(records);
-    let missingPhotoCount = counts.photos;
+    let includedPhotoCount = 0;
     await readBackup(
       services,
       { file, recoveryKey },
@@ -95,11 +95,16 @@ export async function createBackup(
         onProgress: (fraction) =>
           onProgress?.(WRITE_PROGRESS_SHARE + fraction * (1 - WRITE_PROGRESS_SHARE)),
         async onPhoto({ variant }) {
-          if (variant === 'full') missingPhotoCount -= 1;
+          if (variant === 'full') includedPhotoCount += 1;
         },
       },
     );
-    return { file, createdAt, counts, missingPhotoCount };
+    return {
+      file,
+      createdAt,
+      counts: { ...counts, photos: includedPhotoCount },
+      missingPhotoCount: counts.photos - includedPhotoCount,
+    };
   } catch (error) {
     if (writer) fileExchange.deleteFile(writer.uri);
     throw error;

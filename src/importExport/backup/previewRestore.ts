@@ -51,7 +51,7 @@ export async function previewRestore(
   return {
     source,
     createdAt,
-    backupCounts,
+    backupCounts: { ...backupCounts, photos: includedPhotoCount },
     currentCounts: countContents(currentRecords),
     lostSessionCount: lostSessions.length,
     missingPhotoCount: backupCounts.photos - includedPhotoCount,

@@ -16,8 +16,6 @@ import { confirmRecoveryKey, loadConfirmedRecoveryKey } from './recoveryKeyStora
 import type { TaskOptions } from './TaskOptions';
 
 interface RestoreOptions extends TaskOptions {
-  /** The stored records failed to load, so `store` is empty and says nothing about the photos. */
-  isRecovery?: boolean;
   /** Runs just before the switch, from which point `signal` has no effect. */
   onCommit?: () => void;
 }
@@ -29,7 +27,7 @@ interface RestoreOptions extends TaskOptions {
 export async function restoreBackup(
   context: AppContext,
   { source, conflictingFileNames, requiredBytes }: RestorePreview,
-  { isRecovery, onCommit, ...taskOptions }: RestoreOptions = {},
+  { onCommit, ...taskOptions }: RestoreOptions = {},
 ): Promise<void> {
   const { services, store } = context;
   const { photoFiles } = services;
@@ -40,8 +38,7 @@ export async function restoreBackup(
   );
   const currentFileNames = new Set(await photoFiles.listFileNames());
   const stagedFileNames = new Set<string>();
-  // Resuming deletes every unreferenced photo, which beside an empty store would be all of them.
-  const resumePhotoCleanup = isRecovery ? undefined : pausePhotoCleanup(context);
+  const resumePhotoCleanup = pausePhotoCleanup(context);
 
   try {
     const { createdAt, records } = await readBackup(services, source, {
@@ -57,10 +54,11 @@ export async function restoreBackup(
     onCommit?.();
     await store.replaceAll((tables) => createDataset({ ...records, sessions }, createdAt, tables));
   } catch (error) {
+    // Cleanup would not delete these while another pause is active.
     await Promise.allSettled([...stagedFileNames].map((name) => photoFiles.deletePhoto(name)));
     throw error;
   } finally {
-    await resumePhotoCleanup?.();
+    await resumePhotoCleanup();
   }
 
   // The restore has succeeded. Without the key, the next backup just asks to save a new code.

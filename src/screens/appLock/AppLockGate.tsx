@@ -16,7 +16,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
   const context = useAppContext();
   const appLock = useMemo(() => createAppLock(context), [context]);
   const isEnabled = useRecords((tables) => selectDeviceState(tables).appLock === true);
-  const { isLocked, isForeground, isAuthenticating, hasFailed } = useStore(appLock.state);
+  const { isLocked, isForeground, hasFailed } = useStore(appLock.state);
   const isCovered = isEnabled && (isLocked || !isForeground);
   const { screenPrivacy } = context.services;
 
@@ -50,9 +50,8 @@ export function AppLockGate({ children }: PropsWithChildren) {
         <WindowOverlay>
           <LockScreen
             isLocked={isLocked}
-            isAuthenticating={isAuthenticating}
             hasFailed={hasFailed}
-            onUnlock={appLock.unlock}
+            onUnlock={() => void appLock.unlock()}
           />
         </WindowOverlay>
       )}

@@ -12,12 +12,11 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 interface LockScreenProps {
   /** False while the screen only hides the app in the app switcher or behind a system dialog. */
   isLocked: boolean;
-  isAuthenticating: boolean;
   hasFailed: boolean;
-  onUnlock: () => unknown;
+  onUnlock: () => void;
 }
 
-export function LockScreen({ isLocked, isAuthenticating, hasFailed, onUnlock }: LockScreenProps) {
+export function LockScreen({ isLocked, hasFailed, onUnlock }: LockScreenProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   return (
@@ -31,7 +30,7 @@ export function LockScreen({ isLocked, isAuthenticating, hasFailed, onUnlock }: 
         </Text>
         {isLocked && (
           <Text color="secondaryText" align="center">
-            Unlock with your face, fingerprint or phone passcode.
+            Use your face, fingerprint or passcode.
           </Text>
         )}
       </ScrollView>
@@ -43,7 +42,7 @@ export function LockScreen({ isLocked, isAuthenticating, hasFailed, onUnlock }: 
               message="Your phone couldn’t confirm that it’s you. Try again, or use your passcode."
             />
           )}
-          <Button label="Unlock" loading={isAuthenticating} onPress={onUnlock} />
+          <Button label="Unlock" onPress={onUnlock} />
         </View>
       )}
     </ScreenBackground>

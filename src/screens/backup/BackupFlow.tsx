@@ -81,8 +81,8 @@ export function BackupFlow({ onClose }: { onClose: () => void }) {
       return (
         <ProgressStep
           screenTitle="Backup"
-          title="Creating your backup"
-          message="Stipple encrypts everything, then reads the file back to check it. Keep the app open."
+          title="Backing up"
+          message="Stipple encrypts everything, then reads the file back to check it."
           percent={task.percent}
           onCancel={task.cancel}
         />

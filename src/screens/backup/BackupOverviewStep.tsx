@@ -61,8 +61,8 @@ export function BackupOverviewStep({ problem, onStart, onClose }: BackupOverview
       <ContentsCard
         overline="Last backup"
         title={lastBackupAt === undefined ? 'None yet' : formatDateTime(lastBackupAt, today)}
-        caption="Stipple has no server. This is what’s on your phone now."
-        counts={counts}
+        caption="Stipple has no server, so a backup is your only other copy."
+        contents={{ label: 'On this phone now', counts }}
       />
       <RowGroup>
         <ListRow

@@ -11,10 +11,10 @@ interface ContentsCardProps {
   overline: string;
   title: string;
   caption: string;
-  counts?: ContentCounts;
+  contents?: { label: string; counts: ContentCounts };
 }
 
-export function ContentsCard({ overline, title, caption, counts }: ContentsCardProps) {
+export function ContentsCard({ overline, title, caption, contents }: ContentsCardProps) {
   return (
     <HighlightCard>
       <Text variant="overline" color="onAccentContainer">
@@ -24,12 +24,12 @@ export function ContentsCard({ overline, title, caption, counts }: ContentsCardP
         {title}
       </Text>
       <Text variant="caption">{caption}</Text>
-      {counts && <Statistics counts={counts} />}
+      {contents && <Statistics {...contents} />}
     </HighlightCard>
   );
 }
 
-function Statistics({ counts }: { counts: ContentCounts }) {
+function Statistics({ label, counts }: { label: string; counts: ContentCounts }) {
   const styles = useStyles();
   const { formatNumber, formatCount } = useFormatter();
   const statistics = [
@@ -39,6 +39,9 @@ function Statistics({ counts }: { counts: ContentCounts }) {
   ];
   return (
     <View style={styles.statistics}>
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
       {statistics.map(({ noun, count }) => (
         <View key={noun} accessible aria-label={formatCount(count, noun)} style={styles.statistic}>
           <Text variant="figure" style={styles.figure}>
@@ -55,12 +58,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   statistics: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
     marginTop: SPACING.sm,
     paddingTop: SPACING.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  label: { width: '100%' },
   statistic: { flexGrow: 1, gap: 2 },
   figure: { fontSize: 24, lineHeight: 30 },
 }));

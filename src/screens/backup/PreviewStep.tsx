@@ -13,20 +13,18 @@ import { ContentsCard } from './ContentsCard';
 
 interface PreviewStepProps {
   preview: RestorePreview;
-  isRecovery: boolean;
   problem?: Problem;
   onRestore: () => Promise<void>;
   onBack: () => void;
 }
 
-export function PreviewStep({ preview, isRecovery, problem, onRestore, onBack }: PreviewStepProps) {
+export function PreviewStep({ preview, problem, onRestore, onBack }: PreviewStepProps) {
   const { createdAt, backupCounts, currentCounts, lostSessionCount, missingPhotoCount } = preview;
   const { formatCount, formatDate, formatRelativeDay, formatTime } = useFormatter();
   const today = useToday();
   const confirm = useConfirm();
   const createdDate = toLocalDate(createdAt);
   const hasRecords = Object.values(currentCounts).some((count) => count > 0);
-  const replacesData = hasRecords || isRecovery;
 
   async function confirmRestore(): Promise<void> {
     const isConfirmed = await confirm({
@@ -43,7 +41,7 @@ export function PreviewStep({ preview, isRecovery, problem, onRestore, onBack }:
       title="Restore"
       onBack={onBack}
       footer={
-        <Button label="Restore this backup" onPress={replacesData ? confirmRestore : onRestore} />
+        <Button label="Restore this backup" onPress={hasRecords ? confirmRestore : onRestore} />
       }
     >
       {problem && <Banner tone="error" {...problem} />}
@@ -52,7 +50,7 @@ export function PreviewStep({ preview, isRecovery, problem, onRestore, onBack }:
         title={`${formatDate(createdDate)}, ${formatTime(createdAt)}`}
         caption={`Made ${formatRelativeDay(createdDate, today)}. The whole file has been checked.`}
       />
-      {replacesData && (
+      {hasRecords && (
         <Banner
           tone="warning"
           title="It replaces everything on this phone"
@@ -64,7 +62,7 @@ export function PreviewStep({ preview, isRecovery, problem, onRestore, onBack }:
         />
       )}
       <ComparisonTable
-        backupCounts={{ ...backupCounts, photos: backupCounts.photos - missingPhotoCount }}
+        backupCounts={backupCounts}
         currentCounts={hasRecords ? currentCounts : undefined}
       />
       {missingPhotoCount > 0 && (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { HighlightCard } from '@/components/ui/HighlightCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -38,16 +38,19 @@ export function ProgressStep({
         />
       }
     >
-      <Card>
+      <HighlightCard style={styles.card}>
+        <Text variant="overline" color="onAccentContainer">
+          Keep Stipple open
+        </Text>
         <View style={styles.heading}>
-          <Text variant="sectionTitle" aria-live="polite" style={styles.title}>
+          <Text variant="cardTitle" aria-live="polite" style={styles.title}>
             {title}
           </Text>
           <Text aria-hidden variant="figure">{`${percent}%`}</Text>
         </View>
         <ProgressBar label={title} fraction={percent / 100} />
         <Text variant="caption">{message}</Text>
-      </Card>
+      </HighlightCard>
       {onCancel && (
         <LeaveGuard title="Stop and leave?" message="You can start again at any time." />
       )}
@@ -56,6 +59,7 @@ export function ProgressStep({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   title: { flex: 1 },
 });

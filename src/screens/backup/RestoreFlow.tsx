@@ -28,14 +28,8 @@ type Step =
   | { name: 'restoring'; isCommitting: boolean }
   | { name: 'done'; preview: RestorePreview };
 
-interface RestoreFlowProps {
-  onClose: () => void;
-  /** The stored records failed to load, so the store is empty although the phone is not. */
-  isRecovery?: boolean;
-}
-
 /** A whole screen that also works outside the navigator. */
-export function RestoreFlow({ onClose, isRecovery = false }: RestoreFlowProps) {
+export function RestoreFlow({ onClose }: { onClose: () => void }) {
   const context = useAppContext();
   const { services } = context;
   const { formatCount } = useFormatter();
@@ -80,7 +74,6 @@ export function RestoreFlow({ onClose, isRecovery = false }: RestoreFlowProps) {
     try {
       await restoreBackup(context, preview, {
         ...task.start(),
-        isRecovery,
         onCommit: () => setStep({ name: 'restoring', isCommitting: true }),
       });
     } catch (error) {
@@ -108,7 +101,7 @@ export function RestoreFlow({ onClose, isRecovery = false }: RestoreFlowProps) {
       return (
         <ProgressStep
           screenTitle="Restore"
-          title="Checking your backup"
+          title="Checking the file"
           message="Stipple reads the whole file first. Nothing on this phone changes yet."
           percent={task.percent}
           onCancel={task.cancel}
@@ -118,7 +111,6 @@ export function RestoreFlow({ onClose, isRecovery = false }: RestoreFlowProps) {
       return (
         <PreviewStep
           preview={step.preview}
-          isRecovery={isRecovery}
           problem={step.problem}
           onRestore={() => applyBackup(step.preview)}
           onBack={() => returnToStart()}
@@ -129,15 +121,15 @@ export function RestoreFlow({ onClose, isRecovery = false }: RestoreFlowProps) {
         <ProgressStep
           screenTitle="Restore"
           title={step.isCommitting ? 'Finishing up' : 'Restoring'}
-          message="Your current records stay as they are until the very end. Keep the app open."
+          message="Your current records stay as they are until the very end."
           percent={task.percent}
           onCancel={step.isCommitting ? undefined : task.cancel}
         />
       );
     case 'done': {
-      const { backupCounts, missingPhotoCount } = step.preview;
+      const { backupCounts } = step.preview;
       const sessions = formatCount(backupCounts.sessions, 'session');
-      const photos = formatCount(backupCounts.photos - missingPhotoCount, 'photo');
+      const photos = formatCount(backupCounts.photos, 'photo');
       return (
         <DoneStep
           screenTitle="Restore"

@@ -66,8 +66,8 @@ export function SaveFileStep({ backup, onSaved, onClose }: SaveFileStepProps) {
       <ContentsCard
         overline="One step left"
         title="Save your backup"
-        caption="It has been checked and it restores. Put it somewhere other than this phone, such as a cloud drive."
-        counts={{ ...counts, photos: counts.photos - missingPhotoCount }}
+        caption="The file has been checked. Put it somewhere other than this phone, such as a cloud drive."
+        contents={{ label: 'In this backup', counts }}
       />
       <FileRow file={file} />
       {missingPhotoCount > 0 && (

@@ -1,4 +1,10 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
+import { Platform } from 'react-native';
 
 import { createDeviceDeviceAuthentication } from './createDeviceDeviceAuthentication';
 
@@ -6,11 +12,13 @@ jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   getEnrolledLevelAsync: jest.fn(),
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
 }));
 
 const authenticate = () => createDeviceDeviceAuthentication().authenticate('Unlock Stipple');
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.SECRET);
   jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
 });
@@ -21,6 +29,11 @@ test('allows the device passcode', async () => {
     promptMessage: 'Unlock Stipple',
     disableDeviceFallback: false,
   });
+});
+
+test('cancels a pending prompt first on Android, the only platform that supports it', async () => {
+  await authenticate();
+  expect(cancelAuthenticate).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('is unavailable when the phone has no passcode', async () => {

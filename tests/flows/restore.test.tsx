@@ -36,7 +36,7 @@ async function readSessionIds(app: RenderedApp): Promise<string[]> {
 
 test('a new phone restores from onboarding with the recovery code alone', async () => {
   const app = await renderApp({ shouldSeed: false });
-  await press(/Restore/);
+  await press('Restore a backup');
   await chooseFile(app, backupBytes);
   await typeText('Recovery code', RECOVERY_CODE.toLowerCase());
   await press('Open backup');

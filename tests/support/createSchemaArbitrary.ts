@@ -14,7 +14,7 @@ export function createSchemaArbitrary<Value>(
 
 function createCandidates(schema: unknown): fc.Arbitrary<unknown> {
   if (schema instanceof z.ZodObject) {
-    const fields = Object.entries(schema.shape as z.ZodRawShape);
+    const fields = Object.entries(schema.shape as Record<string, z.ZodType<unknown>>);
     return fc.record(
       Object.fromEntries(fields.map(([key, field]) => [key, createSchemaArbitrary(field)])),
       { noNullPrototype: true },

@@ -3,6 +3,7 @@ import { isInRange, type DayRange } from '@/domain/progress/chartRange';
 import type { ItemOutcome } from '@/domain/progress/weeklySeries';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
+import { dateToEpochDay } from '@/domain/schedule/wallClock';
 
 import { selectItemStatus } from './scheduleSelectors';
 import type { Tables } from './tables';
@@ -44,7 +45,7 @@ export function selectItemOutcomes(
 ): Map<string, ItemOutcome[]> {
   const outcomesByRoutineId = new Map<string, ItemOutcome[]>();
   for (const item of tables.scheduleItems.getRange(...toTimestampBounds(range))) {
-    const day = Date.parse(item.date) / DAY_MS;
+    const day = dateToEpochDay(item.date);
     const status = selectItemStatus(tables, item, now);
     if (status === 'due' || !isInRange(day, range)) continue;
     const outcomes = outcomesByRoutineId.get(item.routineId) ?? [];

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { epochDayToDate } from '../schedule/wallClock';
 import {
   downsamplePoints,
-  epochDayToLocalDate,
   findNearestPointIndex,
   getDayRange,
   getValueExtent,
@@ -20,7 +20,7 @@ test.each([
 ] as const)('the %s range with %d days of records starts on %s', (preset, dayCount, expected) => {
   const { startDay } = getDayRange(preset, TODAY, TODAY - dayCount);
 
-  expect(epochDayToLocalDate(startDay)).toBe(expected);
+  expect(epochDayToDate(startDay)).toBe(expected);
 });
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
   [1, '2027-01-11'],
   [6, '2027-01-09'],
 ])('with first weekday %d, the week starts on %s', (firstWeekday, expectedDate) => {
-  expect(epochDayToLocalDate(getWeekStartDay(TODAY + 0.9, firstWeekday))).toBe(expectedDate);
+  expect(epochDayToDate(getWeekStartDay(TODAY + 0.9, firstWeekday))).toBe(expectedDate);
 });
 
 test.each([

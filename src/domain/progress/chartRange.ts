@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS, toLocalDate } from '../localDate';
-import type { LocalDate, Timestamp } from '../records/fields';
+import { DAY_MS, MINUTE_MS } from '../localDate';
+import type { Timestamp } from '../records/fields';
 
 export const RANGE_PRESETS = ['month', 'quarter', 'halfYear', 'year', 'all'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
@@ -23,10 +23,6 @@ export interface ChartPoint {
 
 export function toFractionalDay(timestamp: Timestamp, utcOffsetMinutes: number): number {
   return (timestamp + utcOffsetMinutes * MINUTE_MS) / DAY_MS;
-}
-
-export function epochDayToLocalDate(day: number): LocalDate {
-  return toLocalDate(Math.floor(day) * DAY_MS, 0);
 }
 
 export function getWeekStartDay(day: number, firstWeekday: number): number {

@@ -3,7 +3,7 @@ import { buildSession, buildVial, NOW } from '@tests/support/records';
 import { DAY_MS } from '../localDate';
 import type { Session } from '../records/session';
 import type { SessionInput } from '../session';
-import { epochDayToLocalDate } from './chartRange';
+import { epochDayToDate } from '../schedule/wallClock';
 import { countSideEffects, createDoseSeries, createSideEffectMarkers } from './doseSeries';
 
 function buildDailySessions(inputs: Partial<SessionInput>[]): Session[] {
@@ -87,7 +87,7 @@ test('a dose stays on the calendar day on which it happened', () => {
 
   const [series] = createDoseSeries([session], () => '');
 
-  expect(series?.points.map((point) => epochDayToLocalDate(point.day))).toEqual(['2027-01-11']);
+  expect(series?.points.map((point) => epochDayToDate(point.day))).toEqual(['2027-01-11']);
 });
 
 test('side effects are counted per session, the most frequent first', () => {

@@ -35,3 +35,23 @@ export function isTreatmentBetween(session: Session, { earlier, later }: PhotoPa
   };
   return isTreatment(session) && compareWithPhoto(earlier) > 0 && compareWithPhoto(later) < 0;
 }
+
+interface TreatmentSummary {
+  title: string;
+  sessionCount: number;
+  latestSession: Session;
+}
+
+/** One summary per title, the rarest first: a single treatment matters more than a daily one. */
+export function summarizeTreatments(
+  sortedSessions: readonly Session[],
+  getTitle: (session: Session) => string,
+): TreatmentSummary[] {
+  const summaries = new Map<string, TreatmentSummary>();
+  for (const session of sortedSessions) {
+    const title = getTitle(session);
+    const sessionCount = (summaries.get(title)?.sessionCount ?? 0) + 1;
+    summaries.set(title, { title, sessionCount, latestSession: session });
+  }
+  return [...summaries.values()].sort((first, second) => first.sessionCount - second.sessionCount);
+}

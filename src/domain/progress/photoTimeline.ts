@@ -2,7 +2,8 @@ import { toEpochDay, toLocalDate } from '../localDate';
 import type { Area, LocalDate } from '../records/fields';
 import type { Photo, PhotoKind } from '../records/photo';
 import type { Session } from '../records/session';
-import { epochDayToLocalDate, getWeekStartDay } from './chartRange';
+import { epochDayToDate } from '../schedule/wallClock';
+import { getWeekStartDay } from './chartRange';
 
 export interface SessionPhoto extends Photo {
   sessionId: string;
@@ -23,7 +24,7 @@ export function listSessionPhotos(sessions: readonly Session[]): SessionPhoto[] 
 }
 
 /** A systemic treatment has no area of its own, and its photos show the body. */
-export function toPhotoArea(sessionArea: Area): Area {
+export function toPhotoArea(sessionArea: Area): Exclude<Area, 'systemic'> {
   return sessionArea === 'systemic' ? 'body' : sessionArea;
 }
 
@@ -55,7 +56,7 @@ export function createTimelineRows(
     const startDate =
       period === 'month'
         ? `${toLocalDate(photo.takenAt).slice(0, 7)}-01`
-        : epochDayToLocalDate(getWeekStartDay(toEpochDay(photo.takenAt), firstWeekday));
+        : epochDayToDate(getWeekStartDay(toEpochDay(photo.takenAt), firstWeekday));
     const periodPhotos = photosByStartDate.get(startDate) ?? [];
     periodPhotos.push(photo);
     photosByStartDate.set(startDate, periodPhotos);

@@ -21,10 +21,7 @@ export function saveMeasurement(
     const measurement = {
       ...input,
       importId: previous?.importId,
-      utcOffsetMinutes:
-        previous?.measuredAt === input.measuredAt
-          ? previous.utcOffsetMinutes
-          : getUtcOffsetMinutes(input.measuredAt),
+      utcOffsetMinutes: previous?.utcOffsetMinutes ?? getUtcOffsetMinutes(input.measuredAt),
       updatedAt: services.clock.getNow(),
     };
     const changesUnit = !previous && input.kind === 'weight' && input.unit !== settings.weightUnit;

@@ -47,13 +47,13 @@ export function PhotoImage({ fileName, variant, contentFit = 'cover' }: PhotoIma
       // Zooming needs the full resolution.
       allowDownscaling={variant === 'thumbnail'}
       onError={() => setFailedUri(uri)}
-      style={[StyleSheet.absoluteFill, styles.image]}
+      draggable={false}
+      style={StyleSheet.absoluteFill}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  image: { pointerEvents: 'none' },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../localDate';
 import type { Timestamp } from '../records/fields';
 
-export const RANGE_PRESETS = ['month', 'quarter', 'halfYear', 'year', 'all'] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+export type RangePreset = 'month' | 'quarter' | 'halfYear' | 'year' | 'all';
 
 const PRESET_DAY_COUNTS = { month: 30, quarter: 91, halfYear: 182, year: 365 };
 

@@ -2,7 +2,7 @@ import type { Measurement, WeightUnit } from '../records/measurement';
 import { convertWeight } from '../weight';
 import { toFractionalDay, type ChartPoint } from './chartRange';
 
-export const WEIGHT_SERIES_KEY = 'weight';
+const WEIGHT_SERIES_KEY = 'weight';
 
 export interface MeasurementSeries {
   key: string;
@@ -14,7 +14,7 @@ export interface MeasurementSeries {
 }
 
 /** Weights form one series. Other values share a series only if both name and unit match. */
-export function getMeasurementSeriesKey(measurement: Measurement): string {
+function getMeasurementSeriesKey(measurement: Measurement): string {
   if (measurement.kind === 'weight') return WEIGHT_SERIES_KEY;
   return JSON.stringify([measurement.name.toLowerCase(), measurement.unit.toLowerCase()]);
 }

@@ -5,6 +5,8 @@ import { idSchema, nameSchema, timestampSchema, utcOffsetSchema } from './fields
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
+export const MAX_UNIT_LENGTH = 20;
+
 const commonFields = {
   id: idSchema,
   measuredAt: timestampSchema,
@@ -27,7 +29,7 @@ export const measurementSchema = z.discriminatedUnion('kind', [
     ...commonFields,
     kind: z.literal('custom'),
     name: nameSchema,
-    unit: z.string().max(20),
+    unit: z.string().max(MAX_UNIT_LENGTH),
   }),
 ]);
 export type Measurement = z.infer<typeof measurementSchema>;

@@ -24,7 +24,12 @@ interface ComparisonSliderProps extends ReturnType<typeof usePhotoZoom> {
 }
 
 /** The earlier photo covers the later one to the left of the handle. Fills its parent. */
-export function ComparisonSlider({ pair, zoom, paneSize, handlePaneLayout }: ComparisonSliderProps) {
+export function ComparisonSlider({
+  pair,
+  zoom,
+  paneSize,
+  handlePaneLayout,
+}: ComparisonSliderProps) {
   const formatter = useFormatter();
   const { width } = paneSize;
   const fraction = useSharedValue(INITIAL_FRACTION);
@@ -114,7 +119,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  divider: { position: 'absolute', width: 2, height: '100%', backgroundColor: LIGHT_COLORS.onPhoto },
+  divider: {
+    position: 'absolute',
+    width: 2,
+    height: '100%',
+    backgroundColor: LIGHT_COLORS.onPhoto,
+  },
   knob: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,0 +1,102 @@
+import { scaleLinear } from 'd3-scale';
+import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
+
+import {
+  downsamplePoints,
+  getValueExtent,
+  type ChartPoint,
+  type DayRange,
+} from '@/domain/progress/chartRange';
+
+/** `step` holds each value until the next. `line` is the only kind whose axis can omit zero. */
+export type ChartKind = 'step' | 'line' | 'weeklyCount' | 'weeklyPercent';
+
+export const CHART_HEIGHT = 168;
+/** The same for every chart, so that stacked charts share their time axis. */
+export const PLOT = { left: 42, right: 8, top: 24, bottom: CHART_HEIGHT - 32 };
+
+const VALUE_TICK_COUNT = 3;
+const DATE_TICK_COUNT = 3;
+const MIN_DOT_SPACING = 8;
+const MAX_BAR_WIDTH = 22;
+const MAX_BAR_RADIUS = 4;
+
+export type ChartGeometry = ReturnType<typeof createChartGeometry>;
+
+export function isBarChart(kind: ChartKind): boolean {
+  return kind === 'weeklyCount' || kind === 'weeklyPercent';
+}
+
+export function createChartGeometry(
+  kind: ChartKind,
+  points: readonly ChartPoint[],
+  range: DayRange,
+  width: number,
+) {
+  const plotRight = width - PLOT.right;
+  const plotWidth = plotRight - PLOT.left;
+  const xScale = scaleLinear([range.startDay, range.endDay], [PLOT.left, plotRight]);
+  const { domain, valueTicks } = createValueAxis(kind, points);
+  const yScale = scaleLinear(domain, [PLOT.bottom, PLOT.top]);
+  const getX = (point: ChartPoint) => xScale(point.day);
+  const getY = (point: ChartPoint) => yScale(point.value);
+
+  const weekWidth = (plotWidth * 7) / (range.endDay - range.startDay);
+  const barWidth = Math.min(MAX_BAR_WIDTH, weekWidth * 0.68);
+  const createBarPath = (point: ChartPoint) => drawBar(getX(point), getY(point), barWidth);
+
+  const linePoints = isBarChart(kind) ? [] : downsamplePoints(points, range, plotWidth);
+  const curve = kind === 'step' ? curveStepAfter : curveLinear;
+  const hasRoomForDots = linePoints.length * MIN_DOT_SPACING <= plotWidth;
+
+  return {
+    width,
+    plotRight,
+    xScale,
+    yScale,
+    valueTicks,
+    dateTicks: createDateTicks(range, isBarChart(kind) ? 7 : 1),
+    linePath: line(getX, getY).curve(curve)(linePoints) ?? '',
+    areaPath: area(getX, PLOT.bottom, getY).curve(curve)(linePoints) ?? '',
+    dotPoints: hasRoomForDots ? linePoints : [],
+    barsPath: isBarChart(kind) ? points.map(createBarPath).join('') : '',
+    createBarPath,
+  };
+}
+
+function createValueAxis(kind: ChartKind, points: readonly ChartPoint[]) {
+  if (kind === 'weeklyPercent') return { domain: [0, 100], valueTicks: [0, 50, 100] };
+  const { min, max } = getValueExtent(points) ?? { min: 0, max: 0 };
+  const padding = (max - min) * 0.1 || Math.abs(max) * 0.05 || 1;
+  const paddedMin = min >= 0 ? Math.max(0, min - padding) : min - padding;
+  const scale = scaleLinear()
+    .domain([kind === 'line' ? paddedMin : 0, max + padding])
+    .nice(VALUE_TICK_COUNT);
+  const ticks = scale.ticks(VALUE_TICK_COUNT);
+  return {
+    domain: scale.domain(),
+    valueTicks: kind === 'weeklyCount' ? ticks.filter(Number.isInteger) : ticks,
+  };
+}
+
+/** The first day of the first, middle and last period of `periodDays` in `range`. */
+function createDateTicks({ startDay, endDay }: DayRange, periodDays: number): number[] {
+  const lastPeriodIndex = (endDay - startDay) / periodDays - 1;
+  const days = Array.from({ length: DATE_TICK_COUNT }, (_, tickIndex) => {
+    const periodIndex = Math.floor((lastPeriodIndex * tickIndex) / (DATE_TICK_COUNT - 1));
+    return startDay + periodIndex * periodDays;
+  });
+  return [...new Set(days)];
+}
+
+/** A zero value draws a thin stub, which tells it apart from a week without data. */
+function drawBar(centerX: number, valueY: number, width: number): string {
+  const top = Math.min(valueY, PLOT.bottom - 1.5);
+  const radius = Math.min(MAX_BAR_RADIUS, width / 2, PLOT.bottom - top);
+  const left = centerX - width / 2;
+  const right = centerX + width / 2;
+  return (
+    `M${left},${PLOT.bottom}V${top + radius}Q${left},${top} ${left + radius},${top}` +
+    `H${right - radius}Q${right},${top} ${right},${top + radius}V${PLOT.bottom}Z`
+  );
+}

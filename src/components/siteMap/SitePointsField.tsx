@@ -4,7 +4,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -55,11 +55,13 @@ export function SitePointsField({
   const { overTreatment } = useOverTreatment(points, context);
 
   const pickedPoints = route.params?.pickedPoints;
-  useEffect(() => {
-    if (!pickedPoints) return;
-    onChange(pickedPoints);
+  const acceptPoints = useEffectEvent((nextPoints: SitePoint[]) => {
+    onChange(nextPoints);
     navigation.setParams({ pickedPoints: undefined });
-  }, [pickedPoints, onChange, navigation]);
+  });
+  useEffect(() => {
+    if (pickedPoints) acceptPoints(pickedPoints);
+  }, [pickedPoints]);
 
   const history = useMemo(() => {
     const [point] = points;

@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { OverTreatmentBanner } from '@/components/siteMap/OverTreatmentBanner';
@@ -28,11 +28,6 @@ import { PointListSheet } from './PointListSheet';
 import { PointPrompt } from './PointPrompt';
 import { ViewControl } from './ViewControl';
 import { ZoneListSheet } from './ZoneListSheet';
-
-const REFUSAL_MESSAGES: Partial<Record<DraftEditResult, string>> = {
-  limit_reached: `A session holds up to ${MAX_POINTS_PER_SESSION} points.`,
-  invalid_dose: 'Correct or clear this point’s dose first.',
-};
 
 /** Plays the warning haptic each time `warningCount` rises. */
 function useWarningHaptic(warningCount: number): void {
@@ -78,9 +73,15 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
   const closeSheet = () => setOpenSheet(undefined);
 
   function reportEdit(result: DraftEditResult) {
-    const message = REFUSAL_MESSAGES[result];
-    if (message) showToast({ message });
-    else if (result !== 'outside_figure') playHaptic('selection');
+    if (result === 'limit_reached') {
+      showToast({ message: `A session holds up to ${MAX_POINTS_PER_SESSION} points.` });
+    } else if (result === 'invalid_dose') {
+      // The prompt shows its error once its field has lost focus.
+      Keyboard.dismiss();
+      playHaptic('warning');
+    } else if (result !== 'outside_figure') {
+      playHaptic('selection');
+    }
   }
 
   function repeatPattern(pattern: SitePoint[]) {

@@ -4,10 +4,11 @@ import type {
   SubstanceRecord,
 } from '@/services/substanceLookup/SubstanceLookup';
 
-export type LookupBehavior = 'found' | 'several' | 'not_found' | 'unavailable' | 'timeout';
+type LookupBehavior = 'found' | 'several' | 'not_found' | 'unavailable' | 'timeout';
 
 interface FakeSubstanceLookup extends SubstanceLookup {
-  behavior: LookupBehavior;
+  getBehavior(): LookupBehavior;
+  setBehavior(behavior: LookupBehavior): void;
   readonly requestedNames: string[];
 }
 
@@ -32,17 +33,21 @@ const RESULTS: Record<LookupBehavior, LookupResult> = {
   timeout: { status: 'unavailable' },
 };
 
-/** Answers every name with the result that `behavior` selects. */
+/** Answers every name with the result that its behaviour selects. */
 export function createFakeSubstanceLookup(): FakeSubstanceLookup {
-  const fake: FakeSubstanceLookup = {
-    behavior: 'found',
-    requestedNames: [],
+  let behavior: LookupBehavior = 'found';
+  const requestedNames: string[] = [];
+  return {
+    requestedNames,
+    getBehavior: () => behavior,
+    setBehavior(value) {
+      behavior = value;
+    },
     async findByName(name) {
-      const { behavior } = fake;
-      fake.requestedNames.push(name);
+      const result = RESULTS[behavior];
+      requestedNames.push(name);
       if (behavior === 'timeout') await new Promise((resolve) => setTimeout(resolve, TIMEOUT_MS));
-      return RESULTS[behavior];
+      return result;
     },
   };
-  return fake;
 }

@@ -1,4 +1,11 @@
-import { addLocalDays, DAY_MS, HOUR_MS, toLocalDate, toTimestamp } from '@/domain/localDate';
+import {
+  addLocalDays,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  toLocalDate,
+  toTimestamp,
+} from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
@@ -147,16 +154,19 @@ export function selectDayAgenda(tables: Tables, date: LocalDate, now: Timestamp)
   const entries = selectEntries(tables, [...earlierItems, ...selectDayItems(tables, date)], now);
   const highlight = isToday ? findHighlight(entries, now) : undefined;
 
-  // Logged rows stay until their checklist is finished, so that no row moves under a finger.
-  const unfinishedEntries = new Set(
+  // Checked rows stay until a minute after their checklist is finished. Otherwise the second tap
+  // of a double tap would log whatever moved into their place.
+  const isInProgress = ({ item, session, isOpen }: AgendaEntry) =>
+    session ? session.createdAt > now - MINUTE_MS && !requiresSessionForm(tables, item) : isOpen;
+  const inProgressEntries = new Set(
     groupEntries(entries.filter((entry) => entry !== highlight))
-      .filter((checklist) => checklist.entries.some((entry) => entry.isOpen))
+      .filter((checklist) => checklist.entries.some(isInProgress))
       .flatMap((checklist) => checklist.entries),
   );
   const isAbsentFromSessions = ({ item, session, isOpen }: AgendaEntry) =>
     !isOpen && item.date === date && (!session || getSessionDate(session) !== date);
   const checklists = groupEntries(
-    entries.filter((entry) => unfinishedEntries.has(entry) || isAbsentFromSessions(entry)),
+    entries.filter((entry) => inProgressEntries.has(entry) || isAbsentFromSessions(entry)),
   );
 
   return {

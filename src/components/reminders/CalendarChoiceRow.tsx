@@ -26,12 +26,14 @@ export function CalendarChoiceRow({ calendarId }: { calendarId: string }) {
   const selectCalendar = useAction((id: string) => setSyncCalendar(context, id));
 
   const selectedCalendar = calendars.find(({ id }) => id === calendarId);
+  const caption = joinCaption(selectedCalendar?.title, selectedCalendar?.accountName);
   return (
     <>
       <ListRow
         icon="albums-outline"
         title="Calendar"
-        caption={joinCaption(selectedCalendar?.title, selectedCalendar?.accountName)}
+        caption={caption}
+        aria-label={`Calendar, ${caption}`}
         onPress={openSheet.run}
       />
       <OptionSheet

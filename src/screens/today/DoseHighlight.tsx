@@ -13,7 +13,7 @@ import { useNow } from '@/hooks/useNow';
 import type { AgendaEntry } from '@/store/agendaSelectors';
 import { SPACING } from '@/theme/tokens';
 
-import { describeStepProgress, describeTiming } from './agendaText';
+import { describeTiming } from './agendaText';
 import { ItemDose, ItemDoseWarnings } from './ItemDose';
 import { ItemSheet } from './ItemSheet';
 
@@ -30,7 +30,6 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
   const site = useLeastRecentSite(item.treatmentTypeId);
   const { width, fontScale } = useWindowDimensions();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const stepProgress = describeStepProgress(entry);
   const logLabel = details.sessionDefaults.dose === undefined ? 'Log session' : 'Log dose';
 
   return (
@@ -48,7 +47,6 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
               {item.title}
             </Text>
             <ItemDose entry={entry} />
-            {stepProgress ? <Text variant="caption">{stepProgress}</Text> : null}
             {site && <Text variant="caption">{site.description}</Text>}
           </View>
           {site && width / fontScale >= MIN_WIDTH_FOR_PREVIEW && (

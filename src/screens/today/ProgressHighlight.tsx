@@ -54,11 +54,11 @@ function describeDay(
     const remainingCount = progress.itemCount - progress.loggedCount;
     return {
       overline: describeTiming(nextEntry, now, formatter),
-      title: `Next: ${nextEntry.item.title}`,
-      message:
+      title:
         remainingCount > 0
-          ? `${formatter.formatCount(remainingCount, 'step')} left today`
-          : undefined,
+          ? `${formatter.formatCount(remainingCount, 'step')} left`
+          : 'From yesterday',
+      message: `Next: ${nextEntry.item.title}`,
     };
   }
   const today = toLocalDate(now);

@@ -22,8 +22,8 @@ export function ReorderSection() {
 
   function describeShortage({ firstUncoveredDose }: Runway): string {
     if (!firstUncoveredDose) return 'Time to reorder';
-    const day = formatter.formatRelativeDay(firstUncoveredDose.date, toLocalDate(now));
-    return `Not enough for the dose due ${day}`;
+    if (firstUncoveredDose.inDays <= 0) return 'Not enough for the next dose';
+    return `Runs short ${formatter.formatRelativeDay(firstUncoveredDose.date, toLocalDate(now))}`;
   }
 
   return (

@@ -49,22 +49,10 @@ export function RoutineChecklistScreen({ navigation, route }: ScreenProps<'Routi
   const snoozableItems = entries.filter((entry) => canSnooze(entry, now)).map(({ item }) => item);
   const loggedCount = entries.filter(({ status }) => status === 'logged').length;
 
-  const footer = (
-    <>
-      {logAll ? <Button {...logAll} /> : <Button label="Done" onPress={navigation.goBack} />}
-      {openItems.length > 1 && (
-        <Button
-          variant="plain"
-          size="small"
-          label={openItems.length === entries.length ? 'Skip all' : 'Skip the rest'}
-          onPress={() => actions.skip(openItems)}
-        />
-      )}
-    </>
-  );
+  const footerAction = logAll ?? { label: 'Done', onPress: navigation.goBack };
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={<Button {...footerAction} />}>
       <Text variant="overline">
         {joinCaption(
           formatter.formatDayHeading(date, toLocalDate(now)),
@@ -78,6 +66,13 @@ export function RoutineChecklistScreen({ navigation, route }: ScreenProps<'Routi
       </RowGroup>
       {snoozableItems.length > 0 && (
         <SnoozeOptions onSelect={(durationMs) => actions.snooze(snoozableItems, durationMs)} />
+      )}
+      {openItems.length > 1 && (
+        <Button
+          variant="text"
+          label={openItems.length === entries.length ? 'Skip all' : 'Skip the rest'}
+          onPress={() => actions.skip(openItems)}
+        />
       )}
     </Screen>
   );

@@ -20,6 +20,7 @@ import { ChecklistSummarySection } from './ChecklistSummarySection';
 import { DoseHighlight } from './DoseHighlight';
 import { LoggedSection } from './LoggedSection';
 import { ProgressHighlight } from './ProgressHighlight';
+import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { ReminderBanners } from './ReminderBanners';
 import { ReorderSection } from './ReorderSection';
 
@@ -72,6 +73,7 @@ export function TodayAgenda({ onShowTomorrow }: { onShowTomorrow: () => void }) 
 
   return (
     <>
+      <ReadOnlyBanner />
       <ReminderBanners />
       {renderHighlight()}
       {checklists.map((checklist) => (

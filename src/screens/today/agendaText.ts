@@ -1,7 +1,9 @@
 import { toLocalDate } from '@/domain/localDate';
-import type { DoseUnit, LocalDate, Timestamp } from '@/domain/records/fields';
+import type { LocalDate, Timestamp } from '@/domain/records/fields';
+import { getSessionDose } from '@/domain/session';
 import type { AgendaEntry, AgendaStatus } from '@/store/agendaSelectors';
 import { joinCaption, type Formatter } from '@/strings/createFormatter';
+import { describeDose } from '@/strings/doseDescriptions';
 import { AREA_LABELS } from '@/strings/labels';
 import type { Tone } from '@/theme/colors';
 
@@ -55,12 +57,11 @@ export function describeStepProgress({ item, details }: AgendaEntry): string {
 }
 
 /** An open entry shows the dose that logging it records, and a logged one the recorded dose. */
-function describeAmount({ item, details, session, isOpen }: AgendaEntry, formatter: Formatter) {
-  const source: { dose?: number; doseUnit?: DoseUnit; durationMinutes?: number } =
-    session ?? (isOpen ? details.sessionDefaults : item);
-  const { dose, doseUnit = 'none', durationMinutes } = source;
-  if (dose !== undefined) return formatter.formatDose(dose, doseUnit);
-  return durationMinutes === undefined ? '' : formatter.formatMinutes(durationMinutes);
+function describeAmount({ details, session, isOpen }: AgendaEntry, formatter: Formatter): string {
+  const source = session ?? (isOpen ? details.sessionDefaults : undefined);
+  const dose = source ? getSessionDose(source) : details.dose;
+  if (dose) return describeDose(dose, formatter);
+  return source?.durationMinutes ? formatter.formatMinutes(source.durationMinutes) : '';
 }
 
 /** `21:00 · Face · 10 min`. With `today`, it begins with the day. */

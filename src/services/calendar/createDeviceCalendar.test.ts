@@ -12,6 +12,8 @@ jest.mock('expo-calendar/legacy', () => ({
   getEventsAsync: jest.fn(),
   createEventAsync: jest.fn(),
   updateEventAsync: jest.fn(),
+  deleteEventAsync: jest.fn(),
+  getEventAsync: jest.fn(),
 }));
 
 const library = jest.mocked(ExpoCalendar);
@@ -130,4 +132,18 @@ it('creates a free event without alarms', async () => {
 it('sends every field in an update', async () => {
   await createDeviceCalendar().updateEvent('7', DETAILS);
   expect(library.updateEventAsync).toHaveBeenCalledWith('7', EXPECTED_NATIVE_DETAILS);
+});
+
+describe('deleteEvent', () => {
+  beforeEach(() => library.deleteEventAsync.mockRejectedValue(new Error('Not deleted')));
+
+  it('resolves when Android rejects an event that no longer exists', async () => {
+    library.getEventAsync.mockRejectedValue({ code: 'E_EVENT_NOT_FOUND' });
+    await expect(createDeviceCalendar().deleteEvent('7')).resolves.toBeUndefined();
+  });
+
+  it('rejects when the event still exists', async () => {
+    library.getEventAsync.mockResolvedValue({ id: '7' } as ExpoCalendar.Event);
+    await expect(createDeviceCalendar().deleteEvent('7')).rejects.toThrow('Not deleted');
+  });
 });

@@ -47,8 +47,22 @@ export function createDeviceCalendar(): Calendar {
       await ExpoCalendar.updateEventAsync(eventId, toNativeDetails(details));
     },
 
-    deleteEvent: (eventId) => ExpoCalendar.deleteEventAsync(eventId),
+    async deleteEvent(eventId) {
+      try {
+        await ExpoCalendar.deleteEventAsync(eventId);
+      } catch (error) {
+        // Android rejects a missing event with the same code as a failed deletion.
+        if (!(await isEventMissing(eventId))) throw error;
+      }
+    },
   };
+}
+
+function isEventMissing(eventId: string): Promise<boolean> {
+  return ExpoCalendar.getEventAsync(eventId).then(
+    () => false,
+    (error: { code?: string }) => error.code === 'E_EVENT_NOT_FOUND',
+  );
 }
 
 function toPermissionState({

@@ -144,6 +144,15 @@ describe('failure', () => {
     expect(health.getSamples()).toEqual([]);
   });
 
+  test('a failed deletion does not block a write', async () => {
+    const { health, openApp, save } = await setUpSync();
+    await openApp();
+    jest.spyOn(health, 'deleteSamples').mockRejectedValue(new Error('Deletion failed'));
+    const sessions = { remove: ['session-1'], put: [buildZincSession({ id: 'session-2' })] };
+    await save({ sessions }).catch(() => undefined);
+    expect(health.getSamples().map(({ id }) => id)).toContain('zinc:session-2');
+  });
+
   test('revoked access turns sync off with the reason', async () => {
     const { health, openApp, getTables } = await setUpSync();
     health.setBehavior('deny');

@@ -1,4 +1,8 @@
-import { HEALTH_SAMPLE_TYPES, type HealthSampleType } from '@/domain/healthSample';
+import {
+  HEALTH_SAMPLE_TYPES,
+  type HealthSample,
+  type HealthSampleType,
+} from '@/domain/healthSample';
 import type { AppContext } from '@/store/AppContext';
 import {
   applyHealthAccess,
@@ -52,26 +56,25 @@ async function syncHealth(
   const access = await context.services.health.getAccess();
   if (access.status !== 'granted') return applyHealthAccess(context, access);
 
-  // One failing type does not hold back the others.
+  // One failing step does not hold back the others.
   const errors: unknown[] = [];
   const collectError = (error: unknown) => errors.push(error);
   if (readsWeights && access.canReadWeight) await importHealthWeights(context).catch(collectError);
   for (const type of types) {
-    if (access.writableTypes.includes(type)) await syncSamples(context, type).catch(collectError);
+    const tables = context.store.getState();
+    if (!selectIsHealthSyncOn(tables) || !access.writableTypes.includes(type)) continue;
+    const plan = selectHealthSamplePlan(tables, type, context.services.clock.getNow());
+    await deleteHealthSamples(context, type, plan.idsToDelete).catch(collectError);
+    await writeInBatches(context, plan.samplesToWrite).catch(collectError);
   }
   if (errors.length > 0) {
     throw new Error(`Health sync failed in ${errors.length} steps`, { cause: errors[0] });
   }
 }
 
-async function syncSamples(context: AppContext, type: HealthSampleType): Promise<void> {
-  const tables = context.store.getState();
-  if (!selectIsHealthSyncOn(tables)) return;
-  const now = context.services.clock.getNow();
-  const { samplesToWrite, idsToDelete } = selectHealthSamplePlan(tables, type, now);
-  await deleteHealthSamples(context, type, idsToDelete);
-  for (let index = 0; index < samplesToWrite.length; index += WRITE_BATCH_SIZE) {
-    await writeHealthSamples(context, samplesToWrite.slice(index, index + WRITE_BATCH_SIZE));
+async function writeInBatches(context: AppContext, samples: HealthSample[]): Promise<void> {
+  for (let index = 0; index < samples.length; index += WRITE_BATCH_SIZE) {
+    await writeHealthSamples(context, samples.slice(index, index + WRITE_BATCH_SIZE));
   }
 }
 

@@ -4,6 +4,7 @@ import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 import { BLEND_CONTENTS } from '@tests/support/vialFixtures';
 
 import { DAY_MS } from '@/domain/localDate';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 
 import { test } from '../support/fixtures';
 
@@ -169,3 +170,26 @@ test('treatment types', async ({ app, capture }) => {
   await app.press(/Muscle relaxant/);
   await capture('treatment-type-editor');
 });
+
+test('vial picker', async ({ app, capture }) => {
+  await app.open({ records: RECORDS });
+  await app.openTab('Log');
+  await app.press('New session');
+  await app.press('Peptide', 'radio');
+  await app.press(/^Vial/);
+  await capture('vial-picker');
+  await app.press(/^Toxin/, 'radio');
+  await capture('vial-picker-expired');
+});
+
+for (const syringeCapacityMl of [0.3, 3] as const) {
+  test(`${syringeCapacityMl} mL syringe`, async ({ app, page, capture }) => {
+    const settings = { ...DEFAULT_SETTINGS, disclaimerAcceptedAt: 1, syringeCapacityMl };
+    await app.open({ records: { ...RECORDS, settings: [settings] } });
+    await app.openTab('Vials');
+    await app.press(/^Testosterone cypionate, 200 mg\/mL · 1 sealed/);
+    await app.typeText('Dose', syringeCapacityMl === 3 ? '250' : '35');
+    await scrollToHeading(page, 'Dose calculator');
+    await capture(`calculator-syringe-${syringeCapacityMl}`);
+  });
+}

@@ -96,7 +96,10 @@ export function isVialAvailable({ status }: VialState): boolean {
 }
 
 /** A sealed vial of the same product, without the batch, dates and history of `vial`. */
-export function createSealedCopy(vial: Vial, identity: Pick<Vial, 'id' | 'createdAt'>): Vial {
+export function createSealedCopy(
+  vial: Vial,
+  { id, createdAt }: Pick<Vial, 'id' | 'createdAt'>,
+): Vial {
   const { batch, expiry, diluentMl, reconstitutedAt, discardedAt, notes, ...product } = vial;
-  return { ...product, ...identity, adjustments: [] };
+  return { ...product, id, createdAt, adjustments: [] };
 }

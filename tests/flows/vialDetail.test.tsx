@@ -99,11 +99,21 @@ test('the first dose that the vial cannot cover is shown', async () => {
   const routines = [buildRoutine({ steps: [buildStep({ vialId: 'vial-1', defaultDose: 2 })] })];
   await renderApp({ records: { vials: [buildVial()], routines } });
   await openVial(/^BPC-157/);
-  expect(screen.getByText(/can’t cover: 2 mg on .*, in 2 days/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not enough for 2 mg due in 2 days/)).toBeOnTheScreen();
 });
 
 test('the list tags an expired vial', async () => {
   await renderApp({ records: { vials: [buildVial({ expiry: '2027-01-10' })] } });
   await openTab('Vials');
   expect(screen.getByText('Expired')).toBeOnTheScreen();
+});
+
+test('choosing an expired vial for a session needs confirmation', async () => {
+  await renderApp({ records: { vials: [buildVial({ expiry: '2027-01-10' })] } });
+  await openTab('Log');
+  await press('New session');
+  await press('Peptide', 'radio');
+  await press(/^Vial/);
+  await press(/^BPC-157.*Expired/, 'radio');
+  expect(screen.getByText('Use an expired vial?')).toBeOnTheScreen();
 });

@@ -20,6 +20,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { selectSettings } from '@/store/settings';
 import { joinCaption, type Formatter } from '@/strings/createFormatter';
 import { describeConcentration, describeDose } from '@/strings/doseDescriptions';
+import { describeDrawNotice } from '@/strings/drawNotices';
 import { SPACING } from '@/theme/tokens';
 
 import { Figure, FigureRow } from './Figure';
@@ -33,11 +34,16 @@ interface DrawCardProps {
   remainingAmount?: number;
 }
 
+/** Keeps a number and its unit on one line. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 function describeCalculation({ contents, dose }: DrawCardProps, formatter: Formatter): string {
   const concentration = calculateConcentration(contents, dose.basis);
   const doseText = describeDose(dose, formatter);
   return concentration
-    ? `${doseText} ÷ ${describeConcentration(concentration, formatter)}`
+    ? `${doseText} ÷ ${preventLineBreaks(describeConcentration(concentration, formatter))}`
     : doseText;
 }
 
@@ -46,9 +52,12 @@ function describeBalance(props: DrawCardProps, formatter: Formatter): string | u
   const deduction = calculateDeduction(contents, dose, wasteMl);
   if (remainingAmount === undefined || deduction === undefined) return undefined;
   const balance = sumBalance([remainingAmount, -deduction], contents.amount);
-  return balance < 0
-    ? `only ${formatter.formatDose(remainingAmount, contents.amountUnit)} left`
-    : `leaves ${formatter.formatDose(balance, contents.amountUnit)}`;
+  const { amountUnit } = contents;
+  return preventLineBreaks(
+    balance < 0
+      ? `only ${formatter.formatDose(remainingAmount, amountUnit)} left`
+      : `leaves ${formatter.formatDose(balance, amountUnit)}`,
+  );
 }
 
 /** The dose, its volume and its syringe units, together. Renders nothing when there is no draw. */
@@ -100,14 +109,7 @@ export function DrawCard(props: DrawCardProps) {
         </View>
       ))}
       {notice && (
-        <Banner
-          tone="warning"
-          message={
-            notice === 'below_one_unit'
-              ? 'This draw is below 1 syringe unit, too small to read on a syringe. Check the dose and its unit.'
-              : `This draw is more than your ${capacity} syringe holds. Check the dose and its unit.`
-          }
-        />
+        <Banner tone="warning" message={describeDrawNotice(notice, capacityMl, formatter)} />
       )}
     </Card>
   );

@@ -2,17 +2,13 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
-import {
-  FormDateField,
-  FormNumberField,
-  FormSegmentedField,
-  FormTextField,
-} from '@/components/form/FormFields';
+import { FormNumberField, FormSegmentedField, FormTextField } from '@/components/form/FormFields';
 import { Button } from '@/components/ui/Button';
 import { AMOUNT_UNITS, MAX_NAME_LENGTH, type AmountUnit } from '@/domain/records/fields';
 import { MAX_BLEND_COMPONENT_COUNT } from '@/domain/records/vial';
 import { getCompatibleUnits } from '@/domain/units';
-import { useToday } from '@/hooks/useNow';
+import { useFormatter } from '@/hooks/useFormatter';
+import { SPACING } from '@/theme/tokens';
 
 import type { VialFormControl } from './vialForm';
 
@@ -20,70 +16,79 @@ interface ContentsFieldsProps {
   control: VialFormControl;
   /** The unit of a used vial. Only its family is on offer. */
   lockedUnit?: AmountUnit;
-  diluentHint?: string;
+  /** The diluent of the vial that is being copied. */
+  previousDiluentMl?: number;
 }
 
-/** What is in the vial. The fields depend on its kind. */
-export function ContentsFields({ control, lockedUnit, diluentHint }: ContentsFieldsProps) {
-  const today = useToday();
+/** The quantities of a powder or premixed vial. */
+export function ContentsFields({ control, lockedUnit, previousDiluentMl }: ContentsFieldsProps) {
+  const formatter = useFormatter();
   const { fields, append, remove } = useFieldArray({ control, name: 'components' });
-  const [kind, amountUnit, diluentMl] = useWatch({
-    control,
-    name: ['kind', 'amountUnit', 'diluentMl'],
-  });
-  const isBlend = kind !== 'volume' && fields.length > 1;
-  const units = lockedUnit ? getCompatibleUnits(lockedUnit) : AMOUNT_UNITS;
-  const amountLabel = kind === 'premixed' ? 'Strength' : 'Amount';
-
-  function renderSubstanceField(index: number) {
-    return (
-      <FormTextField
-        control={control}
-        name={`components.${index}.substance`}
-        label={isBlend ? `Substance ${index + 1}` : 'Substance'}
-        placeholder={isBlend ? undefined : 'Same as the product name'}
-        maxLength={MAX_NAME_LENGTH}
-        autoCorrect={false}
-      />
-    );
-  }
-
-  function renderAmountField(index: number) {
-    return (
-      <FormNumberField
-        control={control}
-        name={`components.${index}.amount`}
-        label={isBlend ? `${amountLabel} ${index + 1}` : amountLabel}
-        suffix={amountUnit}
-      />
-    );
-  }
-
-  if (kind === 'volume') {
-    return (
-      <>
-        {renderSubstanceField(0)}
-        <FormNumberField control={control} name="fillVolumeMl" label="Volume" suffix="mL" />
-      </>
-    );
-  }
-
-  const labelVolumeField = kind === 'premixed' && (
-    <FormNumberField control={control} name="labelVolumeMl" label="Per" suffix="mL" />
-  );
+  const [kind, amountUnit] = useWatch({ control, name: ['kind', 'amountUnit'] });
+  const isBlend = fields.length > 1;
+  const isPremixed = kind === 'premixed';
+  const amountLabel = isPremixed ? 'Strength' : 'Amount';
+  const unitOptions = (lockedUnit ? getCompatibleUnits(lockedUnit) : AMOUNT_UNITS)
+    .filter((unit) => unit !== 'mL')
+    .map((unit) => ({ value: unit, label: unit }));
+  const diluentHint = previousDiluentMl
+    ? `Once mixed. Last time: ${formatter.formatDose(previousDiluentMl, 'mL')}.`
+    : 'Once you mix it.';
 
   return (
     <>
-      {fields.map((field, index) =>
-        isBlend ? (
+      {isBlend &&
+        fields.map((field, index) => (
           <FieldRow key={field.id}>
-            {renderSubstanceField(index)}
-            {renderAmountField(index)}
+            <FormTextField
+              control={control}
+              name={`components.${index}.substance`}
+              label={`Substance ${index + 1}`}
+              maxLength={MAX_NAME_LENGTH}
+              autoCorrect={false}
+            />
+            <FormNumberField
+              control={control}
+              name={`components.${index}.amount`}
+              label={`${amountLabel} ${index + 1}`}
+              suffix={amountUnit}
+            />
           </FieldRow>
-        ) : (
-          <View key={field.id}>{renderSubstanceField(index)}</View>
-        ),
-      )}
+        ))}
+      <FieldRow>
+        {!isBlend && (
+          <FormNumberField
+            control={control}
+            name="components.0.amount"
+            label={amountLabel}
+            suffix={amountUnit}
+            hint={isPremixed ? 'As on the label.' : 'In a full vial.'}
+          />
+        )}
+        {isPremixed && (
+          <FormNumberField
+            control={control}
+            name="labelVolumeMl"
+            label={isBlend ? 'Strengths are per' : 'Per'}
+            suffix="mL"
+          />
+        )}
+        {!isPremixed && (
+          <FormNumberField
+            control={control}
+            name="diluentMl"
+            label="Diluent"
+            suffix="mL"
+            hint={diluentHint}
+          />
+        )}
+      </FieldRow>
+      <FormSegmentedField
+        control={control}
+        name="amountUnit"
+        label="Unit on the label"
+        options={unitOptions}
+      />
       <View style={styles.blendActions}>
         {fields.length < MAX_BLEND_COMPONENT_COUNT && (
           <Button
@@ -102,45 +107,13 @@ export function ContentsFields({ control, lockedUnit, diluentHint }: ContentsFie
           />
         )}
       </View>
-      {isBlend ? (
-        labelVolumeField
-      ) : (
-        <FieldRow key={fields[0]?.id}>
-          {renderAmountField(0)}
-          {labelVolumeField}
-        </FieldRow>
-      )}
-      <FormSegmentedField
-        control={control}
-        name="amountUnit"
-        label="Unit on the label"
-        options={units
-          .filter((unit) => unit !== 'mL')
-          .map((unit) => ({ value: unit, label: unit }))}
-      />
-      {kind === 'premixed' ? (
+      {isPremixed && (
         <FormNumberField
           control={control}
           name="fillVolumeMl"
           label="Fill volume"
           suffix="mL"
           hint="All the liquid in a full vial or pen."
-        />
-      ) : (
-        <FormNumberField
-          control={control}
-          name="diluentMl"
-          label="Diluent"
-          suffix="mL"
-          hint={diluentHint ?? 'Leave this empty until you mix the vial.'}
-        />
-      )}
-      {kind === 'powder' && diluentMl.trim() !== '' && (
-        <FormDateField
-          control={control}
-          name="reconstitutedAt"
-          label="Mixed on"
-          maximumDate={today}
         />
       )}
     </>
@@ -152,7 +125,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginTop: -12,
-    marginBottom: -8,
+    marginVertical: -SPACING.sm,
   },
 });

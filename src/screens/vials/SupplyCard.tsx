@@ -21,10 +21,10 @@ import { SupplyBar } from './SupplyBar';
 import { VialStatusChips } from './VialStatusChips';
 
 function describeCoverage(runway: Runway | undefined, formatter: Formatter, today: LocalDate) {
-  if (!runway) return 'Link this vial to a routine step to see how long it lasts.';
+  if (!runway) return 'Use it in a routine to see how long it lasts.';
   if (!runway.firstUncoveredDose) return 'It covers every scheduled dose.';
   const { dose, date } = runway.firstUncoveredDose;
-  return `First dose it can’t cover: ${describeDose(dose, formatter)} on ${formatter.formatDate(date, today)}, ${formatter.formatRelativeDay(date, today)}.`;
+  return `Not enough for ${describeDose(dose, formatter)} due ${formatter.formatRelativeDay(date, today)} (${formatter.formatDate(date, today)}).`;
 }
 
 export function SupplyCard(entry: InventoryEntry) {

@@ -4,7 +4,6 @@ import { MoveStepsCard } from '@/components/routines/MoveStepsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { getVialContents, isVialAvailable } from '@/domain/vial';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
@@ -54,7 +53,15 @@ export function VialDetailScreen({ navigation, route }: ScreenProps<'VialDetail'
   return (
     <Screen
       title={vial.productName}
-      headerRight={<IconButton icon="pencil-outline" label="Edit vial" onPress={openEditor} />}
+      headerRight={
+        <Button
+          label="Edit"
+          aria-label="Edit vial"
+          variant="secondary"
+          size="small"
+          onPress={openEditor}
+        />
+      }
       footer={isAvailable && <Button label="Log a dose" onPress={logDose} />}
     >
       {isAvailable && state.isExpired && state.useByDate && (

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FormSegmentedField, FormTextField } from '@/components/form/FormFields';
+import { FormNumberField, FormSegmentedField, FormTextField } from '@/components/form/FormFields';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/components/ui/haptics';
 import { toOptions } from '@/components/ui/Option';
@@ -40,9 +40,9 @@ import {
 
 const KIND_OPTIONS = toOptions(VIAL_KIND_LABELS);
 const KIND_HINTS: Record<VialKind, string> = {
-  powder: 'You add the diluent, as with peptides and toxin.',
-  premixed: 'Ready to draw, as with oils, compounded GLP-1 and pens.',
-  volume: 'Dosed in mL, as with fillers and skin boosters.',
+  powder: 'You add the diluent: peptides, toxin.',
+  premixed: 'Ready to draw: oils, compounded GLP-1, pens.',
+  volume: 'Dosed in mL: fillers, skin boosters.',
 };
 const LOCKED_KIND_HINT = 'This vial has been used, so its kind and type of unit are locked.';
 
@@ -115,15 +115,15 @@ export function VialEditorScreen({ route }: ScreenProps<'VialEditor'>) {
         disabled={isUsed}
         hint={isUsed ? LOCKED_KIND_HINT : KIND_HINTS[kind]}
       />
-      <ContentsFields
-        control={control}
-        lockedUnit={isUsed ? vial.amountUnit : undefined}
-        diluentHint={
-          copiedVial?.diluentMl === undefined
-            ? undefined
-            : `Leave this empty until you mix it. The last vial had ${formatter.formatDose(copiedVial.diluentMl, 'mL')}.`
-        }
-      />
+      {kind === 'volume' ? (
+        <FormNumberField control={control} name="fillVolumeMl" label="Volume" suffix="mL" />
+      ) : (
+        <ContentsFields
+          control={control}
+          lockedUnit={isUsed ? vial.amountUnit : undefined}
+          previousDiluentMl={copiedVial?.diluentMl}
+        />
+      )}
       <ContentsPreview control={control} />
       <DetailsFields control={control} isNew={!vial} />
       <SubstanceLookupSection control={control} />

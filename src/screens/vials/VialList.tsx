@@ -92,7 +92,7 @@ export function VialList({ inventory, onAdd }: VialListProps) {
           <EmptyState
             icon="vial"
             title="No vials yet"
-            message="Add a vial to see its concentration, the draw for each dose and how long it lasts."
+            message="Add a vial to see the draw for each dose and how long your supply lasts."
             action={{ label: 'Add a vial', onPress: onAdd }}
           />
         </View>

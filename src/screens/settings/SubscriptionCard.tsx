@@ -19,7 +19,7 @@ import { SPACING } from '@/theme/tokens';
 export function SubscriptionCard() {
   const navigation = useNavigation();
   const { entitlement: entitlementService, systemLinks } = useServices();
-  const { status } = useEntitlement();
+  const isInactive = useEntitlement().status === 'inactive';
   const { title, message } = useSubscriptionText();
   const { sendRequest, activeRequest, noticeName } = useBillingRequest();
   const manage = useAction(
@@ -40,13 +40,17 @@ export function SubscriptionCard() {
           </View>
           <BrandMark height={64} />
         </View>
-        <View style={styles.actions}>
-          {status === 'inactive' && (
-            <Button size="small" label="See offer" onPress={() => navigation.navigate('Paywall')} />
-          )}
+        {isInactive && (
+          <Button
+            label="See the offer"
+            style={styles.offer}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )}
+        <View style={[styles.actions, isInactive && styles.actionsBelowOffer]}>
           <Button
             size="small"
-            variant={status === 'inactive' ? 'plain' : 'primary'}
+            variant={isInactive ? 'plain' : 'primary'}
             label="Manage"
             aria-label="Manage subscription"
             onPress={manage.run}
@@ -95,5 +99,7 @@ function useSubscriptionText(): { title: string; message: string } {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   labels: { flex: 1, gap: SPACING.xs },
+  offer: { marginTop: SPACING.sm },
+  actionsBelowOffer: { justifyContent: 'center', marginTop: 0, marginBottom: -SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.sm },
 });

@@ -3,8 +3,13 @@ import Big from 'big.js';
 /** A double represents every decimal of up to 15 digits without loss. */
 export const STORED_DIGIT_COUNT = 15;
 
+/** Exact. Equal values are added as one product, because a vial's doses mostly repeat. */
 export function sumDecimals(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum.plus(value), new Big(0)).toNumber();
+  const countsByValue = new Map<number, number>();
+  for (const value of values) countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
+  let sum = new Big(0);
+  for (const [value, count] of countsByValue) sum = sum.plus(new Big(value).times(count));
+  return sum.toNumber();
 }
 
 /** `value × numerator ÷ denominator`. Exact unless the quotient has more than 15 digits. */

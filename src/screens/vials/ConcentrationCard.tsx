@@ -55,6 +55,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.xs,
     padding: SPACING.xl,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.diagramDetail,
     backgroundColor: colors.accentContainer,
   },
 }));

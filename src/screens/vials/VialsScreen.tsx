@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
 import { ProductList } from '@/screens/products/ProductList';
 import { joinCaption } from '@/strings/createFormatter';
-import { SCREEN_MARGIN } from '@/theme/tokens';
+import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 
 import { selectInventory, type Inventory } from './inventory';
 import { VialList } from './VialList';
@@ -69,4 +69,6 @@ export function VialsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ listControl: { marginHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+  listControl: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.xs },
+});

@@ -69,8 +69,10 @@ test('existing routines', async ({ app, page, capture }) => {
   await app.press('Options for Clinic visits');
   await capture('routines-menu');
   await app.press(/^Pause/);
-  await scrollToText(page, 'Tirzepatide');
-  await capture('routines-protocols');
+  await page.getByText('Routine paused').waitFor();
+  await page.getByText('Routine paused').waitFor({ state: 'hidden' });
+  await scrollToText(page, 'Clinic visits');
+  await capture('routines-paused');
 
   await app.press(/^Recovery protocol/);
   await app.press(/^BPC-157/);
@@ -82,11 +84,12 @@ test('existing routines', async ({ app, page, capture }) => {
 });
 
 test('titration', async ({ app, page, capture }) => {
-  await app.open({ records: createRecords() });
+  await app.open({ records: createRecords(), now: '2027-02-10T08:04:00Z' });
   await openRoutines(app);
   await app.press(/^Weekly injection Every/);
+  await capture('routine-editor');
   await app.press(/^Tirzepatide/);
-  await scrollToText(page, 'Phase 1');
+  await scrollToText(page, 'Phase 2');
   await capture('step-editor-titration');
   await scrollToText(page, 'Preview');
   await capture('step-editor-titration-preview');

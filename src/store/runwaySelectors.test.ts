@@ -137,6 +137,21 @@ describe('selectSpareVials', () => {
     expect(spareIds).toEqual(['b', 'a']);
   });
 
+  it('leaves out a blend with other proportions', async () => {
+    const blend = { amount: 10, components: BLEND_CONTENTS.components };
+    const components = [
+      { substance: 'BPC-157', amount: 8 },
+      { substance: 'TB-500', amount: 2 },
+    ];
+    const spares = [
+      buildVial({ ...blend, id: 'same' }),
+      buildVial({ ...blend, id: 'other', components }),
+    ];
+    expect((await createDriver(blend, [{ defaultDose: 1 }], spares)).getSpareIds()).toEqual([
+      'same',
+    ]);
+  });
+
   it.each<[string, Partial<Vial>]>([
     ['another substance', { substance: 'TB-500' }],
     ['another unit family', { amountUnit: 'IU' }],

@@ -1,7 +1,6 @@
-import { getBasisAmount, toSubstanceKey } from '@/domain/dose';
+import { toSubstanceKey } from '@/domain/dose';
 import { toLocalDate } from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
-import type { RoutineStep } from '@/domain/records/routine';
 import type { Vial } from '@/domain/records/vial';
 import { calculateRunway, type Runway } from '@/domain/schedule/runway';
 import { areUnitsCompatible } from '@/domain/units';
@@ -29,29 +28,29 @@ export function selectVialRunway(tables: Tables, vial: Vial, now: Timestamp): Ru
   });
 }
 
-/** True when the step's dose means the same amount of the same substance in both vials. */
-function canMoveStep(step: RoutineStep, source: Vial, target: Vial): boolean {
-  const getComponentsKey = ({ components = [] }: Vial) =>
-    components
-      .map(({ substance }) => toSubstanceKey(substance))
-      .sort()
-      .join();
+/** The substance and, for a blend, the share of each component. */
+function getCompositionKey({ substance, amount, components = [] }: Vial): string {
+  const shares = components.map(
+    (component) =>
+      `${toSubstanceKey(component.substance)}:${(component.amount / amount).toFixed(6)}`,
+  );
+  return [toSubstanceKey(substance), ...shares.sort()].join();
+}
+
+/** True when any dose delivers the same amounts of the same substances from both vials. */
+function areVialsInterchangeable(first: Vial, second: Vial): boolean {
   return (
-    toSubstanceKey(source.substance) === toSubstanceKey(target.substance) &&
-    getComponentsKey(source) === getComponentsKey(target) &&
-    areUnitsCompatible(source.amountUnit, target.amountUnit) &&
-    getBasisAmount(getVialContents(target), step.doseBasis) !== undefined
+    areUnitsCompatible(first.amountUnit, second.amountUnit) &&
+    getCompositionKey(first) === getCompositionKey(second)
   );
 }
 
 /** The usable vials that can take over every step of `vial`, the first to expire first. */
 export function selectSpareVials(tables: Tables, vial: Vial, today: LocalDate): Vial[] {
-  const steps = selectVialSteps(tables, vial.id);
   const getExpiry = ({ expiry }: Vial) => expiry ?? '9999';
   return tables.vials.records
     .filter((spare) => {
-      if (spare.id === vial.id) return false;
-      if (!steps.every(({ step }) => canMoveStep(step, vial, spare))) return false;
+      if (spare.id === vial.id || !areVialsInterchangeable(vial, spare)) return false;
       const { status, isExpired } = selectVialState(tables, spare, today);
       return (status === 'sealed' || status === 'active') && !isExpired;
     })

@@ -16,6 +16,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
 import { selectUpcomingOccurrences } from '@/store/occurrenceSelectors';
 import { selectStepTitle } from '@/store/stepSelectors';
+import { describeDose } from '@/strings/doseDescriptions';
 import { describeDoseSequence, describeSchedule } from '@/strings/scheduleDescriptions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
@@ -30,7 +31,6 @@ interface RoutineCardProps {
 export function RoutineCard({ routine, onPress, onOpenMenu }: RoutineCardProps) {
   const tables = useTables();
   const formatter = useFormatter();
-  const isCalendarEnabled = useCalendarSync().isEnabled;
   const now = useNow();
   const today = toLocalDate(now);
   const { name, startDate, steps } = routine;
@@ -62,7 +62,7 @@ export function RoutineCard({ routine, onPress, onOpenMenu }: RoutineCardProps) 
         {rows.slice(0, MAX_LISTED_STEP_COUNT).map(({ step, schedule, next }) => {
           const category = tables.treatmentTypes.getById(step.treatmentTypeId)?.category;
           const dose = next?.dose
-            ? formatter.formatDose(next.dose.amount, next.dose.unit)
+            ? describeDose(next.dose, formatter)
             : describeDoseSequence(step, formatter);
           return (
             <View key={step.id} style={styles.step}>
@@ -100,14 +100,7 @@ export function RoutineCard({ routine, onPress, onOpenMenu }: RoutineCardProps) 
               </Text>
             )}
           </View>
-          <Icon
-            name={routine.remindersOn ? 'notifications-outline' : 'notifications-off-outline'}
-            size={18}
-            color="secondaryText"
-          />
-          {routine.calendarSyncOn && isCalendarEnabled && (
-            <Icon name="calendar-outline" size={18} color="secondaryText" />
-          )}
+          {routine.active && <SyncIcons routine={routine} />}
         </View>
       </PressableScale>
 
@@ -120,6 +113,21 @@ export function RoutineCard({ routine, onPress, onOpenMenu }: RoutineCardProps) 
         />
       </View>
     </Card>
+  );
+}
+
+function SyncIcons({ routine: { remindersOn, calendarSyncOn } }: { routine: Routine }) {
+  const isSynced = useCalendarSync().isEnabled && calendarSyncOn;
+  const label = `Reminders ${remindersOn ? 'on' : 'off'}${isSynced ? ', in your calendar' : ''}`;
+  return (
+    <View role="img" aria-label={label} style={styles.footer}>
+      <Icon
+        name={remindersOn ? 'notifications-outline' : 'notifications-off-outline'}
+        size={18}
+        color="secondaryText"
+      />
+      {isSynced && <Icon name="calendar-outline" size={18} color="secondaryText" />}
+    </View>
   );
 }
 

@@ -9,13 +9,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { MAX_STEPS_PER_ROUTINE } from '@/domain/records/routine';
-import { moveStep, type RoutineInput } from '@/domain/schedule/routineEdits';
+import { toLocalDate } from '@/domain/localDate';
+import { MAX_STEPS_PER_ROUTINE, type RoutineStep } from '@/domain/records/routine';
+import { applyRoutineInput, moveStep, type RoutineInput } from '@/domain/schedule/routineEdits';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useToday } from '@/hooks/useNow';
+import { useNow } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
+import { selectUpcomingOccurrences } from '@/store/occurrenceSelectors';
 import { selectStepTitle } from '@/store/stepSelectors';
 import { joinCaption } from '@/strings/createFormatter';
+import { describeDose } from '@/strings/doseDescriptions';
 import { describeDoseSequence, describeSchedule } from '@/strings/scheduleDescriptions';
 
 interface RoutineStepsFieldProps {
@@ -27,11 +30,27 @@ interface RoutineStepsFieldProps {
 export function RoutineStepsField({ control, onOpenStep }: RoutineStepsFieldProps) {
   const tables = useTables();
   const formatter = useFormatter();
-  const today = useToday();
-  const startDate = useWatch({ control, name: 'startDate' });
+  const now = useNow();
+  const today = toLocalDate(now);
+  const draft = useWatch({ control, compute: (values) => values });
   const { field, fieldState } = useController({ control, name: 'steps' });
   const { ref, value: steps, onChange } = field;
   const [isReordering, setIsReordering] = useState(false);
+
+  const routine = applyRoutineInput(tables.routines.getById(draft.id), { ...draft, steps }, now);
+
+  /** Includes the next date, which shows the effect of a start date or of a time that has passed. */
+  function describeStep(step: RoutineStep): string {
+    const [next] = selectUpcomingOccurrences(tables, { routine, step }, now, 1);
+    const summary = joinCaption(
+      describeDoseSequence(step, formatter),
+      describeSchedule(step, { startDate: routine.startDate, today, formatter }),
+    );
+    if (!next) return summary;
+    const nextDay = formatter.formatDay(toLocalDate(next.dueAt), today);
+    const nextDose = step.titration && next.dose && describeDose(next.dose, formatter);
+    return `${summary}\nNext: ${joinCaption(nextDay, nextDose)}`;
+  }
 
   function renderMoveButton(title: string, index: number, direction: 'up' | 'down') {
     const toIndex = direction === 'up' ? index - 1 : index + 1;
@@ -57,7 +76,7 @@ export function RoutineStepsField({ control, onOpenStep }: RoutineStepsFieldProp
     <Section title="Steps" action={steps.length > 1 ? reorderAction : undefined}>
       <Field ref={ref} error={fieldState.error?.message}>
         <RowGroup>
-          {steps.map((step, index) => {
+          {routine.steps.map((step, index) => {
             const title = selectStepTitle(tables, step);
             const category = tables.treatmentTypes.getById(step.treatmentTypeId)?.category;
             const icon = <TreatmentIcon category={category} />;
@@ -78,10 +97,7 @@ export function RoutineStepsField({ control, onOpenStep }: RoutineStepsFieldProp
                 key={step.id}
                 title={title}
                 leading={icon}
-                caption={joinCaption(
-                  describeDoseSequence(step, formatter),
-                  describeSchedule(step, { startDate, today, formatter }),
-                )}
+                caption={describeStep(step)}
                 onPress={() => onOpenStep(step.id)}
               />
             );

@@ -1,81 +1,56 @@
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { HighlightCard } from '@/components/ui/HighlightCard';
 import { Text } from '@/components/ui/Text';
-import { getWeekday, toEpochDay, toLocalDate } from '@/domain/localDate';
-import type { Routine, RoutineStep } from '@/domain/records/routine';
-import { applyRoutineInput, putStep, type RoutineInput } from '@/domain/schedule/routineEdits';
-import { getTitrationPhase } from '@/domain/schedule/stepProgress';
+import { getWeekday, toLocalDate } from '@/domain/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useNow } from '@/hooks/useNow';
+import { useNow, useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
 import { selectUpcomingOccurrences } from '@/store/occurrenceSelectors';
-import { selectStepSchedule } from '@/store/stepSelectors';
+import { describeDose } from '@/strings/doseDescriptions';
 import { WEEKDAY_LABELS } from '@/strings/labels';
 import { describeSchedule, describeTitration } from '@/strings/scheduleDescriptions';
 import { SPACING } from '@/theme/tokens';
 
-import type { createStepFormSchema } from './createStepFormSchema';
-import type { StepFormControl } from './stepFormValues';
+import { type PreviewedStep, type PreviewSource, usePreviewedStep } from './usePreviewedStep';
 
 const PREVIEW_DATE_COUNT = 5;
 
-interface SchedulePreviewProps {
-  control: StepFormControl;
-  schema: ReturnType<typeof createStepFormSchema>;
-  draft: RoutineInput;
-}
-
 /** The step as it would be saved now: its schedule in a sentence, and its next dates. */
-export function SchedulePreview({ control, schema, draft }: SchedulePreviewProps) {
-  const tables = useTables();
-  const now = useNow();
-  const { data: parsedStep } = schema.safeParse(useWatch({ control }));
-  const steps = parsedStep ? putStep(draft.steps, parsedStep) : [];
-  const routine = applyRoutineInput(tables.routines.getById(draft.id), { ...draft, steps }, now);
-  const step = routine.steps.find(({ id }) => id === parsedStep?.id);
-
+export function SchedulePreview(source: PreviewSource) {
+  const preview = usePreviewedStep(source);
+  if (!preview) {
+    return (
+      <Text variant="caption" align="center">
+        Complete the fields above to see the next dates.
+      </Text>
+    );
+  }
   return (
     <HighlightCard>
       <Text variant="overline" color="onAccentContainer">
         Preview
       </Text>
-      {step ? (
-        <>
-          <ScheduleSentences routine={routine} step={step} />
-          <UpcomingDates routine={routine} step={step} />
-        </>
-      ) : (
-        <Text color="secondaryText">Complete the fields above to see the next dates.</Text>
-      )}
+      <ScheduleSentences {...preview} />
+      <UpcomingDates {...preview} />
     </HighlightCard>
   );
 }
 
-interface StepProps {
-  routine: Routine;
-  step: RoutineStep;
-}
-
-function ScheduleSentences({ routine, step }: StepProps) {
+function ScheduleSentences({ routine, step }: PreviewedStep) {
   const tables = useTables();
   const formatter = useFormatter();
-  const now = useNow();
-  const today = toLocalDate(now);
-  const phase = getTitrationPhase(selectStepSchedule(tables, routine, step), toEpochDay(now));
+  const today = useToday();
   const pauseType = tables.treatmentTypes.getById(step.pauseAfter?.treatmentTypeId);
   return (
     <>
       <Text variant="sectionTitle">
         {describeSchedule(step, { startDate: routine.startDate, today, formatter })}
       </Text>
-      {phase && (
+      {step.titration && (
         <Text variant="caption" tabular>
-          {describeTitration(step, formatter)}. Paused days don’t count.
-          {phase.index > 1 &&
-            ` The routine started on ${formatter.formatDate(routine.startDate, today)}, so today is in phase ${phase.index}.`}
+          {describeTitration(step, formatter)}.
         </Text>
       )}
       {step.pauseAfter && pauseType && (
@@ -88,7 +63,7 @@ function ScheduleSentences({ routine, step }: StepProps) {
   );
 }
 
-function UpcomingDates({ routine, step }: StepProps) {
+function UpcomingDates({ routine, step }: PreviewedStep) {
   const formatter = useFormatter();
   const now = useNow();
   // Later dates of such a step depend on when its next session is logged.
@@ -116,8 +91,8 @@ function UpcomingDates({ routine, step }: StepProps) {
             {formatter.formatDateTime(dueAt, toLocalDate(now))}
           </Text>
           {dose && (
-            <Text variant="rowTitle" tabular>
-              {formatter.formatDose(dose.amount, dose.unit)}
+            <Text variant="rowTitle" align="right" tabular style={styles.dose}>
+              {describeDose(dose, formatter)}
             </Text>
           )}
         </View>
@@ -131,4 +106,5 @@ const styles = StyleSheet.create({
   date: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   weekday: { minWidth: 34 },
   dateTime: { flex: 1 },
+  dose: { maxWidth: '45%' },
 });

@@ -16,6 +16,7 @@ import { selectSettings } from '@/store/settings';
 import type { Tables } from '@/store/tables';
 
 import { createStepFormSchema } from './createStepFormSchema';
+import { CurrentPhaseNotice } from './CurrentPhaseNotice';
 import { SchedulePreview } from './SchedulePreview';
 import { StepDoseFields } from './StepDoseFields';
 import { type StepFormValues, toStepFormValues } from './stepFormValues';
@@ -63,6 +64,7 @@ export function StepEditorScreen({ navigation, route }: ScreenProps<'StepEditor'
     ),
   });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const previewSource = { control: form.control, schema, draft };
 
   function closeWithStep(step: RoutineStep | undefined) {
     const stepChange = { stepId, step };
@@ -81,9 +83,10 @@ export function StepEditorScreen({ navigation, route }: ScreenProps<'StepEditor'
     >
       <StepTreatmentFields form={form} />
       <StepDoseFields form={form} />
+      <CurrentPhaseNotice {...previewSource} />
       <StepRecurrenceFields control={form.control} />
       <StepOptionFields form={form} startDate={draft.startDate} />
-      <SchedulePreview control={form.control} schema={schema} draft={draft} />
+      <SchedulePreview {...previewSource} />
       {existingStep && (
         <Button
           label="Remove step"

@@ -1,17 +1,13 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import { Field } from '@/components/form/Field';
 import { FormNumberField, FormSelectField, FormTimeField } from '@/components/form/FormFields';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { Option } from '@/components/ui/Option';
 import { Section } from '@/components/ui/Section';
 import type { Recurrence } from '@/domain/records/routine';
-import { hasWeekday, toWeekdayMask, WEEKDAYS } from '@/domain/schedule/weekdays';
 import { useFormatter } from '@/hooks/useFormatter';
-import { WEEKDAY_LABELS } from '@/strings/labels';
-import { sortWeekdays } from '@/strings/scheduleDescriptions';
 
 import type { StepFormControl } from './stepFormValues';
+import { WeekdaysField } from './WeekdaysField';
 
 const RECURRENCE_OPTIONS: Option<Recurrence>[] = [
   { value: 'daily', label: 'Every day', icon: 'sunny-outline' },
@@ -68,27 +64,5 @@ export function StepRecurrenceFields({ control }: { control: StepFormControl }) 
       )}
       <FormTimeField control={control} name="timeOfDay" label="Time" />
     </Section>
-  );
-}
-
-function WeekdaysField({ control }: { control: StepFormControl }) {
-  const formatter = useFormatter();
-  const { field, fieldState } = useController({ control, name: 'weekdays' });
-  const { ref, value: mask, onChange } = field;
-  return (
-    <Field ref={ref} label="Days" error={fieldState.error?.message}>
-      <ChipRow>
-        {sortWeekdays(WEEKDAYS, formatter).map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={WEEKDAY_LABELS[weekday]?.slice(0, 3) ?? ''}
-            aria-label={WEEKDAY_LABELS[weekday]}
-            selected={hasWeekday(mask, weekday)}
-            onPress={() => onChange(mask ^ toWeekdayMask([weekday]))}
-          />
-        ))}
-      </ChipRow>
-    </Field>
   );
 }

@@ -66,7 +66,7 @@ export function StepTreatmentFields({
           <ListRow
             aria-label={`Treatment, ${type?.name ?? 'not chosen'}`}
             title={type?.name ?? 'Choose a treatment'}
-            caption={joinCaption('Treatment', type && AREA_LABELS[area])}
+            caption={type ? joinCaption('Treatment', AREA_LABELS[area]) : 'What this step logs'}
             leading={<TreatmentIcon category={type?.category} />}
             onPress={() => setOpenPicker('treatment')}
           />

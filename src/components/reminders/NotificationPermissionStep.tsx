@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { HighlightCard } from '@/components/ui/HighlightCard';
@@ -12,11 +12,15 @@ import { requestNotificationPermission } from '@/store/reminderSettings';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
+/** In a shorter window, the illustration would push the explanation out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
+
 /** Explains reminders before the system dialog, which iOS shows only once. */
 export function NotificationPermissionStep({ onDone }: { onDone: () => void }) {
   const styles = useStyles();
   const context = useAppContext();
   const paddingBottom = useBottomInset();
+  const { height } = useWindowDimensions();
 
   async function requestPermission(): Promise<void> {
     // Onboarding continues after a failure, because Today offers the permission again.
@@ -27,9 +31,11 @@ export function NotificationPermissionStep({ onDone }: { onDone: () => void }) {
   return (
     <ScreenBackground>
       <ScrollView contentContainerStyle={styles.content}>
-        <HighlightCard aria-hidden style={styles.illustration}>
-          <SampleNotification />
-        </HighlightCard>
+        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+          <HighlightCard aria-hidden style={styles.illustration}>
+            <SampleNotification />
+          </HighlightCard>
+        )}
         <View style={styles.introduction}>
           <Text variant="overline">Reminders</Text>
           <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>

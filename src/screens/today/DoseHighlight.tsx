@@ -47,7 +47,6 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
               {item.title}
             </Text>
             <ItemDose entry={entry} />
-            {site && <Text variant="caption">{site.description}</Text>}
           </View>
           {site && width / fontScale >= MIN_WIDTH_FOR_PREVIEW && (
             <View style={styles.preview}>
@@ -55,6 +54,7 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
             </View>
           )}
         </View>
+        {site && <Text variant="caption">{site.description}</Text>}
         <ItemDoseWarnings entry={entry} />
         <View style={styles.actions}>
           <Button
@@ -86,7 +86,8 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row' },
   labels: { flex: 1, gap: 5 },
-  preview: { marginRight: -SPACING.sm },
+  // The drawing fades out at both ends, so it may extend into the padding and the next line.
+  preview: { marginRight: -SPACING.md, marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

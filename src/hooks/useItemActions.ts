@@ -31,7 +31,7 @@ export function useItemActions() {
   const formatter = useFormatter();
   const guard = useEntitlementGuard();
   const showToast = useToast();
-  const { run } = useAction((task: () => Promise<void>) => task());
+  const { run, isPending } = useAction((task: () => Promise<void>) => task());
   const { clock } = context.services;
 
   function offerUndo(message: string, undo: () => Promise<void>): void {
@@ -69,6 +69,7 @@ export function useItemActions() {
   }
 
   return {
+    isPending,
     openForm: (item: ScheduleItem) =>
       guard(() => navigation.navigate('SessionEditor', { scheduleItemId: item.id })),
     log: (items: Items) => guard(() => run(() => log(items))),

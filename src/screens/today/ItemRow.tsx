@@ -40,7 +40,14 @@ export function ItemRow({ entry, showsDate }: ItemRowProps) {
     // Unchecking would delete a session that may hold notes and photos, so it opens the session.
     if (session) return <Checkbox label={item.title} checked onChange={openDetails} />;
     if (canLogWithOneTap(entry)) {
-      return <Checkbox label={item.title} checked={false} onChange={() => actions.log([item])} />;
+      // The mark appears before the write completes, and clears again if the write fails.
+      return (
+        <Checkbox
+          label={item.title}
+          checked={actions.isPending}
+          onChange={() => actions.log([item])}
+        />
+      );
     }
     if (!entry.isOpen || status === 'scheduled') return undefined;
     return (

@@ -100,6 +100,12 @@ it.each<[string, (context: ReminderContext) => Promise<void>]>([
   expect(getEvents(context).map(({ title }) => title)).toEqual(['Dentist']);
 });
 
+it('rejects removeAllReminders when events remain without access', async () => {
+  const context = await createSyncedContext();
+  context.services.calendar.setPermission('denied');
+  await expect(removeAllReminders(context)).rejects.toThrow('Calendar permission is denied');
+});
+
 it('removes the event of a skipped item', async () => {
   const context = await createSyncedContext();
   await skipItems(context, ['step-1:2027-01-11']);

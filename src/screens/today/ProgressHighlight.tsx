@@ -22,7 +22,7 @@ const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 interface ProgressHighlightProps {
   progress: DayProgress;
-  /** The first open entry of today, or else of yesterday. */
+  /** The first open entry of today, or of yesterday on a day without items. */
   nextEntry: AgendaEntry | undefined;
   /** The first checklist after today. */
   upcoming: Checklist | undefined;

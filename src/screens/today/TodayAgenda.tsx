@@ -45,18 +45,14 @@ export function TodayAgenda({ onShowTomorrow }: { onShowTomorrow: () => void }) 
     .flatMap(({ entries }) => entries)
     .filter(({ isOpen }) => isOpen)
     .sort((first, second) => first.item.dueAt - second.item.dueAt);
+  // Once today's steps are done, the card must not prompt yesterday's dose as well.
+  const nextEntry = openEntries.find(({ item }) => item.date === today || progress.itemCount === 0);
   const busyRoutineIds = new Set([highlight, ...openEntries].map((entry) => entry?.item.routineId));
 
   function renderHighlight() {
     if (highlight) return <DoseHighlight key={highlight.item.id} entry={highlight} />;
     if (progress.itemCount > 0 || checklists.length > 0 || upcoming.length > 0) {
-      return (
-        <ProgressHighlight
-          progress={progress}
-          nextEntry={openEntries.find(({ item }) => item.date === today) ?? openEntries[0]}
-          upcoming={upcoming[0]}
-        />
-      );
+      return <ProgressHighlight progress={progress} nextEntry={nextEntry} upcoming={upcoming[0]} />;
     }
     return (
       <EmptyState

@@ -43,6 +43,14 @@ test('a session is listed with its dose under its day', async () => {
   expect(queryRow('Muscle relaxant, 22 units, 14:30, Face')).toBeOnTheScreen();
 });
 
+test('pressing a session opens its detail screen', async () => {
+  await openLog({ sessions });
+
+  await press(/^Muscle relaxant/);
+
+  expect(screen.getByText('Harbour Clinic')).toBeOnTheScreen();
+});
+
 test('a search hides the sessions that do not match', async () => {
   await openLog({ sessions });
 
@@ -81,6 +89,16 @@ describe('a missed item', () => {
     await press(/^Retinol, Missed/);
     return app;
   }
+
+  test('becomes a session when logged late', async () => {
+    await openMissedItem();
+
+    await press('Log late');
+    await press('Save session');
+
+    expect(queryRow(/^Retinol, Missed/)).toBeNull();
+    expect(queryRow('Retinol, 08:00, Face')).toBeOnTheScreen();
+  });
 
   test('leaves the list when skipped', async () => {
     await openMissedItem();

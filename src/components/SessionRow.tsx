@@ -4,11 +4,12 @@ import { useWindowDimensions } from 'react-native';
 
 import { describeSites } from '@/domain/map/sites';
 import type { Session } from '@/domain/records/session';
-import { getSessionTitle } from '@/domain/session';
+import { getSessionDose, getSessionTitle } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinCaption, type Formatter } from '@/strings/createFormatter';
+import { describeDose } from '@/strings/doseDescriptions';
 import { AREA_LABELS } from '@/strings/labels';
 
 import { MiniMap } from './siteMap/MiniMap';
@@ -31,7 +32,8 @@ interface SessionRowProps {
 }
 
 function describeAmount(session: Session, formatter: Formatter): string {
-  if (session.dose !== undefined) return formatter.formatDose(session.dose, session.doseUnit);
+  const dose = getSessionDose(session);
+  if (dose) return describeDose(dose, formatter);
   if (session.durationMinutes) return formatter.formatMinutes(session.durationMinutes);
   return session.photos.length > 0 ? formatter.formatCount(session.photos.length, 'photo') : '';
 }
@@ -63,6 +65,8 @@ export const SessionRow = memo(function SessionRow({
     : formatter.formatTime(occurredAt, utcOffsetMinutes);
   const location = describeLocation(session, formatter);
   const miniMap = points.length > 0 && <MiniMap points={points} size={MINI_MAP_SIZE} />;
+  // A blend's dose names its component, which is too long for the end of the row.
+  const isAmountInCaption = showsStatus || session.doseBasis !== undefined;
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON_AND_MAP;
 
   return (
@@ -72,9 +76,9 @@ export const SessionRow = memo(function SessionRow({
         .join(', ')}
       leading={(isNarrow && miniMap) || <TreatmentIcon category={type?.category} />}
       title={title}
-      caption={joinCaption(time, (showsStatus && amount) || location)}
+      caption={joinCaption(time, isAmountInCaption && amount, !(showsStatus && amount) && location)}
       trailing={showsStatus ? <StatusChip label="Logged" tone="success" /> : !isNarrow && miniMap}
-      value={showsStatus ? undefined : amount}
+      value={isAmountInCaption ? undefined : amount}
       chevron={false}
       onPress={onPress ?? (() => navigation.navigate('SessionDetail', { sessionId: session.id }))}
     />

@@ -43,6 +43,13 @@ test('a session is listed with its dose under its day', async () => {
   expect(queryRow('Muscle relaxant, 22 units, 14:30, Face')).toBeOnTheScreen();
 });
 
+test('a blend dose names the component that it measures', async () => {
+  const doseBasis = { kind: 'component', substance: 'TB-500' } as const;
+  await openLog({ sessions: [buildSession({ dose: 250, doseUnit: 'mcg', doseBasis })] });
+
+  expect(screen.getByText('08:04 · 250 mcg of TB-500 · Body')).toBeOnTheScreen();
+});
+
 test('pressing a session opens its detail screen', async () => {
   await openLog({ sessions });
 
@@ -94,6 +101,7 @@ describe('a missed item', () => {
     await openMissedItem();
 
     await press('Log late');
+    await press('Use that time');
     await press('Save session');
 
     expect(queryRow(/^Retinol, Missed/)).toBeNull();

@@ -34,7 +34,7 @@ interface AmbiguousNumberChoicesProps {
 }
 
 /** Offers both readings of text such as `5,000`. Renders nothing for any other text. */
-export function AmbiguousNumberChoices({ text, onChoose }: AmbiguousNumberChoicesProps) {
+function AmbiguousNumberChoices({ text, onChoose }: AmbiguousNumberChoicesProps) {
   const { preferences, formatInput } = useFormatter();
   const result = parseDecimalInput(text, preferences.decimalSeparator);
   if (!('error' in result) || result.error !== 'ambiguous') return null;

@@ -130,7 +130,7 @@ async function writeBackup(
       assertNotAborted(signal);
       await writeEntry(frames, { name, content });
       completedWork += work;
-      onProgress?.(completedWork / totalWork);
+      await onProgress?.(completedWork / totalWork);
     };
 
     const manifest = JSON.stringify({ formatVersion: FORMAT_VERSION, createdAt });

@@ -65,8 +65,8 @@ export async function readBackup(
     const frames = await createFrameReader(reader, cipher, recoveryKey);
     const readNextEntry = async () => {
       const entry = await readEntry(frames);
+      await onProgress?.(frames.getOffset() / file.sizeBytes);
       assertNotAborted(signal);
-      onProgress?.(frames.getOffset() / file.sizeBytes);
       return entry;
     };
 

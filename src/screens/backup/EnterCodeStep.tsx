@@ -23,7 +23,7 @@ import { FileRow } from './FileRow';
 
 const CODE_MESSAGES: Record<RecoveryCodeError, string> = {
   empty: 'Enter your recovery code.',
-  length: `The code has ${RECOVERY_CODE_LENGTH} characters, in 8 groups of 4.`,
+  length: `The code has ${RECOVERY_CODE_LENGTH} characters.`,
   character: 'The code has only digits and letters, and never a U.',
   checksum: 'One of the characters is wrong. Compare each group with your copy.',
 };
@@ -98,6 +98,6 @@ export function EnterCodeStep({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 84, fontSize: 18, lineHeight: 28, letterSpacing: 1.5 },
+  input: { minHeight: 84, fontSize: 16, lineHeight: 26, letterSpacing: 0.5 },
   pasteButton: { alignSelf: 'flex-start', marginTop: -SPACING.sm },
 });

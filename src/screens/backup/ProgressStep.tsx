@@ -5,7 +5,8 @@ import { HighlightCard } from '@/components/ui/HighlightCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/theme/tokens';
+import { DARK_COLORS } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { LeaveGuard } from './LeaveGuard';
 
@@ -48,7 +49,9 @@ export function ProgressStep({
           </Text>
           <Text aria-hidden variant="figure">{`${percent}%`}</Text>
         </View>
-        <ProgressBar label={title} fraction={percent / 100} />
+        <View style={styles.track}>
+          <ProgressBar label={title} fraction={percent / 100} />
+        </View>
         <Text variant="caption">{message}</Text>
       </HighlightCard>
       {onCancel && (
@@ -62,4 +65,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   title: { flex: 1 },
+  track: { padding: 2, borderRadius: RADIUS.pill, backgroundColor: DARK_COLORS.background },
 });

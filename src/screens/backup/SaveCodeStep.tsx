@@ -33,13 +33,11 @@ export function SaveCodeStep({ recoveryKey, onConfirm, onBack }: SaveCodeStepPro
         </>
       }
     >
-      <Text color="secondaryText">
-        This code opens all your backups. Put it in a password manager, or write it down.
-      </Text>
+      <Text color="secondaryText">Only this code opens your backups, and nobody can reset it.</Text>
       <RecoveryCodeCard recoveryKey={recoveryKey} />
       <Banner
         tone="warning"
-        title="Nobody can reset it"
+        title="Write it down or use a password manager"
         message="If you lose both this phone and the code, your backups can’t be opened."
       />
     </Screen>

@@ -2,6 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { TaskOptions } from '@/importExport/backup/TaskOptions';
 
+/** The longest that a task runs without letting the app render and handle a tap on Cancel. */
+const TIME_SLICE_MS = 50;
+
 /** Tracks the progress of one task at a time, and cancels it on unmount. */
 export function useTask() {
   const controller = useRef<AbortController>(undefined);
@@ -17,9 +20,15 @@ export function useTask() {
       controller.current?.abort();
       controller.current = new AbortController();
       setPercent(0);
+      let sliceStart = performance.now();
       return {
         signal: controller.current.signal,
-        onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+        async onProgress(fraction) {
+          setPercent(Math.floor(fraction * 100));
+          if (performance.now() - sliceStart < TIME_SLICE_MS) return;
+          await new Promise((resolve) => setTimeout(resolve, 0));
+          sliceStart = performance.now();
+        },
       };
     },
   };

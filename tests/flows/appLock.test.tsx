@@ -4,10 +4,11 @@ import { press, typeText } from '@tests/support/interactions';
 import { createBackupBytes } from '@tests/support/backups';
 import { createTestContext } from '@tests/support/createTestContext';
 import { flushAsyncWork, renderApp, type RenderedApp } from '@tests/support/renderApp';
+import { buildRoutine } from '@tests/support/routineFixtures';
 
 /** Ends in Settings, with every later prompt cancelled. */
 async function turnOnAppLock(): Promise<RenderedApp> {
-  const app = await renderApp();
+  const app = await renderApp({ records: { routines: [buildRoutine()] } });
   await press('Settings');
   await press('App lock', 'switch');
   app.services.deviceAuthentication.setResult('cancelled');
@@ -49,6 +50,20 @@ test('the lock covers an open sheet', async () => {
   await leaveAndReturn(app);
 
   expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
+});
+
+test('a notification link opens its form only after unlocking', async () => {
+  const app = await turnOnAppLock();
+  const { notifier, deviceAuthentication } = app.services;
+  const [notification] = await notifier.getPendingNotifications();
+  await app.restart();
+  await flushAsyncWork(() => notification && notifier.respond(notification));
+  expect(screen.queryByRole('button', { name: 'Save session' })).toBeNull();
+
+  deviceAuthentication.setResult('authenticated');
+  await press('Unlock');
+
+  expect(screen.getByRole('button', { name: 'Save session' })).toBeOnTheScreen();
 });
 
 test('the app switcher shows no content', async () => {

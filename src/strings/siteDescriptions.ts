@@ -12,8 +12,15 @@ export function describeAge(ageDays: number): string {
   return ageDays === 1 ? 'yesterday' : `${ageDays} days ago`;
 }
 
+/** `ageDays` counts back from a session's date, which is "ago" only for a session of today. */
+export function describeAgeAtSession(ageDays: number, isSessionToday: boolean): string {
+  if (isSessionToday) return describeAge(ageDays);
+  if (ageDays === 0) return 'on the same day';
+  return ageDays === 1 ? '1 day earlier' : `${ageDays} days earlier`;
+}
+
 export function describeLeastRecentSite({ point, ageDays }: TreatedPoint): string {
-  const age = ageDays > 1 ? `${ageDays} days` : describeAge(ageDays);
+  const age = ageDays === 1 ? '1 day' : `${ageDays} days`;
   return `Least recent site: ${getSiteLabel(getSite(point)).toLowerCase()}, ${age}`;
 }
 

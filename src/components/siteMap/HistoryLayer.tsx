@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { createZonesPath } from '@/domain/map/markerPaths';
-import { removeHiddenPoints } from '@/domain/map/markers';
+import { getMarkers } from '@/domain/map/markers';
 import { AGE_BANDS, getAgeBand, type TreatedPoint } from '@/domain/map/treatedPoints';
 import type { SiteView } from '@/domain/records/sitePoint';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -24,9 +24,9 @@ export const HistoryLayer = memo(function HistoryLayer({
   pixelsPerCanvas,
 }: HistoryLayerProps) {
   const { colors } = useTheme();
-  const visiblePoints = removeHiddenPoints(treatedPoints, MARKER_SPACING / pixelsPerCanvas);
+  const markers = getMarkers(treatedPoints, MARKER_SPACING / pixelsPerCanvas);
   const bands = [...AGE_BANDS].reverse().map((band) => {
-    const points = visiblePoints
+    const points = markers
       .filter(({ ageDays }) => getAgeBand(ageDays) === band)
       .map(({ point }) => point);
     return { band, points, zoneMarks: points.filter((point) => point.coversZone) };

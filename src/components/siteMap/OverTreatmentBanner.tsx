@@ -4,10 +4,9 @@ import type { OverTreatment } from '@/domain/map/overTreatment';
 import { describeSites } from '@/domain/map/sites';
 import type { Timestamp } from '@/domain/records/fields';
 import { getSessionTitle } from '@/domain/session';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
-import { describeAge } from '@/strings/siteDescriptions';
+import { describeAgeAtSession } from '@/strings/siteDescriptions';
 
 interface OverTreatmentBannerProps {
   overTreatment: OverTreatment;
@@ -15,16 +14,18 @@ interface OverTreatmentBannerProps {
 }
 
 export function OverTreatmentBanner({ overTreatment, occurredAt }: OverTreatmentBannerProps) {
+  const { points } = overTreatment;
   const { session, ageDays, intervalDays } = overTreatment.earlierPoint;
-  const { formatCount } = useFormatter();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
-  const isToday = toLocalDate(occurredAt) === useToday();
-  const earlierAge = ageDays === 0 ? 'on the same day' : `${formatCount(ageDays, 'day')} earlier`;
-  const age = isToday ? describeAge(ageDays) : earlierAge;
+  const age = describeAgeAtSession(ageDays, toLocalDate(occurredAt) === useToday());
   return (
     <Banner
       tone="warning"
-      title={`${describeSites(overTreatment.points, 1)}: treated recently`}
+      title={
+        points.length === 1
+          ? `${describeSites(points)}: treated recently`
+          : `${points.length} sites treated recently`
+      }
       message={`${getSessionTitle(session, type)} ${age}, inside the ${intervalDays}-day interval. You can still save.`}
     />
   );

@@ -12,19 +12,22 @@ interface PointRingsProps {
   /** In pixels. */
   radius: number;
   color: ColorName;
+  /** A translucent disc instead of an outline, which would cross the point's dose label. */
+  isFilled?: boolean;
 }
 
 /** Highlights points, for example the selected ones. */
-export function PointRings({ positions, pixelsPerCanvas, radius, color }: PointRingsProps) {
+export function PointRings({
+  positions,
+  pixelsPerCanvas,
+  radius,
+  color,
+  isFilled,
+}: PointRingsProps) {
   const { colors } = useTheme();
   if (positions.length === 0) return null;
   const pixel = CANVAS_SIZE / pixelsPerCanvas;
-  return (
-    <Path
-      d={createCirclesPath(positions, radius * pixel)}
-      fill="none"
-      stroke={colors[color]}
-      strokeWidth={2 * pixel}
-    />
-  );
+  const path = createCirclesPath(positions, radius * pixel);
+  if (isFilled) return <Path d={path} fill={colors[color]} fillOpacity={0.28} />;
+  return <Path d={path} fill="none" stroke={colors[color]} strokeWidth={2 * pixel} />;
 }

@@ -13,7 +13,7 @@ import { FigureClip } from './FigureClip';
 /** Sizes in pixels. */
 const DOT_RADIUS = 5.5;
 const LABEL_FONT_SIZE = 11;
-const LABEL_OFFSET = 8;
+const LABEL_GAP = 9;
 const LABEL_CHARACTER_WIDTH = 7;
 /** Each label is an SVG node, and more than this many are not legible anyway. */
 const MAX_LABEL_COUNT = 60;
@@ -33,15 +33,21 @@ export function SessionPointsLayer({ view, points, pixelsPerCanvas }: SessionPoi
   const zoneMarks = points.filter((point) => point.coversZone);
   const dots = points.filter((point) => !point.coversZone);
 
-  /** A label sits on the point's outer side, and is left out where it would touch another point. */
+  /** A label goes above, outside or below its point, wherever no other point could be taken for its owner. */
   function renderLabel(point: SitePoint) {
     if (point.dose === undefined) return null;
     const text = formatNumber(point.dose);
     const halfWidth = (text.length * LABEL_CHARACTER_WIDTH) / 2;
-    const offsetX = ((point.x < 0.5 ? -1 : 1) * (LABEL_OFFSET + halfWidth)) / pixelsPerCanvas;
-    const center = { x: point.x + offsetX, y: point.y };
-    const minDistance = (halfWidth + DOT_RADIUS) / pixelsPerCanvas;
-    if (dots.some((other) => getDistance(other, center) < minDistance)) return null;
+    const outwardSign = point.x < 0.5 ? -1 : 1;
+    const minClearance = (halfWidth + LABEL_GAP + DOT_RADIUS / 2) / pixelsPerCanvas;
+    const center = [
+      { x: point.x, y: point.y - (LABEL_GAP + LABEL_FONT_SIZE / 3) / pixelsPerCanvas },
+      { x: point.x + (outwardSign * (LABEL_GAP + halfWidth)) / pixelsPerCanvas, y: point.y },
+      { x: point.x, y: point.y + (LABEL_GAP + LABEL_FONT_SIZE / 3) / pixelsPerCanvas },
+    ].find((candidate) =>
+      dots.every((other) => other === point || getDistance(other, candidate) >= minClearance),
+    );
+    if (!center) return null;
     return (
       <SvgText
         key={point.id}
@@ -61,14 +67,7 @@ export function SessionPointsLayer({ view, points, pixelsPerCanvas }: SessionPoi
     <>
       {zoneMarks.length > 0 && (
         <FigureClip view={view}>
-          <Path
-            d={createZonesPath(zoneMarks)}
-            fill={colors.accent}
-            fillOpacity={0.32}
-            stroke={colors.diagramFill}
-            strokeWidth={1.5 * pixel}
-            strokeLinejoin="round"
-          />
+          <Path d={createZonesPath(zoneMarks)} fill={colors.accent} fillOpacity={0.32} />
         </FigureClip>
       )}
       {dots.length > 0 && (

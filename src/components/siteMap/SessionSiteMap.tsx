@@ -19,7 +19,7 @@ import { DiagramFigure } from './DiagramFigure';
 import { SessionPointsLayer } from './SessionPointsLayer';
 import { SideLabels } from './SideLabels';
 
-const DIAGRAM_HEIGHT = 260;
+const DIAGRAM_HEIGHT = 300;
 /** The drawing is wider than its square frame, so that shoulders and hands are not cut off. */
 const DIAGRAM_ASPECT_RATIO = 1.6;
 

@@ -1,30 +1,39 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { RADIUS, SPACING } from '@/theme/tokens';
 
 /** Every diagram is a mirror view. These labels overlay its top corners. */
 export function SideLabels() {
+  const styles = useStyles();
   return (
     <View style={styles.labels}>
-      <Text variant="overline" maxFontSizeMultiplier={1.3}>
-        Your left
-      </Text>
-      <Text variant="overline" maxFontSizeMultiplier={1.3}>
-        Your right
-      </Text>
+      {['Your left', 'Your right'].map((label) => (
+        <View key={label} style={styles.label}>
+          <Text variant="overline" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   labels: {
     position: 'absolute',
-    top: SPACING.lg,
-    left: SPACING.lg,
-    right: SPACING.lg,
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
     flexDirection: 'row',
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
-});
+  label: {
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

@@ -8,16 +8,22 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { toLocalDate } from '@/domain/localDate';
 import { describeSites } from '@/domain/map/sites';
 import type { Area, DoseUnit } from '@/domain/records/fields';
 import type { SitePoint } from '@/domain/records/sitePoint';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import type { RootStackParams } from '@/navigation/routeParams';
 import type { SitePickerResult } from '@/navigation/routes/mapRoutes';
 import { selectLeastRecentSite, selectSiteAge, type SiteContext } from '@/store/mapSelectors';
 import { joinCaption } from '@/strings/createFormatter';
-import { describeAge, describeLeastRecentSite, describePoints } from '@/strings/siteDescriptions';
+import {
+  describeAgeAtSession,
+  describeLeastRecentSite,
+  describePoints,
+} from '@/strings/siteDescriptions';
 import { SPACING } from '@/theme/tokens';
 
 import { MiniMap } from './MiniMap';
@@ -63,6 +69,7 @@ export function SitePointsField({
     if (pickedPoints) acceptPoints(pickedPoints);
   }, [pickedPoints]);
 
+  const isToday = toLocalDate(occurredAt) === useToday();
   const history = useMemo(() => {
     const [point] = points;
     if (!point) {
@@ -70,8 +77,8 @@ export function SitePointsField({
       return site ? describeLeastRecentSite(site) : 'Mark where on the face or body';
     }
     const ageDays = points.length === 1 ? selectSiteAge(sessions, context, point) : undefined;
-    return ageDays !== undefined && `last used ${describeAge(ageDays)}`;
-  }, [points, sessions, context]);
+    return ageDays !== undefined && `last used ${describeAgeAtSession(ageDays, isToday)}`;
+  }, [points, sessions, context, isToday]);
 
   function openPicker() {
     Keyboard.dismiss();

@@ -5,9 +5,9 @@ import {
   RIGHT_CHEEK,
 } from '@tests/support/sitePointFixtures';
 
-import { findMapHit } from './hitTest';
+import { findTappedMarker } from './hitTest';
+import { getMarkers } from './markers';
 
-const RADII = { touchRadius: 0.06, overlapRadius: 0.02 };
 const TREATED_POINTS = buildTreatedPoints(
   buildPastSession(1, [{ x: 0.6 }]),
   buildPastSession(2, [{ x: 0.61 }]),
@@ -16,8 +16,8 @@ const TREATED_POINTS = buildTreatedPoints(
 );
 
 function getHitAges(x: number, y: number) {
-  const hit = findMapHit(TREATED_POINTS, { view: 'face', x, y }, RADII);
-  return hit?.treatedPoints.map(({ ageDays }) => ageDays);
+  const marker = findTappedMarker(getMarkers(TREATED_POINTS, 0.02), { view: 'face', x, y }, 0.06);
+  return marker?.members.map(({ ageDays }) => ageDays);
 }
 
 test('a tap finds the nearest point only', () => {

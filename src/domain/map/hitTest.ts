@@ -1,8 +1,8 @@
-import type { SitePoint, SitePosition } from '../records/sitePoint';
+import type { SitePosition } from '../records/sitePoint';
 import type { Position } from '../zoomTransform';
 
+import type { Marker } from './markers';
 import { areSitesOverlapping, getSite, isOnFigure } from './sites';
-import type { TreatedPoint } from './treatedPoints';
 
 /** The nearest of `candidates` within `radius`. A worklet, because a drag starts with it. */
 export function findNearestPosition<Candidate extends Position>(
@@ -23,53 +23,19 @@ export function findNearestPosition<Candidate extends Position>(
   return nearest;
 }
 
-interface HitRadii {
-  /** How far a tap may be from a point. */
-  touchRadius: number;
-  /** Points this close to each other are drawn as one marker. */
-  overlapRadius: number;
-}
-
-export interface MapHit {
-  /** The point to highlight. */
-  target: SitePoint;
-  /** `target` and the points that overlap it, newest first. */
-  treatedPoints: TreatedPoint[];
-}
-
-/**
- * The point nearest to a tap, or else the whole zone marked under it. `treatedPoints` must all be
- * in the tap's view.
- */
-export function findMapHit(
-  treatedPoints: readonly TreatedPoint[],
+/** The marker nearest to `tap` within `radius`, or else the marker of the whole zone under it. */
+export function findTappedMarker(
+  markers: readonly Marker[],
   tap: SitePosition,
-  { touchRadius, overlapRadius }: HitRadii,
-): MapHit | undefined {
-  const nearbyPoints = filterByDistance(treatedPoints, tap, touchRadius + overlapRadius);
-  const candidates = nearbyPoints.map(({ point }) => point);
-  const target = findNearestPosition(candidates, tap, touchRadius);
-  if (target) {
-    return { target, treatedPoints: filterByDistance(nearbyPoints, target, overlapRadius) };
-  }
+  radius: number,
+): Marker | undefined {
+  const nearestPoint = findNearestPosition(
+    markers.map(({ point }) => point),
+    tap,
+    radius,
+  );
+  if (nearestPoint) return markers.find(({ point }) => point === nearestPoint);
   if (!isOnFigure(tap)) return undefined;
   const site = getSite(tap);
-  const zoneMarks = treatedPoints.filter(
-    ({ point }) => point.coversZone && areSitesOverlapping(getSite(point), site),
-  );
-  return zoneMarks[0] && { target: zoneMarks[0].point, treatedPoints: zoneMarks };
-}
-
-/** Compares squared distances, because this loop runs over every point on each tap. */
-function filterByDistance(
-  treatedPoints: readonly TreatedPoint[],
-  { x, y }: Position,
-  radius: number,
-): TreatedPoint[] {
-  const squaredRadius = radius * radius;
-  return treatedPoints.filter(({ point }) => {
-    const offsetX = point.x - x;
-    const offsetY = point.y - y;
-    return offsetX * offsetX + offsetY * offsetY <= squaredRadius && !point.coversZone;
-  });
+  return markers.find(({ point }) => point.coversZone && areSitesOverlapping(getSite(point), site));
 }

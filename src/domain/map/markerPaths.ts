@@ -2,7 +2,7 @@ import type { SitePoint } from '../records/sitePoint';
 import type { Position } from '../zoomTransform';
 
 import { CANVAS_SIZE } from './diagrams';
-import { getSite, getZoneShape } from './sites';
+import { getDistance, getSite, getZoneShape } from './sites';
 import type { Vertex } from './zones';
 
 function formatLength(length: number): string {
@@ -21,8 +21,26 @@ export function createCirclesPath(positions: readonly Position[], radius: number
     .join('');
 }
 
+const CORNER_RADIUS = 12;
+
+/** The position `CORNER_RADIUS` along an edge from `corner`, at most halfway. */
+function formatCornerEnd(corner: Vertex, neighbor: Vertex): string {
+  const fraction = Math.min(0.5, CORNER_RADIUS / getDistance(corner, neighbor));
+  const x = corner.x + (neighbor.x - corner.x) * fraction;
+  const y = corner.y + (neighbor.y - corner.y) * fraction;
+  return `${formatLength(x)} ${formatLength(y)}`;
+}
+
+/** Rounds every corner except those on the midline, where the two halves of a zone join. */
 function createPolygonPath(polygon: readonly Vertex[]): string {
-  return `M${polygon.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
+  const corners = polygon.map((corner, index) => {
+    const vertex = `${corner.x} ${corner.y}`;
+    if (corner.x === CANVAS_SIZE / 2) return vertex;
+    const previous = polygon.at(index - 1) ?? corner;
+    const next = polygon[(index + 1) % polygon.length] ?? corner;
+    return `${formatCornerEnd(corner, previous)}Q${vertex} ${formatCornerEnd(corner, next)}`;
+  });
+  return `M${corners.join('L')}Z`;
 }
 
 /**

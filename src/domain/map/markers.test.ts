@@ -1,6 +1,6 @@
 import { buildPastSession, buildTreatedPoints, LEFT_CHEEK } from '@tests/support/sitePointFixtures';
 
-import { removeHiddenPoints } from './markers';
+import { getMarkers } from './markers';
 import type { TreatedPoint } from './treatedPoints';
 
 const CLOSE_POINTS = buildTreatedPoints(
@@ -9,7 +9,7 @@ const CLOSE_POINTS = buildTreatedPoints(
 );
 
 function getVisibleAges(treatedPoints: TreatedPoint[], spacing: number) {
-  return removeHiddenPoints(treatedPoints, spacing).map(({ ageDays }) => ageDays);
+  return getMarkers(treatedPoints, spacing).map(({ ageDays }) => ageDays);
 }
 
 test('a newer point hides an older one in the next grid cell', () => {

@@ -52,20 +52,28 @@ export function CoverageCell({ site, coverage }: CoverageCellProps) {
     session.productName ??
     treatmentTypes.getById(session.treatmentTypeId)?.name;
   const age = describeAge(latest.ageDays);
-  const details = [
-    joinCaption(
-      formatCount(sessionCount, 'session'),
-      pointCount > sessionCount && formatCount(pointCount, 'point'),
-    ),
-    ...doseTotals.map(({ session, amount, unit }) =>
-      joinCaption(formatDose(amount, unit), getSubstanceName(session)),
-    ),
-    ...(hasUnknownDoses ? ['Some points have no dose'] : []),
-  ];
+  const counts = joinCaption(
+    formatCount(sessionCount, 'session'),
+    pointCount > sessionCount && formatCount(pointCount, 'point'),
+  );
+  const totals = doseTotals.map(({ session, amount, unit }) => ({
+    dose: formatDose(amount, unit),
+    name: getSubstanceName(session),
+  }));
+  const note = hasUnknownDoses && 'Some points have no dose';
+  const accessibleName = [
+    getSiteLabel(site),
+    age,
+    counts,
+    ...totals.map(({ dose, name }) => joinCaption(dose, name)),
+    note,
+  ]
+    .filter(Boolean)
+    .join(', ');
   return (
     <PressableScale
       feedback="card"
-      aria-label={[getSiteLabel(site), age, ...details].join(', ')}
+      aria-label={accessibleName}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: latest.session.id })}
       style={styles.cell}
     >
@@ -76,11 +84,16 @@ export function CoverageCell({ site, coverage }: CoverageCellProps) {
           {age.charAt(0).toUpperCase() + age.slice(1)}
         </Text>
       </View>
-      {details.map((detail, index) => (
-        <Text key={index} variant="caption">
-          {detail}
-        </Text>
+      <Text variant="caption">{counts}</Text>
+      {totals.map(({ dose, name }, index) => (
+        <View key={index} style={styles.total}>
+          <Text variant="label" tabular>
+            {dose}
+          </Text>
+          <Text variant="caption">{name}</Text>
+        </View>
       ))}
+      {note && <Text variant="caption">{note}</Text>}
     </PressableScale>
   );
 }
@@ -94,5 +107,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   age: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginLeft: -SPACING.xs },
+  total: { paddingTop: SPACING.xs },
   ageText: { flexShrink: 1 },
 }));

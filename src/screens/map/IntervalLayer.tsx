@@ -4,7 +4,7 @@ import { G, Path } from 'react-native-svg';
 import { FigureClip } from '@/components/siteMap/FigureClip';
 import { CANVAS_SIZE } from '@/domain/map/diagrams';
 import { createCirclesPath, createZonesPath } from '@/domain/map/markerPaths';
-import { removeHiddenPoints } from '@/domain/map/markers';
+import { getMarkers } from '@/domain/map/markers';
 import { OVER_TREATMENT_DISTANCE } from '@/domain/map/overTreatment';
 import type { TreatedPoint } from '@/domain/map/treatedPoints';
 import type { SiteView } from '@/domain/records/sitePoint';
@@ -26,7 +26,7 @@ export const IntervalLayer = memo(function IntervalLayer({
   recoveringPoints,
 }: IntervalLayerProps) {
   const { colors } = useTheme();
-  const points = removeHiddenPoints(recoveringPoints, MIN_SPACING).map(({ point }) => point);
+  const points = getMarkers(recoveringPoints, MIN_SPACING).map(({ point }) => point);
   const dots = points.filter((point) => !point.coversZone);
   const zoneMarks = points.filter((point) => point.coversZone);
   return (

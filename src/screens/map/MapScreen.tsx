@@ -12,7 +12,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useTabBarInset } from '@/components/ui/useTabBarInset';
-import { findMapHit } from '@/domain/map/hitTest';
+import { findTappedMarker } from '@/domain/map/hitTest';
+import { getMarkers } from '@/domain/map/markers';
 import { AGE_BANDS, type AgeBand } from '@/domain/map/treatedPoints';
 import type { SitePosition, SiteView } from '@/domain/records/sitePoint';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -60,18 +61,16 @@ export function MapScreen() {
     [treatedPoints, view],
   );
   const positions = useMemo(() => viewPoints.map(({ point }) => point), [viewPoints]);
-  const hit = useMemo(() => {
+  const selectedMarker = useMemo(() => {
     if (tap?.position.view !== view) return undefined;
-    return findMapHit(viewPoints, tap.position, {
-      touchRadius: MIN_TOUCH_SIZE / 2 / tap.pixelsPerCanvas,
-      overlapRadius: MARKER_SPACING / tap.pixelsPerCanvas,
-    });
+    const markers = getMarkers(viewPoints, MARKER_SPACING / tap.pixelsPerCanvas);
+    return findTappedMarker(markers, tap.position, MIN_TOUCH_SIZE / 2 / tap.pixelsPerCanvas);
   }, [viewPoints, view, tap]);
 
   /** On a short screen the selection would appear below the fold. */
   function revealSelection({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const overflow = layout.y + layout.height + tabBarInset - scrollHeight.current;
-    if (overflow > 0) scrollRef.current?.scrollTo({ y: overflow });
+    if (overflow > SPACING.xl) scrollRef.current?.scrollTo({ y: overflow });
   }
 
   return (
@@ -104,7 +103,7 @@ export function MapScreen() {
                 pixelsPerCanvas={pixelsPerCanvas}
               />
               <PointRings
-                positions={hit ? [hit.target] : []}
+                positions={selectedMarker ? [selectedMarker.point] : []}
                 pixelsPerCanvas={pixelsPerCanvas}
                 radius={12}
                 color="accent"
@@ -112,9 +111,9 @@ export function MapScreen() {
             </>
           )}
         />
-        {hit && (
+        {selectedMarker && (
           <View onLayout={revealSelection}>
-            <SelectionCard treatedPoints={hit.treatedPoints} />
+            <SelectionCard marker={selectedMarker} />
           </View>
         )}
         <RowGroup>

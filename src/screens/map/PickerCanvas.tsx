@@ -102,7 +102,8 @@ export function PickerCanvas({
           <PointRings
             positions={selectedPoints}
             pixelsPerCanvas={pixelsPerCanvas}
-            radius={18}
+            radius={20}
+            isFilled
             color="accent"
           />
           <SessionPointsLayer view={view} points={points} pixelsPerCanvas={pixelsPerCanvas} />

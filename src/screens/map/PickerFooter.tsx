@@ -26,6 +26,7 @@ export function PickerFooter({ total, onTotalPress, onDone, children }: PickerFo
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={[styles.panel, { maxHeight }]}
+        contentContainerStyle={styles.panelContent}
       >
         {children}
       </ScrollView>
@@ -56,7 +57,9 @@ export function PickerFooter({ total, onTotalPress, onDone, children }: PickerFo
 }
 
 const styles = StyleSheet.create({
-  panel: { marginTop: -SPACING.sm },
+  // The padding keeps a focused field's outline inside the scroll view.
+  panel: { margin: -2, marginTop: -SPACING.sm },
+  panelContent: { padding: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   total: {
     flex: 1,

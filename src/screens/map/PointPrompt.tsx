@@ -71,7 +71,6 @@ export function PointPrompt({ point, mirrorPoint, doseUnit, actions }: PointProm
         <View style={styles.dose}>
           <NumberField
             hidesLabel
-            selectTextOnFocus
             label="Dose at this point"
             placeholder="Dose"
             suffix={doseUnit}

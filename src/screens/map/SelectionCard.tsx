@@ -1,37 +1,28 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import type { Marker } from '@/domain/map/markers';
 import type { TreatedPoint } from '@/domain/map/treatedPoints';
 
 import { TreatedPointRow } from './TreatedPointRow';
-
-const MAX_INLINE_ROW_COUNT = 3;
 
 function getRowKey({ session, point }: TreatedPoint): string {
   return `${session.id}:${point.id}`;
 }
 
-/** The points under a tap, newest first. A long list continues in a sheet. */
-export function SelectionCard({ treatedPoints }: { treatedPoints: readonly TreatedPoint[] }) {
+/** The tapped point. A marker that hides older points opens a list of them all. */
+export function SelectionCard({ marker }: { marker: Marker }) {
   const [isListOpen, setIsListOpen] = useState(false);
-  const pointCount = treatedPoints.length;
-  const isLong = pointCount > MAX_INLINE_ROW_COUNT;
+  const pointCount = marker.members.length;
   return (
     <>
       <RowGroup>
-        {treatedPoints.slice(0, isLong ? 1 : pointCount).map((treatedPoint) => (
-          <TreatedPointRow key={getRowKey(treatedPoint)} treatedPoint={treatedPoint} />
-        ))}
-        {isLong && (
-          <Button
-            variant="text"
-            label={`All ${pointCount} points here`}
-            onPress={() => setIsListOpen(true)}
-          />
-        )}
+        <TreatedPointRow
+          treatedPoint={marker}
+          list={pointCount > 1 ? { pointCount, onOpen: () => setIsListOpen(true) } : undefined}
+        />
       </RowGroup>
       <Sheet
         visible={isListOpen}
@@ -40,7 +31,7 @@ export function SelectionCard({ treatedPoints }: { treatedPoints: readonly Treat
         onClose={() => setIsListOpen(false)}
       >
         <BottomSheetFlatList
-          data={treatedPoints}
+          data={marker.members}
           keyExtractor={getRowKey}
           renderItem={({ item }: { item: TreatedPoint }) => (
             <TreatedPointRow flush treatedPoint={item} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { TreatmentIcon } from '@/components/TreatmentIcon';
+import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { toLocalDate } from '@/domain/localDate';
 import { getPointLabel } from '@/domain/map/sites';
@@ -12,30 +13,44 @@ import { useRecords } from '@/hooks/useRecords';
 import { joinCaption } from '@/strings/createFormatter';
 import { describeAge } from '@/strings/siteDescriptions';
 
-/** A saved point's site, dose and date. It opens the session. */
-export function TreatedPointRow({
-  treatedPoint,
-  flush,
-}: {
+const NO_BREAK_SPACE = '\u00a0';
+
+interface TreatedPointRowProps {
   treatedPoint: TreatedPoint;
   flush?: boolean;
-}) {
+  /** Adds a button that opens the list of overlapping points. It takes the icon's room. */
+  list?: { pointCount: number; onOpen: () => void };
+}
+
+/** A saved point's site, dose and date. It opens the session. */
+export function TreatedPointRow({ treatedPoint, flush, list }: TreatedPointRowProps) {
   const { point, session, ageDays } = treatedPoint;
   const navigation = useNavigation();
   const { formatDate, formatDose } = useFormatter();
   const today = useToday();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
   const date = formatDate(toLocalDate(session.occurredAt, session.utcOffsetMinutes), today);
+  const dateAndAge = `${date}, ${describeAge(ageDays)}`.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <ListRow
       flush={flush}
-      leading={<TreatmentIcon category={type?.category} />}
+      leading={list ? undefined : <TreatmentIcon category={type?.category} />}
+      action={
+        list && (
+          <Chip
+            selected
+            label={`All ${list.pointCount}`}
+            aria-label={`All ${list.pointCount} points here`}
+            onPress={list.onOpen}
+          />
+        )
+      }
       title={joinCaption(
         getPointLabel(point),
         point.coversZone && 'whole zone',
         formatDose(getPointDose(treatedPoint), session.doseUnit),
       )}
-      caption={joinCaption(getSessionTitle(session, type), `${date}, ${describeAge(ageDays)}`)}
+      caption={joinCaption(getSessionTitle(session, type), dateAndAge)}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     />
   );

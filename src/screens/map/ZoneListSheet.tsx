@@ -5,14 +5,16 @@ import { Button } from '@/components/ui/Button';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { toLocalDate } from '@/domain/localDate';
 import { findZoneMark } from '@/domain/map/pointEdits';
 import { getAnchorPosition, getSiteKey, getSiteLabel, type Side } from '@/domain/map/sites';
 import { isPairedZone, ZONE_SHAPES, type ZoneShape } from '@/domain/map/zones';
 import type { SitePosition, SiteView } from '@/domain/records/sitePoint';
+import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { selectLatestPointsBySite, type SiteContext } from '@/store/mapSelectors';
 import type { SiteDraft } from '@/store/siteDraftStore';
-import { describeAge } from '@/strings/siteDescriptions';
+import { describeAgeAtSession } from '@/strings/siteDescriptions';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/tokens';
 
@@ -32,13 +34,14 @@ export function ZoneListSheet({ view, draft, context, onSelect, onClose }: ZoneL
     () => selectLatestPointsBySite(sessions, context),
     [sessions, context],
   );
+  const isToday = toLocalDate(context.occurredAt) === useToday();
   const { isZoneMode, points } = draft;
 
   function renderSite(shape: ZoneShape, side: Side) {
     const site = { zoneId: shape.zoneId, side };
     const position = getAnchorPosition(view, shape, side);
     const latestPoint = latestPoints.get(getSiteKey(site));
-    const caption = latestPoint && `Used ${describeAge(latestPoint.ageDays)}`;
+    const caption = latestPoint && `Used ${describeAgeAtSession(latestPoint.ageDays, isToday)}`;
     const isMarked = isZoneMode && findZoneMark(points, position) !== undefined;
     return (
       <PressableScale

@@ -88,6 +88,15 @@ test('a pinch zooms in', async ({ app }) => {
   expect((await canvas.measureSide()) / side).toBeGreaterThan(1.5);
 });
 
+test('a pinch keeps the position between the fingers in place', async ({ app }) => {
+  const canvas = await startPicking(app);
+  const { x, y } = await canvas.locatePosition(FOREHEAD);
+  await canvas.pinchOpen(FOREHEAD);
+
+  const position = await canvas.locatePosition(FOREHEAD);
+  expect(Math.hypot(position.x - x, position.y - y)).toBeLessThan(10);
+});
+
 test('a drag beside the points pans a zoomed map', async ({ app }) => {
   const canvas = await startPicking(app);
   await canvas.tapPosition(FOREHEAD, 2);

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -138,11 +138,22 @@ export function useZoomGesture(
   const { zoomTo, getContentPosition, isPanLocked, isZoomed } = zoom;
   const previousTap = useSharedValue<(Position & { timeMs: number }) | null>(null);
 
+  // The pinch event's own focal point is relative to the page in a browser, unlike its touches.
+  const focalPosition = useSharedValue<Position>({ x: 0, y: 0 });
+  const updateFocalPosition = ({ allTouches }: GestureTouchEvent) => {
+    'worklet';
+    const first = allTouches[0];
+    const second = allTouches[1];
+    if (!first || !second) return;
+    focalPosition.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+  };
+
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    .onTouchesDown(updateFocalPosition)
+    .onTouchesMove(updateFocalPosition)
+    .onChange(({ scaleChange }) => {
       'worklet';
-      const nextScale = getTransform().scale * scaleChange;
-      setTransform(getScaledTransform(nextScale, { x: focalX, y: focalY }));
+      setTransform(getScaledTransform(getTransform().scale * scaleChange, focalPosition.get()));
     })
     .onEnd(settleTransform);
 

@@ -27,8 +27,9 @@ interface SiteCanvasProps {
   accessibilityLabel: string;
   /** Positions that the initial zoom must not hide. */
   initialPositions: readonly SitePosition[];
-  /** Returns SVG content. `pixelsPerCanvas` is the canvas's side on screen, zoom included. */
-  renderLayers: (pixelsPerCanvas: number) => ReactNode;
+  /** Returns the SVG content that taps leave unchanged. `pixelsPerCanvas` includes the zoom. */
+  renderBackground: (pixelsPerCanvas: number) => ReactNode;
+  renderForeground: (pixelsPerCanvas: number) => ReactNode;
   legend: ReactNode;
   onTap: (position: SitePosition, pixelsPerCanvas: number) => void;
   onDoubleTap?: () => void;
@@ -42,7 +43,8 @@ export function SiteCanvas({
   height,
   accessibilityLabel,
   initialPositions,
-  renderLayers,
+  renderBackground,
+  renderForeground,
   legend,
   onTap,
   onDoubleTap,
@@ -97,9 +99,9 @@ export function SiteCanvas({
               zoom={zoom}
               viewportSize={viewportSize}
               canvasSide={canvasSide}
-            >
-              {renderLayers(pixelsPerCanvas)}
-            </ZoomedDiagram>
+              background={renderBackground(pixelsPerCanvas)}
+              foreground={renderForeground(pixelsPerCanvas)}
+            />
             <Animated.View style={[styles.dragMarker, drag.markerStyle]}>
               <View style={styles.dragMarkerDot} />
             </Animated.View>

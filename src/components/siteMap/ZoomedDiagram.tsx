@@ -20,7 +20,9 @@ interface ZoomedDiagramProps {
   zoom: Zoom;
   viewportSize: Size;
   canvasSide: number;
-  children: ReactNode;
+  background: ReactNode;
+  /** Has its own `Svg`, so that a change to it does not draw `background` again. */
+  foreground: ReactNode;
 }
 
 /**
@@ -34,7 +36,8 @@ export function ZoomedDiagram({
   zoom,
   viewportSize,
   canvasSide,
-  children,
+  background,
+  foreground,
 }: ZoomedDiagramProps) {
   const { colors } = useTheme();
   const { settledTransform, isZoomed, animatedStyle } = zoom;
@@ -42,6 +45,11 @@ export function ZoomedDiagram({
   const margin = isZoomed ? OVERSCAN : 0;
   const wholeFrame = getVisibleFrame(IDENTITY_TRANSFORM, viewportSize, canvasSide, 0);
   const settledFrame = getVisibleFrame(settledTransform, viewportSize, canvasSide, margin);
+  const settledSvgProps = {
+    width: viewportSize.width + 2 * margin,
+    height: viewportSize.height + 2 * margin,
+    viewBox: toViewBox(settledFrame),
+  };
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.layers, animatedStyle]}>
       {isZoomed && (
@@ -62,14 +70,13 @@ export function ZoomedDiagram({
           ],
         }}
       >
-        <Svg
-          width={viewportSize.width + 2 * margin}
-          height={viewportSize.height + 2 * margin}
-          viewBox={toViewBox(settledFrame)}
-        >
+        <Svg {...settledSvgProps}>
           <DiagramFigure view={view} strokeWidth={DIAGRAMS[view].strokeWidth / Math.sqrt(scale)} />
-          {children}
+          {background}
         </Svg>
+        <View style={StyleSheet.absoluteFill}>
+          <Svg {...settledSvgProps}>{foreground}</Svg>
+        </View>
       </View>
     </Animated.View>
   );

@@ -1,3 +1,4 @@
+import { removeStorageError } from '../decimal';
 import { toSubstanceKey } from '../dose';
 import type { AmountUnit } from '../records/fields';
 import type { Session } from '../records/session';
@@ -10,6 +11,7 @@ import type { TreatedPoint } from './treatedPoints';
 export interface DoseTotal {
   /** The newest session of the total, which names its substance. */
   session: Session;
+  substanceKey: string;
   amount: number;
   unit: AmountUnit;
 }
@@ -42,21 +44,21 @@ function getSubstanceKey(session: Session): string {
   return `${toSubstanceKey(name)}:${JSON.stringify(session.doseBasis)}`;
 }
 
-/** Binary addition leaves an error near the 16th digit. Decimal addition is too slow for a year. */
-function addAmounts(first: number, second: number): number {
-  return Number((first + second).toPrecision(12));
+/** Binary addition leaves an error in the last digits. Decimal addition is too slow for a year. */
+function removeSumError(total: DoseTotal): DoseTotal {
+  return { ...total, amount: removeStorageError(total.amount) };
 }
 
 function addDose(totals: DoseTotal[], session: Session, amount: number, unit: AmountUnit): void {
   const substanceKey = getSubstanceKey(session);
   for (const total of totals) {
-    if (getSubstanceKey(total.session) !== substanceKey) continue;
+    if (total.substanceKey !== substanceKey) continue;
     const convertedAmount = unit === total.unit ? amount : convertAmount(amount, unit, total.unit);
     if (convertedAmount === undefined) continue;
-    total.amount = addAmounts(total.amount, convertedAmount);
+    total.amount += convertedAmount;
     return;
   }
-  totals.push({ session, amount: addAmounts(0, amount), unit });
+  totals.push({ session, substanceKey, amount, unit });
 }
 
 /** A session whose points are all in one site put its whole dose there. */
@@ -90,7 +92,7 @@ export function calculateCoverage(
       latest: sitePoints[0],
       sessionCount: pointsBySession.size,
       pointCount: sitePoints.length,
-      doseTotals,
+      doseTotals: doseTotals.map(removeSumError),
       hasUnknownDoses,
     });
   }

@@ -66,7 +66,10 @@ function containsVertex(polygon: readonly Vertex[], { x, y }: Vertex): boolean {
 
 function findContainingShape(position: SitePosition): ZoneShape | undefined {
   const vertex = toRightHalfVertex(position);
-  return ZONE_SHAPES[position.view].find((shape) => containsVertex(shape.polygon, vertex));
+  return ZONE_SHAPES[position.view].find(
+    ({ polygon, top, bottom }) =>
+      vertex.y >= top && vertex.y <= bottom && containsVertex(polygon, vertex),
+  );
 }
 
 function getNearestShape(position: SitePosition): ZoneShape {

@@ -58,6 +58,9 @@ export interface ZoneShape {
   anchor: Vertex;
   /** Extends slightly beyond the figure's outline, so that a tap on the outline counts. */
   polygon: readonly Vertex[];
+  /** The polygon's vertical extent, which rules out most shapes without a polygon test. */
+  top: number;
+  bottom: number;
 }
 
 function parseVertex(text: string): Vertex {
@@ -67,7 +70,15 @@ function parseVertex(text: string): Vertex {
 
 /** `polygon` has the syntax of an SVG `points` attribute. */
 function createShape(zoneId: ZoneId, anchor: string, polygon: string): ZoneShape {
-  return { zoneId, anchor: parseVertex(anchor), polygon: polygon.split(' ').map(parseVertex) };
+  const vertices = polygon.split(' ').map(parseVertex);
+  const yValues = vertices.map(({ y }) => y);
+  return {
+    zoneId,
+    anchor: parseVertex(anchor),
+    polygon: vertices,
+    top: Math.min(...yValues),
+    bottom: Math.max(...yValues),
+  };
 }
 
 const BODY_NECK = '200,58 210,56 215,56 216,66 224,71 216,77 200,79';

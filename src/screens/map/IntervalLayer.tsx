@@ -12,7 +12,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 export const INTERVAL_OPACITY = 0.22;
 /** Points closer than this shade the same area to within a pixel or two. */
-const MIN_SPACING = 0.003;
+const MIN_SPACING = 0.005;
 
 interface IntervalLayerProps {
   view: SiteView;

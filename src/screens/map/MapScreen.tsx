@@ -95,20 +95,20 @@ export function MapScreen() {
             playHaptic('selection');
             setTap({ position, pixelsPerCanvas });
           }}
-          renderLayers={(pixelsPerCanvas) => (
-            <>
-              <HistoryLayer
-                view={view}
-                treatedPoints={viewPoints}
-                pixelsPerCanvas={pixelsPerCanvas}
-              />
-              <PointRings
-                positions={selectedMarker ? [selectedMarker.point] : []}
-                pixelsPerCanvas={pixelsPerCanvas}
-                radius={12}
-                color="accent"
-              />
-            </>
+          renderBackground={(pixelsPerCanvas) => (
+            <HistoryLayer
+              view={view}
+              treatedPoints={viewPoints}
+              pixelsPerCanvas={pixelsPerCanvas}
+            />
+          )}
+          renderForeground={(pixelsPerCanvas) => (
+            <PointRings
+              positions={selectedMarker ? [selectedMarker.point] : []}
+              pixelsPerCanvas={pixelsPerCanvas}
+              radius={12}
+              color="accent"
+            />
           )}
         />
         {selectedMarker && (

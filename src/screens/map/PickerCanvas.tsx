@@ -83,7 +83,7 @@ export function PickerCanvas({
           <LegendItem swatch={<View style={styles.intervalSwatch} />} label="Inside its interval" />
         </>
       }
-      renderLayers={(pixelsPerCanvas) => (
+      renderBackground={(pixelsPerCanvas) => (
         <>
           <IntervalLayer view={view} recoveringPoints={shadedPoints} />
           <G fillOpacity={HISTORY_OPACITY} strokeOpacity={HISTORY_OPACITY}>
@@ -93,6 +93,10 @@ export function PickerCanvas({
               pixelsPerCanvas={pixelsPerCanvas}
             />
           </G>
+        </>
+      )}
+      renderForeground={(pixelsPerCanvas) => (
+        <>
           <PointRings
             positions={warnedPoints}
             pixelsPerCanvas={pixelsPerCanvas}

@@ -155,7 +155,8 @@ function Handle() {
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   open: {},
-  suspended: { opacity: 0, pointerEvents: 'none' },
+  // Below the screens, because the library's views turn pointer events back on for themselves.
+  suspended: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {

@@ -124,7 +124,14 @@ module.exports = defineConfig([
       forbidDirectories(['screens', 'navigation', 'storage', ...APPLICATION_DIRECTORIES]),
     ],
   ),
-  restrictImports(['src/services/createDeviceServices.ts', 'index.ts'], []),
+  restrictImports(
+    [
+      'src/services/createDeviceServices.ts',
+      'src/services/health/createDeviceHealth{,.ios}.ts',
+      'index.ts',
+    ],
+    [],
+  ),
   restrictImports(
     ['src/domain/**'],
     [

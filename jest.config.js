@@ -26,7 +26,7 @@ function createProject(platform) {
     ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/configureTestingLibrary.ts'],
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

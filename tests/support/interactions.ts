@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushAsyncWork } from './renderApp';
+import { flushAsyncWork, waitForTabTransition } from './renderApp';
 
 type Name = string | RegExp;
 
@@ -10,8 +10,9 @@ export async function press(name: Name, role = 'button'): Promise<void> {
   await flushAsyncWork(() => void fireEvent.press(control));
 }
 
-export function openTab(name: string): Promise<void> {
-  return press(name, 'tab');
+export async function openTab(name: string): Promise<void> {
+  await press(name, 'tab');
+  await waitForTabTransition();
 }
 
 /** Replaces the text of the input with accessible `label`. */

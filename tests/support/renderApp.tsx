@@ -27,6 +27,7 @@ export interface RenderedApp {
 
 /** Enough macrotasks for a commit, the reconcilers that it triggers and their own commits. */
 const FLUSH_TASK_COUNT = 8;
+const TAB_TRANSITION_MS = 50;
 
 /** Runs `action` on a fake, such as moving the clock, and lets the app finish reacting to it. */
 export async function flushAsyncWork(action?: () => unknown): Promise<void> {
@@ -38,10 +39,15 @@ export async function flushAsyncWork(action?: () => unknown): Promise<void> {
   }
 }
 
+/** The tab navigator updates its state on a timer after it mounts or switches tabs. */
+export function waitForTabTransition(): Promise<void> {
+  return flushAsyncWork(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+}
+
 async function launchApp(services: FakeServices): Promise<void> {
   render(<App services={services} />);
   await waitFor(() => expect(screen.queryByLabelText('Opening Stipple')).toBeNull());
-  await flushAsyncWork();
+  await waitForTabTransition();
 }
 
 export async function renderApp({

@@ -162,7 +162,7 @@ it('pauses only the retinol of six-step routines after microneedling', async () 
     ],
   });
   await press('All routines');
-  await press(/^Evening.*Retinol/);
+  await press('Evening');
   await press(/^Retinol/);
   await press('More options');
   await press('Pause after a treatment', 'switch');

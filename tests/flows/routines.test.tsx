@@ -193,7 +193,7 @@ describe('logging the last dose of a vial', () => {
   it('offers to move its steps to a sealed spare', async () => {
     const spare = buildVial({ id: 'spare', diluentMl: undefined, reconstitutedAt: undefined });
     const app = await emptyVial([spare]);
-    await press(/^BPC-157.*Sealed/);
+    await press(/^Sealed/);
 
     expect((await readRoutines(app))[0]?.steps).toMatchObject([
       { vialId: 'spare', defaultDose: 1 },

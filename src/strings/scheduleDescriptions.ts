@@ -1,3 +1,4 @@
+import { toDose } from '@/domain/dose';
 import { addLocalDays, getWeekday } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/records/fields';
 import type { RoutineStep } from '@/domain/records/routine';
@@ -6,6 +7,7 @@ import { getWallTimeOfDay, MINUTES_PER_DAY, parseMinuteOfDay } from '@/domain/sc
 import { listWeekdays, toWeekdayMask } from '@/domain/schedule/weekdays';
 
 import type { Formatter } from './createFormatter';
+import { describeDose } from './doseDescriptions';
 import { WEEKDAY_LABELS } from './labels';
 
 const MONDAY_TO_FRIDAY = toWeekdayMask([1, 2, 3, 4, 5]);
@@ -98,6 +100,8 @@ export function describeTitration(
 /** `0.25 mg`, or `2.5 → 5 → 7.5 mg` for a titration. Empty without a dose. */
 export function describeDoseSequence(step: RoutineStep, formatter: Formatter): string {
   const doses = step.titration?.map(({ dose }) => dose) ?? [];
-  const lastDose = formatter.formatDose(doses.pop() ?? step.defaultDose, step.doseUnit);
-  return [...doses.map((dose) => formatter.formatNumber(dose)), lastDose].join(' → ');
+  const lastDose = toDose(doses.pop() ?? step.defaultDose, step.doseUnit, step.doseBasis);
+  if (!lastDose) return '';
+  const earlierDoses = doses.map((dose) => formatter.formatNumber(dose));
+  return [...earlierDoses, describeDose(lastDose, formatter)].join(' → ');
 }

@@ -96,7 +96,7 @@ export function RoutineEditorScreen({ navigation, route: { params } }: Props) {
         <Banner
           tone="neutral"
           icon="pause-circle-outline"
-          message="This routine is paused. Nothing is due and no reminders are sent."
+          message="This routine is paused. No further steps fall due until you resume it."
           action={{ label: 'Resume', onPress: () => actions.toggleActive(routine) }}
         />
       )}

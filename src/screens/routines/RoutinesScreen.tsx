@@ -95,7 +95,7 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
               title={menuRoutine.active ? 'Pause' : 'Resume'}
               caption={
                 menuRoutine.active
-                  ? 'Nothing is due or missed until you resume'
+                  ? 'No further steps fall due until you resume'
                   : 'Dose phases continue where they stopped'
               }
               onPress={() => closeMenuAndRun(actions.toggleActive)}

@@ -57,6 +57,25 @@ describe('a new vial', () => {
     ]);
   });
 
+  test('keeps its amount when a blend is undone', async () => {
+    await renderApp();
+    await enterNewVial();
+    await press('Make it a blend');
+    await press('Remove last substance');
+    expect(screen.getByText('2.5 mg/mL')).toBeOnTheScreen();
+  });
+
+  test('can be measured by volume', async () => {
+    const app = await renderApp();
+    await enterNewVial();
+    await press('By volume', 'radio');
+    await typeText('Volume', '1,2');
+    await press('Save vial');
+    expect((await app.readStoredTables()).vials.records).toMatchObject([
+      { kind: 'volume', amount: 1.2, amountUnit: 'mL' },
+    ]);
+  });
+
   test('can be premixed', async () => {
     await renderApp();
     await openTab('Vials');

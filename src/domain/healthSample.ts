@@ -27,7 +27,7 @@ const VITAMIN_D_IU_PER_MCG = 40;
 /** Health Connect rejects a whole batch that holds one value above its range. */
 const MAX_AMOUNTS = { g: 100, mg: 100_000, mcg: 100_000_000, kg: 1000, lb: 2204 };
 
-export function getHealthSampleId(type: HealthSampleType, recordId: string): string {
+function getHealthSampleId(type: HealthSampleType, recordId: string): string {
   return `${type}:${recordId}`;
 }
 

@@ -2,7 +2,7 @@ import type { SubscriptionOffer } from '@/services/entitlement/EntitlementServic
 import type { Formatter } from '@/strings/createFormatter';
 
 /** "$4.99 a month" or "$12.99 every 3 months". */
-export function describePrice({ displayPrice, period }: SubscriptionOffer, formatter: Formatter) {
+function describePrice({ displayPrice, period }: SubscriptionOffer, formatter: Formatter) {
   return period.count === 1
     ? `${displayPrice} a ${period.unit}`
     : `${displayPrice} every ${formatter.formatCount(period.count, period.unit)}`;

@@ -91,6 +91,14 @@ it('lists the missed items of the last 7 days, newest first', async () => {
   expect([dates.length, dates[0], dates.at(-1)]).toEqual([7, '2027-01-10', '2027-01-04']);
 });
 
+it('keeps the row of a missed item for one minute after it is checked', async () => {
+  const context = await createContext([buildStep()], '2027-01-10');
+  await logItems(context, ['step-1:2027-01-10']);
+  const tables = context.store.getState();
+  expect(selectMissedChecklists(tables, NOW)[0]?.entries[0].status).toBe('logged');
+  expect(selectMissedChecklists(tables, NOW + MINUTE_MS)).toEqual([]);
+});
+
 it('lists the next day of a routine that is not skipped', async () => {
   const context = await createContext([buildStep()]);
   await skipItems(context, ['step-1:2027-01-12']);

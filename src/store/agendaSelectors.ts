@@ -115,12 +115,16 @@ function selectEntries(
     );
 }
 
+function getChecklistKey({ routineId, date }: ScheduleItem): string {
+  return `${routineId} ${date}`;
+}
+
 /** In the order of each checklist's first entry. */
 function groupEntries(entries: readonly AgendaEntry[]): Checklist[] {
   const checklistsByKey = new Map<string, Checklist>();
   for (const entry of entries) {
     const { routineId, date } = entry.item;
-    const key = `${routineId} ${date}`;
+    const key = getChecklistKey(entry.item);
     const title = entry.details.routine?.name ?? 'Deleted routine';
     const checklist = checklistsByKey.get(key);
     if (checklist) checklist.entries.push(entry);
@@ -143,6 +147,19 @@ function findHighlight(entries: readonly AgendaEntry[], now: Timestamp): AgendaE
   return entries.find((entry) => entry.requiresForm && isNearestOccurrence(entry));
 }
 
+/**
+ * A checked row stays listed for a minute. Otherwise the second tap of a double tap would log
+ * whatever moved into its position.
+ */
+function isJustChecked(tables: Tables, item: ScheduleItem, now: Timestamp): boolean {
+  const session = selectItemSession(tables, item.id);
+  return (
+    session !== undefined &&
+    session.createdAt > now - MINUTE_MS &&
+    !requiresSessionForm(tables, item)
+  );
+}
+
 /** Today's agenda also holds the items of yesterday that are not yet missed. */
 export function selectDayAgenda(tables: Tables, date: LocalDate, now: Timestamp): DayAgenda {
   const isToday = date === toLocalDate(now);
@@ -154,10 +171,8 @@ export function selectDayAgenda(tables: Tables, date: LocalDate, now: Timestamp)
   const entries = selectEntries(tables, [...earlierItems, ...selectDayItems(tables, date)], now);
   const highlight = isToday ? findHighlight(entries, now) : undefined;
 
-  // Checked rows stay until a minute after their checklist is finished. Otherwise the second tap
-  // of a double tap would log whatever moved into their place.
-  const isInProgress = ({ item, session, isOpen }: AgendaEntry) =>
-    session ? session.createdAt > now - MINUTE_MS && !requiresSessionForm(tables, item) : isOpen;
+  const isInProgress = ({ item, isOpen }: AgendaEntry) =>
+    isOpen || isJustChecked(tables, item, now);
   const inProgressEntries = new Set(
     groupEntries(entries.filter((entry) => entry !== highlight))
       .filter((checklist) => checklist.entries.some(isInProgress))
@@ -189,9 +204,12 @@ export function selectChecklist(
 /** The missed items of the last `RECENT_DAY_COUNT` days, newest first. */
 export function selectMissedChecklists(tables: Tables, now: Timestamp): Checklist[] {
   const startAt = toTimestamp(addLocalDays(toLocalDate(now), -RECENT_DAY_COUNT));
-  return groupEntries(
-    selectEntries(tables, selectMissedItems(tables, now, startAt), now),
-  ).reverse();
+  const missedItems = selectMissedItems(tables, now, startAt);
+  const missedKeys = new Set(missedItems.map(getChecklistKey));
+  const checkedItems = tables.scheduleItems
+    .getRange(startAt, now - MISSED_AFTER_MS + 1)
+    .filter((item) => isJustChecked(tables, item, now) && !missedKeys.has(getChecklistKey(item)));
+  return groupEntries(selectEntries(tables, [...missedItems, ...checkedItems], now)).reverse();
 }
 
 /** The open items of each routine's next day after today, soonest first. */

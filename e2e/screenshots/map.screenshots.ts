@@ -10,13 +10,13 @@ test('map', async ({ app, page, capture }) => {
   await capture('map-body');
   await canvas.tapPosition({ x: 0.5275, y: 0.4475 }, 2);
   await capture('map-body-zoomed');
-  await app.press(/^All \d+ points here/);
-  await capture('map-overlapping-points');
-  await app.press('Close');
 
   await app.press('Face', 'radio');
   await canvas.tapPosition({ x: 0.64, y: 0.27 });
   await capture('map-face');
+  await app.press(/^All \d+ points here/);
+  await capture('map-overlapping-points');
+  await app.press('Close');
   await app.press(/^Coverage/);
   await capture('map-coverage');
   await app.press(/^Right forehead/);

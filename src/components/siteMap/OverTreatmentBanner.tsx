@@ -11,13 +11,21 @@ import { describeAgeAtSession } from '@/strings/siteDescriptions';
 interface OverTreatmentBannerProps {
   overTreatment: OverTreatment;
   occurredAt: Timestamp;
+  /** Shows the earlier treatment only. */
+  isCompact?: boolean;
 }
 
-export function OverTreatmentBanner({ overTreatment, occurredAt }: OverTreatmentBannerProps) {
+export function OverTreatmentBanner({
+  overTreatment,
+  occurredAt,
+  isCompact,
+}: OverTreatmentBannerProps) {
   const { points } = overTreatment;
   const { session, ageDays, intervalDays } = overTreatment.earlierPoint;
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
   const age = describeAgeAtSession(ageDays, toLocalDate(occurredAt) === useToday());
+  const cause = `${getSessionTitle(session, type)} ${age}, inside the ${intervalDays}-day interval.`;
+  if (isCompact) return <Banner tone="warning" message={cause} />;
   return (
     <Banner
       tone="warning"
@@ -26,7 +34,7 @@ export function OverTreatmentBanner({ overTreatment, occurredAt }: OverTreatment
           ? `${describeSites(points)}: treated recently`
           : `${points.length} sites treated recently`
       }
-      message={`${getSessionTitle(session, type)} ${age}, inside the ${intervalDays}-day interval. You can still save.`}
+      message={`${cause} You can still save.`}
     />
   );
 }

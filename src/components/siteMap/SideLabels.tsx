@@ -11,7 +11,7 @@ export function SideLabels() {
     <View style={styles.labels}>
       {['Your left', 'Your right'].map((label) => (
         <View key={label} style={styles.label}>
-          <Text variant="overline" maxFontSizeMultiplier={1.3}>
+          <Text variant="overline" maxFontSizeMultiplier={1.3} style={styles.text}>
             {label}
           </Text>
         </View>
@@ -24,12 +24,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   labels: {
     position: 'absolute',
     top: SPACING.sm,
-    left: SPACING.sm,
-    right: SPACING.sm,
+    left: 6,
+    right: 6,
     flexDirection: 'row',
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
+  text: { letterSpacing: 0.8 },
   label: {
     paddingHorizontal: 6,
     paddingVertical: SPACING.xs,

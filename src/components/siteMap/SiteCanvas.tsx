@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { getCanvasSide, getInitialTransform } from '@/domain/map/framing';
 import type { SitePoint, SitePosition, SiteView } from '@/domain/records/sitePoint';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useZoom, useZoomGesture } from '@/hooks/useZoomGesture';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
@@ -53,7 +54,7 @@ export function SiteCanvas({
 }: SiteCanvasProps) {
   const styles = useStyles();
   const estimatedWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
-  const [width, setWidth] = useState(estimatedWidth);
+  const [{ width }, handleLayout] = useLayoutSize({ width: estimatedWidth, height });
   const viewportSize = { width, height };
   const canvasSide = getCanvasSide(view, viewportSize);
   const [initialTransform] = useState(() =>
@@ -88,10 +89,7 @@ export function SiteCanvas({
             role="img"
             aria-label={accessibilityLabel}
             collapsable={false}
-            onLayout={({ nativeEvent }) => {
-              // A hidden screen reports a width of 0.
-              if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
-            }}
+            onLayout={handleLayout}
             style={{ height }}
           >
             <ZoomedDiagram

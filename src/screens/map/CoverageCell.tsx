@@ -12,7 +12,7 @@ import type { Session } from '@/domain/records/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useRecords';
 import { joinCaption } from '@/strings/createFormatter';
-import { describeAge } from '@/strings/siteDescriptions';
+import { describeAge, preventWrapping } from '@/strings/siteDescriptions';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -54,7 +54,7 @@ export function CoverageCell({ site, coverage }: CoverageCellProps) {
   const age = describeAge(latest.ageDays);
   const counts = joinCaption(
     formatCount(sessionCount, 'session'),
-    pointCount > sessionCount && formatCount(pointCount, 'point'),
+    pointCount > sessionCount && preventWrapping(formatCount(pointCount, 'point')),
   );
   const totals = doseTotals.map(({ session, amount, unit }) => ({
     dose: formatDose(amount, unit),
@@ -102,11 +102,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     flex: 1,
     gap: SPACING.xs,
-    padding: SPACING.md,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.md,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.surfaceVariant,
   },
-  age: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginLeft: -SPACING.xs },
+  age: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: -SPACING.xs },
   total: { paddingTop: SPACING.xs },
   ageText: { flexShrink: 1 },
 }));

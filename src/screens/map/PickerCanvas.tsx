@@ -20,8 +20,9 @@ import { RADIUS } from '@/theme/tokens';
 import { INTERVAL_OPACITY, IntervalLayer } from './IntervalLayer';
 import { useCanvasHeight } from './useCanvasHeight';
 
-/** The header, controls, legend, dose prompt and Done button. */
+/** The header, controls, dose prompt, Done button and, unless compact, the legend. */
 const RESERVED_HEIGHT = 412;
+const COMPACT_RESERVED_HEIGHT = 300;
 /** In pixels. Smaller than a touch target, so that points can be dropped close together. */
 const SELECTION_RADIUS = 10;
 const HISTORY_DAYS = 90;
@@ -32,6 +33,7 @@ interface PickerCanvasProps {
   draft: SiteDraft;
   actions: SiteDraftStore;
   context: SiteContext;
+  isCompact: boolean;
   recoveringPoints: readonly RecoveringPoint[];
   overTreatment: OverTreatment | undefined;
   onEdit: (result: DraftEditResult) => void;
@@ -42,12 +44,13 @@ export function PickerCanvas({
   draft,
   actions,
   context,
+  isCompact,
   recoveringPoints,
   overTreatment,
   onEdit,
 }: PickerCanvasProps) {
   const styles = useStyles();
-  const height = useCanvasHeight(RESERVED_HEIGHT);
+  const height = useCanvasHeight(isCompact ? COMPACT_RESERVED_HEIGHT : RESERVED_HEIGHT);
   const shadedPoints = useMemo(
     () => recoveringPoints.filter(({ point }) => point.view === view),
     [recoveringPoints, view],

@@ -89,7 +89,7 @@ export function PickerHint({
       {fixedDose !== undefined && !isZoneMode ? (
         <ListRow
           flush
-          title={`Next points: ${formatter.formatDose(fixedDose, doseUnit)} each`}
+          title={`${formatter.formatDose(fixedDose, doseUnit)} per point`}
           action={
             <Button
               variant="text"

@@ -1,11 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { OverTreatmentBanner } from '@/components/siteMap/OverTreatmentBanner';
 import { useOverTreatment } from '@/components/siteMap/useOverTreatment';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { playHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -22,12 +21,15 @@ import { createSiteDraftStore, type DraftEditResult } from '@/store/siteDraftSto
 import { describePoints } from '@/strings/siteDescriptions';
 
 import { PickerCanvas } from './PickerCanvas';
+import { PickerControls } from './PickerControls';
 import { PickerFooter } from './PickerFooter';
 import { PickerHint } from './PickerHint';
 import { PointListSheet } from './PointListSheet';
 import { PointPrompt } from './PointPrompt';
-import { ViewControl } from './ViewControl';
 import { ZoneListSheet } from './ZoneListSheet';
+
+/** Below this window height, pick mode shortens its controls and its warning. */
+const COMPACT_HEIGHT = 760;
 
 /** Plays the warning haptic each time `warningCount` rises. */
 function useWarningHaptic(warningCount: number): void {
@@ -43,6 +45,7 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
   const { idGenerator } = useServices();
   const formatter = useFormatter();
   const showToast = useToast();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const category = useRecords(
     (tables) => tables.treatmentTypes.getById(context.treatmentTypeId)?.category,
   );
@@ -104,17 +107,24 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
       title="Sites"
       leading="close"
       headerRight={
-        <IconButton
-          icon="arrow-undo-outline"
-          label="Undo"
-          disabled={draft.history.length === 0}
-          onPress={actions.undoEdit}
-        />
+        <>
+          <IconButton icon="list-outline" label="Zone list" onPress={() => setOpenSheet('zones')} />
+          <IconButton
+            icon="arrow-undo-outline"
+            label="Undo"
+            disabled={draft.history.length === 0}
+            onPress={actions.undoEdit}
+          />
+        </>
       }
       footer={
         <>
           {overTreatment && (
-            <OverTreatmentBanner overTreatment={overTreatment} occurredAt={context.occurredAt} />
+            <OverTreatmentBanner
+              overTreatment={overTreatment}
+              occurredAt={context.occurredAt}
+              isCompact={isCompact}
+            />
           )}
           <PickerFooter
             total={describePoints(draft.points, doseUnit, formatter)}
@@ -144,30 +154,19 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
         </>
       }
     >
-      <View style={styles.controls}>
-        <ViewControl value={view} onChange={setView} />
-        <ChipRow>
-          <Chip
-            role="checkbox"
-            label="Mirror"
-            icon="swap-horizontal"
-            selected={draft.isMirrored}
-            onPress={() => actions.setMirrored(!draft.isMirrored)}
-          />
-          <Chip
-            role="checkbox"
-            label="Whole zones"
-            selected={draft.isZoneMode}
-            onPress={() => actions.setZoneMode(!draft.isZoneMode)}
-          />
-          <Chip label="Zone list" dropdown onPress={() => setOpenSheet('zones')} />
-        </ChipRow>
-      </View>
+      <PickerControls
+        view={view}
+        onViewChange={setView}
+        draft={draft}
+        actions={actions}
+        isCompact={isCompact}
+      />
       <PickerCanvas
         view={view}
         draft={draft}
         actions={actions}
         context={context}
+        isCompact={isCompact}
         recoveringPoints={recoveringPoints}
         overTreatment={overTreatment}
         onEdit={reportEdit}
@@ -196,5 +195,3 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ controls: { gap: 6, marginTop: -4, marginBottom: -10 } });

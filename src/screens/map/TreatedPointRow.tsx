@@ -11,9 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinCaption } from '@/strings/createFormatter';
-import { describeAge } from '@/strings/siteDescriptions';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { describeAge, preventWrapping } from '@/strings/siteDescriptions';
 
 interface TreatedPointRowProps {
   treatedPoint: TreatedPoint;
@@ -30,7 +28,7 @@ export function TreatedPointRow({ treatedPoint, flush, list }: TreatedPointRowPr
   const today = useToday();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
   const date = formatDate(toLocalDate(session.occurredAt, session.utcOffsetMinutes), today);
-  const dateAndAge = `${date}, ${describeAge(ageDays)}`.replaceAll(' ', NO_BREAK_SPACE);
+  const dateAndAge = preventWrapping(`${date}, ${describeAge(ageDays)}`);
   return (
     <ListRow
       flush={flush}

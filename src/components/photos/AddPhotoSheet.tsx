@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { comparePhotos } from '@/domain/progress/photoTimeline';
-import { MAX_PHOTOS_PER_SESSION, type Photo } from '@/domain/records/photo';
+import { comparePhotos, getUndatedPhotoTime, toPhotoArea } from '@/domain/progress/photoTimeline';
+import type { Area, Timestamp } from '@/domain/records/fields';
+import { MAX_PHOTOS_PER_SESSION, type Photo, type PhotoKind } from '@/domain/records/photo';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePhotoCleanupPause } from '@/hooks/usePhotoCleanupPause';
 import { waitForCapture } from '@/navigation/captureRequests';
 import type { TemporaryImage } from '@/services/photoLibrary/PhotoLibrary';
-import type { PhotoDetails } from '@/store/photoActions';
 import { selectPhotos } from '@/store/photoSelectors';
 import { joinCaption } from '@/strings/createFormatter';
 import { AREA_LABELS, PHOTO_KIND_LABELS } from '@/strings/labels';
@@ -27,16 +27,19 @@ import { usePhotoImport } from './usePhotoImport';
 const KIND_OPTIONS = toOptions(PHOTO_KIND_LABELS);
 
 interface AddPhotoSheetProps {
-  /** The photos that the session already has. */
-  photos: readonly Photo[];
-  /** `takenAt` applies to a library image without a date. */
-  defaults: PhotoDetails;
+  session: { area: Area; occurredAt: Timestamp; photos: readonly Photo[] };
+  defaultKind: PhotoKind;
+  /** The time of an after or check-in photo that has no date of its own. */
+  addedAt: Timestamp;
   onAdd: (photos: Photo[]) => unknown;
   onClose: () => void;
 }
 
 /** Stays open until the files are written, so that the form beneath cannot be saved without them. */
-export function AddPhotoSheet({ photos, defaults, onAdd, onClose }: AddPhotoSheetProps) {
+export function AddPhotoSheet(props: AddPhotoSheetProps) {
+  const { session, defaultKind, addedAt, onAdd, onClose } = props;
+  const { photos } = session;
+  const area = toPhotoArea(session.area);
   usePhotoCleanupPause();
   const navigation = useNavigation();
   const { services, store } = useAppContext();
@@ -44,10 +47,10 @@ export function AddPhotoSheet({ photos, defaults, onAdd, onClose }: AddPhotoShee
   const formatter = useFormatter();
   const { colors } = useTheme();
   const { permission } = useCameraPermission();
-  const [kind, setKind] = useState(defaults.kind);
+  const [kind, setKind] = useState(defaultKind);
   const [pendingImages, setPendingImages] = useState<TemporaryImage[]>([]);
   const { status, addImages } = usePhotoImport({
-    details: { ...defaults, kind },
+    details: { kind, area, takenAt: getUndatedPhotoTime(kind, session, addedAt) },
     onAdd,
     onDone: onClose,
   });
@@ -63,12 +66,12 @@ export function AddPhotoSheet({ photos, defaults, onAdd, onClose }: AddPhotoShee
   async function captureImage(): Promise<TemporaryImage[]> {
     const requestId = idGenerator.createId();
     const previousPhoto = [...selectPhotos(store.getState()), ...photos]
-      .filter((photo) => photo.area === defaults.area)
+      .filter((photo) => photo.area === area)
       .sort(comparePhotos)
       .at(-1);
     navigation.navigate('PhotoCapture', {
       requestId,
-      title: joinCaption(PHOTO_KIND_LABELS[kind], AREA_LABELS[defaults.area]),
+      title: joinCaption(PHOTO_KIND_LABELS[kind], AREA_LABELS[area]),
       overlayFileName: previousPhoto?.filePath,
     });
     const uri = await waitForCapture(requestId);

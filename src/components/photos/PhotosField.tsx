@@ -58,8 +58,9 @@ export function PhotosField({
       <PhotoGrid photos={photos} onPressPhoto={setEditedPhoto} onAdd={() => setIsAdding(true)} />
       {isAdding && (
         <AddPhotoSheet
-          photos={photos}
-          defaults={{ kind: defaultKind, area: photoArea, takenAt: occurredAt }}
+          session={{ area, occurredAt, photos }}
+          defaultKind={defaultKind}
+          addedAt={occurredAt}
           onAdd={(addedPhotos) => onChange([...photos, ...addedPhotos])}
           onClose={() => setIsAdding(false)}
         />

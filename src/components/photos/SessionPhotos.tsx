@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { isTreatment } from '@/domain/progress/photoComparison';
-import { listSessionPhotos, toPhotoArea } from '@/domain/progress/photoTimeline';
+import { listSessionPhotos } from '@/domain/progress/photoTimeline';
 import type { Session } from '@/domain/records/session';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useNow } from '@/hooks/useNow';
@@ -35,12 +35,9 @@ export function SessionPhotos({ session }: { session: Session }) {
       />
       {isAdding && (
         <AddPhotoSheet
-          photos={photos}
-          defaults={{
-            kind: isTreatment(session) ? 'after' : 'checkin',
-            area: toPhotoArea(session.area),
-            takenAt: now,
-          }}
+          session={session}
+          defaultKind={isTreatment(session) ? 'after' : 'checkin'}
+          addedAt={now}
           onAdd={(addedPhotos) => addSessionPhotos(context, session.id, addedPhotos)}
           onClose={() => setIsAdding(false)}
         />

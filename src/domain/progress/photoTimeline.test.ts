@@ -2,7 +2,12 @@ import { buildPhoto } from '@tests/support/photoFixtures';
 import { buildSession } from '@tests/support/records';
 
 import { toTimestamp } from '../localDate';
-import { createTimelineRows, listSessionPhotos, type TimelinePeriod } from './photoTimeline';
+import {
+  createTimelineRows,
+  getUndatedPhotoTime,
+  listSessionPhotos,
+  type TimelinePeriod,
+} from './photoTimeline';
 
 const DATES = ['2026-12-31', '2027-01-03', '2027-01-04', '2027-01-05'];
 
@@ -40,4 +45,14 @@ test('at equal times, a before photo precedes an after photo', () => {
     { id: 'before' },
     { id: 'after' },
   ]);
+});
+
+test.each([
+  ['before', 900, 100],
+  ['after', 900, 900],
+  ['after', 100, 500],
+] as const)('an undated %s photo added at %d is dated %d', (kind, addedAt, expectedTime) => {
+  const session = { occurredAt: 100, photos: [buildPhoto('existing', { takenAt: 500 })] };
+
+  expect(getUndatedPhotoTime(kind, session, addedAt)).toBe(expectedTime);
 });

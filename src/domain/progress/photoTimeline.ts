@@ -1,5 +1,5 @@
 import { toEpochDay, toLocalDate } from '../localDate';
-import type { Area, LocalDate } from '../records/fields';
+import type { Area, LocalDate, Timestamp } from '../records/fields';
 import type { Photo, PhotoKind } from '../records/photo';
 import type { Session } from '../records/session';
 import { epochDayToDate } from '../schedule/wallClock';
@@ -32,6 +32,19 @@ export function suggestPhotoKind(existingPhotos: readonly Photo[]): PhotoKind {
   const latestKind = existingPhotos.at(-1)?.kind;
   if (latestKind === undefined) return 'before';
   return latestKind === 'checkin' ? 'checkin' : 'after';
+}
+
+/**
+ * The time of a library image that has none. A before photo belongs to the session's time. Any
+ * other belongs to `addedAt`, and never precedes a photo that the session already has.
+ */
+export function getUndatedPhotoTime(
+  kind: PhotoKind,
+  session: { occurredAt: Timestamp; photos: readonly Photo[] },
+  addedAt: Timestamp,
+): Timestamp {
+  if (kind === 'before') return session.occurredAt;
+  return Math.max(addedAt, ...session.photos.map((photo) => photo.takenAt));
 }
 
 export type TimelinePeriod = 'week' | 'month';

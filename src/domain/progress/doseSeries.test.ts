@@ -4,7 +4,12 @@ import { DAY_MS } from '../localDate';
 import type { Session } from '../records/session';
 import type { SessionInput } from '../session';
 import { epochDayToDate } from '../schedule/wallClock';
-import { countSideEffects, createDoseSeries, createSideEffectMarkers } from './doseSeries';
+import {
+  chooseDefaultSeries,
+  countSideEffects,
+  createDoseSeries,
+  createSideEffectMarkers,
+} from './doseSeries';
 
 function buildDailySessions(inputs: Partial<SessionInput>[]): Session[] {
   return inputs.map((input, index) =>
@@ -88,6 +93,12 @@ test('a dose stays on the calendar day on which it happened', () => {
   const [series] = createDoseSeries([session], () => '');
 
   expect(series?.points.map((point) => epochDayToDate(point.day))).toEqual(['2027-01-11']);
+});
+
+test('the default series is one whose dose changes', () => {
+  const sessions = buildDailySessions([{ dose: 1 }, { dose: 2 }, { dose: 9, substance: 'Zinc' }]);
+
+  expect(chooseDefaultSeries(createDoseSeries(sessions, () => ''))?.substance).toBe('BPC-157');
 });
 
 test('side effects are counted per session, the most frequent first', () => {

@@ -42,6 +42,13 @@ export function createDoseSeries(
     .sort((first, second) => (second.points.at(-1)?.day ?? 0) - (first.points.at(-1)?.day ?? 0));
 }
 
+/** The first series whose dose changes: a daily supplement is always recent, and always flat. */
+export function chooseDefaultSeries(allSeries: readonly DoseSeries[]): DoseSeries | undefined {
+  const hasDoseChange = ({ points }: DoseSeries) =>
+    points.some((point) => point.value !== points[0]?.value);
+  return allSeries.find(hasDoseChange) ?? allSeries[0];
+}
+
 function getSubstanceDoses(
   session: Session,
   getFallbackName: (session: Session) => string,

@@ -72,24 +72,16 @@ export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps) {
   );
 });
 
-function ChartAxes({ kind, geometry, axisLabel }: ChartPlotProps) {
+function ChartAxes({ geometry, axisLabel }: ChartPlotProps) {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const today = useToday();
-  const { valueTicks, dateTicks, xScale, yScale, plotRight } = geometry;
+  const { valueTicks, dateTicks, yScale, plotRight } = geometry;
   const font = {
     fill: colors.secondaryText,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: LABEL_FONT_SIZE,
   };
-  const halfPeriodDays = isBarChart(kind) ? 3.5 : 0.5;
-
-  function placeDateLabel(day: number, tickIndex: number) {
-    if (dateTicks.length === 3 && tickIndex === 0)
-      return { x: PLOT.left, textAnchor: 'start' } as const;
-    if (tickIndex === 2) return { x: plotRight, textAnchor: 'end' } as const;
-    return { x: xScale(day + halfPeriodDays), textAnchor: 'middle' } as const;
-  }
 
   return (
     <G>
@@ -114,8 +106,8 @@ function ChartAxes({ kind, geometry, axisLabel }: ChartPlotProps) {
           </G>
         );
       })}
-      {dateTicks.map((day, tickIndex) => (
-        <Text key={day} {...font} {...placeDateLabel(day, tickIndex)} y={CHART_HEIGHT - 5}>
+      {dateTicks.map(({ day, x, textAnchor }) => (
+        <Text key={day} {...font} x={x} textAnchor={textAnchor} y={CHART_HEIGHT - 5}>
           {formatter.formatDate(epochDayToDate(day), today)}
         </Text>
       ))}

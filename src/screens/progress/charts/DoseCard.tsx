@@ -1,7 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import type { DayRange } from '@/domain/progress/chartRange';
-import { createDoseSeries, type SideEffectMarker } from '@/domain/progress/doseSeries';
+import {
+  chooseDefaultSeries,
+  createDoseSeries,
+  type SideEffectMarker,
+} from '@/domain/progress/doseSeries';
 import type { Session } from '@/domain/records/session';
 import { getSessionTitle } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -32,7 +36,7 @@ export function DoseCard({ sessions, range, markers }: DoseCardProps) {
     [sessions, treatmentTypes],
   );
 
-  const series = allSeries.find(({ key }) => key === selectedKey) ?? allSeries[0];
+  const series = allSeries.find(({ key }) => key === selectedKey) ?? chooseDefaultSeries(allSeries);
   const options = allSeries.map(({ key, substance, unit, points }) => ({
     value: key,
     label: substance,

@@ -16,7 +16,8 @@ export const CHART_HEIGHT = 168;
 export const PLOT = { left: 42, right: 8, top: 24, bottom: CHART_HEIGHT - 32 };
 
 const VALUE_TICK_COUNT = 3;
-const DATE_TICK_COUNT = 3;
+/** A narrower plot has no room for a date between the first and the last. */
+const MIN_WIDTH_FOR_MIDDLE_DATE = 230;
 const MIN_DOT_SPACING = 8;
 const MAX_BAR_WIDTH = 22;
 const MAX_BAR_RADIUS = 4;
@@ -55,7 +56,7 @@ export function createChartGeometry(
     xScale,
     yScale,
     valueTicks,
-    dateTicks: createDateTicks(range, isBarChart(kind) ? 7 : 1),
+    dateTicks: createDateTicks(range, isBarChart(kind) ? 7 : 1, plotWidth),
     linePath: line(getX, getY).curve(curve)(linePoints) ?? '',
     areaPath: area(getX, PLOT.bottom, getY).curve(curve)(linePoints) ?? '',
     dotPoints: hasRoomForDots ? linePoints : [],
@@ -79,14 +80,20 @@ function createValueAxis(kind: ChartKind, points: readonly ChartPoint[]) {
   };
 }
 
-/** The first day of the first, middle and last period of `periodDays` in `range`. */
-function createDateTicks({ startDay, endDay }: DayRange, periodDays: number): number[] {
-  const lastPeriodIndex = (endDay - startDay) / periodDays - 1;
-  const days = Array.from({ length: DATE_TICK_COUNT }, (_, tickIndex) => {
-    const periodIndex = Math.floor((lastPeriodIndex * tickIndex) / (DATE_TICK_COUNT - 1));
-    return startDay + periodIndex * periodDays;
-  });
-  return [...new Set(days)];
+/** Labels the first, middle and last period of `periodDays` in `range` with its first day. */
+function createDateTicks({ startDay, endDay }: DayRange, periodDays: number, plotWidth: number) {
+  const periodCount = (endDay - startDay) / periodDays;
+  const createTick = (periodIndex: number, textAnchor: 'start' | 'middle' | 'end') => {
+    const fractions = { start: 0, middle: (periodIndex + 0.5) / periodCount, end: 1 };
+    const x = PLOT.left + fractions[textAnchor] * plotWidth;
+    return { day: startDay + periodIndex * periodDays, x, textAnchor };
+  };
+  if (periodCount <= 2) {
+    return Array.from({ length: periodCount }, (_, index) => createTick(index, 'middle'));
+  }
+  const outerTicks = [createTick(0, 'start'), createTick(periodCount - 1, 'end')];
+  if (plotWidth < MIN_WIDTH_FOR_MIDDLE_DATE) return outerTicks;
+  return [...outerTicks, createTick(Math.floor(periodCount / 2), 'middle')];
 }
 
 /** A zero value draws a thin stub, which tells it apart from a week without data. */

@@ -111,7 +111,7 @@ export function MeasurementEditorScreen({ route }: ScreenProps<'MeasurementEdito
         <Button label="Save value" loading={save.isPending} onPress={form.handleSubmit(save.run)} />
       }
     >
-      <MeasurementFields form={form} allSeries={allSeries} />
+      <MeasurementFields form={form} allSeries={allSeries} autoFocus={!stored} />
       {deleteButton}
     </Screen>
   );

@@ -19,9 +19,11 @@ const WEIGHT_UNIT_OPTIONS = toOptions<WeightUnit>({ kg: 'kg', lb: 'lb' });
 interface MeasurementFieldsProps {
   form: UseFormReturn<MeasurementFormValues, unknown, MeasurementFormOutput>;
   allSeries: readonly MeasurementSeries[];
+  /** Opens the keyboard on the value. */
+  autoFocus: boolean;
 }
 
-export function MeasurementFields({ form, allSeries }: MeasurementFieldsProps) {
+export function MeasurementFields({ form, allSeries, autoFocus }: MeasurementFieldsProps) {
   const { control, setValue, clearErrors } = form;
   const [kind, name, unit] = useWatch({ control, name: ['kind', 'name', 'unit'] });
   const namedSeries = allSeries.filter((series) => series.name !== undefined);
@@ -62,7 +64,13 @@ export function MeasurementFields({ form, allSeries }: MeasurementFieldsProps) {
         </View>
       )}
       <View style={styles.row}>
-        <FormNumberField control={control} name="value" label="Value" style={styles.column} />
+        <FormNumberField
+          control={control}
+          name="value"
+          label="Value"
+          autoFocus={autoFocus}
+          style={styles.column}
+        />
         {kind === 'weight' ? (
           <FormSegmentedField
             control={control}

@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoTile } from '@/components/photos/PhotoTile';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { playHaptic } from '@/components/ui/haptics';
 import { toOptions } from '@/components/ui/Option';
@@ -24,10 +23,10 @@ import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 import { useAreaPhotos } from '../useAreaPhotos';
 import { AreaChips } from './AreaChips';
 import { NoPhotosState } from './NoPhotosState';
+import { SelectionBar } from './SelectionBar';
 
 const COLUMN_COUNT = 3;
 const PERIOD_OPTIONS = toOptions<TimelinePeriod>({ week: 'By week', month: 'By month' });
-const COMPARE_LABELS = ['Choose two photos', 'Choose one more photo', 'Compare photos'];
 
 export function PhotoTimelineScreen({ navigation, route }: ScreenProps<'PhotoTimeline'>) {
   const formatter = useFormatter();
@@ -96,10 +95,10 @@ export function PhotoTimelineScreen({ navigation, route }: ScreenProps<'PhotoTim
       }
       footer={
         selectedIds && (
-          <Button
-            label={COMPARE_LABELS[selectedIds.length] ?? ''}
-            disabled={selectedIds.length < 2}
-            onPress={() => navigation.push('PhotoComparison', { photoIds: selectedIds })}
+          <SelectionBar
+            selectedIds={selectedIds}
+            onDeselect={handlePhotoPress}
+            onCompare={() => navigation.push('PhotoComparison', { photoIds: selectedIds })}
           />
         )
       }

@@ -116,6 +116,24 @@ export function useZoom({
   };
 }
 
+interface TimedTap extends Position {
+  timeMs: number;
+}
+
+function createTimedTap({ x, y }: Position): TimedTap {
+  'worklet';
+  return { x, y, timeMs: performance.now() };
+}
+
+function isDoubleTap(first: TimedTap | null, second: TimedTap): boolean {
+  'worklet';
+  return (
+    first !== null &&
+    second.timeMs - first.timeMs <= DOUBLE_TAP_INTERVAL_MS &&
+    Math.hypot(second.x - first.x, second.y - first.y) <= DOUBLE_TAP_DISTANCE
+  );
+}
+
 interface ZoomGestureOptions {
   /** Called at once, without waiting for a second tap. The content spans 0 to 1. */
   onTap?: (contentPosition: Position) => void;
@@ -136,7 +154,7 @@ export function useZoomGesture(
   // A worklet copies each variable that it uses to the UI runtime, so none of them uses `zoom`.
   const { getTransform, setTransform, getScaledTransform, settleTransform } = zoom;
   const { zoomTo, getContentPosition, isPanLocked, isZoomed } = zoom;
-  const previousTap = useSharedValue<(Position & { timeMs: number }) | null>(null);
+  const previousTap = useSharedValue<TimedTap | null>(null);
 
   // The pinch event's own focal point is relative to the page in a browser, unlike its touches.
   const focalPosition = useSharedValue<Position>({ x: 0, y: 0 });
@@ -173,21 +191,17 @@ export function useZoomGesture(
   const tap = Gesture.Tap()
     .withTestId(tapTestId)
     .maxDistance(TOUCH_SLOP)
-    .onEnd(({ x, y }, isRecognized) => {
+    .onEnd((event, isRecognized) => {
       'worklet';
       if (!isRecognized) return;
-      const timeMs = performance.now();
-      const previous = previousTap.get();
-      const isDoubleTap =
-        previous !== null &&
-        timeMs - previous.timeMs <= DOUBLE_TAP_INTERVAL_MS &&
-        Math.hypot(x - previous.x, y - previous.y) <= DOUBLE_TAP_DISTANCE;
-      previousTap.set(isDoubleTap ? null : { x, y, timeMs });
-      if (isDoubleTap) {
-        zoomTo(getTransform().scale < DOUBLE_TAP_RESET_SCALE ? DOUBLE_TAP_SCALE : 1, { x, y });
+      const currentTap = createTimedTap(event);
+      if (isDoubleTap(previousTap.get(), currentTap)) {
+        previousTap.set(null);
+        zoomTo(getTransform().scale < DOUBLE_TAP_RESET_SCALE ? DOUBLE_TAP_SCALE : 1, currentTap);
         if (onDoubleTap) scheduleOnRN(onDoubleTap);
-      } else if (onTap) {
-        scheduleOnRN(onTap, getContentPosition({ x, y }));
+      } else {
+        previousTap.set(currentTap);
+        if (onTap) scheduleOnRN(onTap, getContentPosition(currentTap));
       }
     });
 

@@ -1,3 +1,6 @@
+import { getDay } from 'date-fns/getDay';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { LocalDate, TimeOfDay, Timestamp } from './records/fields';
 
 export const MINUTE_MS = 60_000;
@@ -36,7 +39,7 @@ export function toTimeOfDay(
  * moves forward, and a repeated time resolves to its first occurrence.
  */
 export function toTimestamp(date: LocalDate, timeOfDay: TimeOfDay = '00:00'): Timestamp {
-  return new Date(`${date}T${timeOfDay}:00`).getTime();
+  return parseISO(`${date}T${timeOfDay}`).getTime();
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
@@ -50,5 +53,5 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 /** 0 is Sunday and 6 is Saturday. */
 export function getWeekday(date: LocalDate): number {
-  return new Date(date).getUTCDay();
+  return getDay(parseISO(date));
 }

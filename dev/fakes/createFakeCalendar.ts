@@ -1,4 +1,4 @@
-import type { PermissionState } from '@/domain/records/reminderDeviceState';
+import type { PermissionState } from '@/domain/records/deviceState';
 import type { CalendarEvent } from '@/domain/reminders/calendarEvent';
 import type { Calendar, WritableCalendar } from '@/services/calendar/Calendar';
 

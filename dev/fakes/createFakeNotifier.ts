@@ -1,5 +1,5 @@
 import type { Timestamp } from '@/domain/records/fields';
-import type { PermissionState } from '@/domain/records/reminderDeviceState';
+import type { PermissionState } from '@/domain/records/deviceState';
 import type { LocalNotification } from '@/domain/reminders/notification';
 import type { NotificationResponse, Notifier } from '@/services/notifier/Notifier';
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from './localDate';
-import type { BackupDeviceState } from './records/backupDeviceState';
+import type { DeviceState } from './records/deviceState';
 import type { Timestamp } from './records/fields';
 
 const REMINDER_INTERVAL_MS = 30 * DAY_MS;
@@ -9,10 +9,16 @@ const REMINDER_INTERVAL_MS = 30 * DAY_MS;
  * count from `firstUseAt`.
  */
 export function isBackupReminderDue(
-  { lastBackupAt, backupReminderDismissedAt }: BackupDeviceState,
+  {
+    lastBackupAt,
+    backupReminderDismissedAt,
+  }: Pick<DeviceState, 'lastBackupAt' | 'backupReminderDismissedAt'>,
   firstUseAt: Timestamp,
   now: Timestamp,
 ): boolean {
-  const intervalStart = Math.max(lastBackupAt ?? firstUseAt, backupReminderDismissedAt ?? -Infinity);
+  const intervalStart = Math.max(
+    lastBackupAt ?? firstUseAt,
+    backupReminderDismissedAt ?? -Infinity,
+  );
   return now - intervalStart >= REMINDER_INTERVAL_MS;
 }

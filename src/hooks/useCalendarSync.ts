@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { CalendarSyncProblem } from '@/domain/records/reminderDeviceState';
+import type { CalendarSyncProblem } from '@/domain/records/deviceState';
 import { enableCalendarSync } from '@/store/reminderSettings';
 import { selectDeviceState } from '@/store/settings';
 

@@ -1,5 +1,5 @@
 import { useAction } from '@/components/ui/useAction';
-import type { PermissionState } from '@/domain/records/reminderDeviceState';
+import type { PermissionState } from '@/domain/records/deviceState';
 import {
   requestNotificationPermission,
   selectNotificationPermission,

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/localDate';
-import type { BackupDeviceState } from '@/domain/records/backupDeviceState';
+import type { DeviceState } from '@/domain/records/deviceState';
 import { createTestContext } from '@tests/support/createTestContext';
 
 import { createAppLock } from './createAppLock';
@@ -8,7 +8,7 @@ import { updateDeviceState } from './settings';
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Starts unlocked, with every later prompt cancelled. */
-async function startAppLock(deviceState: BackupDeviceState = { appLock: true }) {
+async function startAppLock(deviceState: Partial<DeviceState> = { appLock: true }) {
   const context = await createTestContext();
   const appLock = createAppLock(context);
   appLock.start();

@@ -1,4 +1,4 @@
-import type { CalendarSyncProblem, PermissionState } from '@/domain/records/reminderDeviceState';
+import type { CalendarSyncProblem, PermissionState } from '@/domain/records/deviceState';
 
 import type { AppContext } from './AppContext';
 import { selectDeviceState, updateDeviceState } from './settings';

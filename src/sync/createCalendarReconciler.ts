@@ -1,6 +1,6 @@
 import { DAY_MS, toLocalDate, toTimestamp } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
-import type { CalendarSyncScope } from '@/domain/records/reminderDeviceState';
+import type { CalendarSyncScope } from '@/domain/records/deviceState';
 import {
   diffCalendarEvents,
   planCalendarEvents,

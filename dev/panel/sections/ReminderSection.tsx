@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { toLocalDate, toTimeOfDay } from '@/domain/localDate';
-import type { PermissionState } from '@/domain/records/reminderDeviceState';
+import type { PermissionState } from '@/domain/records/deviceState';
 import type { LocalNotification } from '@/domain/reminders/notification';
 import type { NotificationResponse } from '@/services/notifier/Notifier';
 

@@ -1,5 +1,5 @@
 import type { Timestamp } from '@/domain/records/fields';
-import type { PermissionState } from '@/domain/records/reminderDeviceState';
+import type { PermissionState } from '@/domain/records/deviceState';
 import type { CalendarEvent, CalendarEventDetails } from '@/domain/reminders/calendarEvent';
 
 export interface WritableCalendar {

@@ -2,7 +2,7 @@
 import * as ExpoCalendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import type { PermissionState } from '@/domain/records/reminderDeviceState';
+import type { PermissionState } from '@/domain/records/deviceState';
 import type { CalendarEvent, CalendarEventDetails } from '@/domain/reminders/calendarEvent';
 
 import type { Calendar } from './Calendar';

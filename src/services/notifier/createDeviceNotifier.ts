@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { PermissionState } from '@/domain/records/reminderDeviceState';
+import type { PermissionState } from '@/domain/records/deviceState';
 import { notificationPayloadSchema, type LocalNotification } from '@/domain/reminders/notification';
 
 import type { NotificationResponse, Notifier } from './Notifier';

@@ -1,13 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { CANVAS_SIZE } from '@/domain/map/diagrams';
 import type { Position } from '@/domain/zoomTransform';
 
 import type { PreviewApp } from './PreviewApp';
-
-/** Longer than both the double-tap interval and the zoom animation. */
-const SETTLE_MS = 450;
-const MOVE_STEP_COUNT = 8;
-const CANVAS_SIZE = 400;
+import { dragFingers, SETTLE_MS } from './touch';
 
 /** Starts a new session of the named treatment type and opens its pick mode. */
 export async function openPickMode(app: PreviewApp, treatmentName: string): Promise<void> {
@@ -60,34 +57,19 @@ export class MapCanvas {
   }
 
   async dragFinger(start: Position, end: Position): Promise<void> {
-    await this.moveFingers([[await this.locatePosition(start), await this.locatePosition(end)]]);
+    const from = await this.locatePosition(start);
+    await dragFingers(this.page, [{ from, to: await this.locatePosition(end) }]);
   }
 
   /** Spreads two fingers around `position` from 60 to 220 pixels apart. */
   async pinchOpen(position: Position): Promise<void> {
     const { x, y } = await this.locatePosition(position);
-    await this.moveFingers(
-      [-1, 1].map((direction) => [
-        { x: x + 30 * direction, y },
-        { x: x + 110 * direction, y },
-      ]),
+    await dragFingers(
+      this.page,
+      [-1, 1].map((direction) => ({
+        from: { x: x + 30 * direction, y },
+        to: { x: x + 110 * direction, y },
+      })),
     );
-  }
-
-  private async moveFingers(paths: [start: Position, end: Position][]): Promise<void> {
-    const session = await this.page.context().newCDPSession(this.page);
-    for (let step = 0; step <= MOVE_STEP_COUNT; step += 1) {
-      const fraction = step / MOVE_STEP_COUNT;
-      await session.send('Input.dispatchTouchEvent', {
-        type: step === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: paths.map(([start, end], id) => ({
-          id,
-          x: start.x + (end.x - start.x) * fraction,
-          y: start.y + (end.y - start.y) * fraction,
-        })),
-      });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await this.page.waitForTimeout(SETTLE_MS);
   }
 }

@@ -49,6 +49,19 @@ test('erases the records and reports the part when reminders cannot be removed',
   expect(context.store.getState().sessions.records).toEqual([]);
 });
 
+test('reports the files when the replaced records stay in the storage', async () => {
+  jest.spyOn(context.services.storage, 'removeValues').mockRejectedValue(new Error());
+  expect(await deleteAll()).toEqual(['files']);
+});
+
+test('keeps the notifications when the records cannot be erased', async () => {
+  const { notifier, storage } = context.services;
+  await notifier.schedule('reminder', 1, { title: '', body: '', target: { kind: 'today' } });
+  storage.setFailure('write');
+  await expect(deleteAll()).rejects.toThrow();
+  expect(await notifier.getPendingNotifications()).toHaveLength(1);
+});
+
 test('keeps the photos and the recovery code when the records cannot be erased', async () => {
   context.services.storage.setFailure('write');
   await expect(deleteAll()).rejects.toThrow();

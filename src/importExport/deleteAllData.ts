@@ -4,7 +4,7 @@ import type { Services } from '@/services/Services';
 import type { AppContext } from '@/store/AppContext';
 import { removeAllHealthSamples } from '@/store/healthActions';
 import { selectDeviceState } from '@/store/settings';
-import { removeAllReminders } from '@/sync/removeAllReminders';
+import { removeCalendarEvents, removeNotifications } from '@/sync/removeReminders';
 
 import { deleteRecoveryKeys } from './backup/recoveryKeyStorage';
 
@@ -13,7 +13,7 @@ export type DeletionPart = 'reminders' | 'healthSamples' | 'files' | 'recoveryCo
 /**
  * Erases everything but the cached subscription, and returns the parts that could not be erased:
  * a failing calendar or health app must not keep the records on the phone. Rejects, leaving the
- * photos and the recovery code too, when the records cannot be erased.
+ * photos, notifications and recovery code too, when the records cannot be erased.
  */
 export async function deleteAllData(
   context: AppContext,
@@ -25,7 +25,7 @@ export async function deleteAllData(
     deletion.catch(() => void failedParts.add(part));
 
   // These two read the device state, so they precede its erasure.
-  await deletePart('reminders', removeAllReminders(context));
+  await deletePart('reminders', removeCalendarEvents(context));
   if (includesHealthSamples) await deletePart('healthSamples', removeAllHealthSamples(context));
 
   await store.replaceAll((tables) => ({
@@ -33,10 +33,12 @@ export async function deleteAllData(
     deviceState: [{ ...DEFAULT_DEVICE_STATE, entitlement: selectDeviceState(tables).entitlement }],
   }));
 
+  await deletePart('reminders', removeNotifications(context));
   await deletePart('recoveryCode', deleteRecoveryKeys(services));
   await deletePart('files', deletePhotoFiles(services));
   await deletePart('files', services.fileExchange.clearCaches());
-  // replaceAll tolerates a failure to replace the snapshot, which then still holds the records.
+  // replaceAll tolerates a failure of these two, which leaves a copy of the records.
+  await deletePart('files', store.cleanUpStorage());
   await deletePart('files', store.refreshSnapshot());
   return [...failedParts];
 }

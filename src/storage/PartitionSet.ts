@@ -41,38 +41,48 @@ class CollectionPartitions {
       return draft;
     };
 
+    const removedIds = new Set(remove);
+    for (const id of removedIds) {
+      const index = this.partitionIndexById.get(id);
+      if (index !== undefined) getDraft(index).delete(id);
+    }
+    const newRecords = new Map<string, IdentifiedRecord>();
+    for (const record of put.filter(({ id }) => !removedIds.has(id))) {
+      const index = this.partitionIndexById.get(record.id);
+      (index === undefined ? newRecords : getDraft(index)).set(record.id, record);
+    }
+
+    // New records come last, so that replaying a partly written change gives the same partitions.
     let lastIndex = Math.max(this.partitions.length - 1, 0);
-    let lastLength = this.partitions[lastIndex]?.valueLength ?? 0;
-    const allocatePartition = (record: IdentifiedRecord) => {
+    const lastDraft = newRecords.size > 0 ? drafts.get(lastIndex) : undefined;
+    let lastLength = lastDraft
+      ? JSON.stringify([...lastDraft.values()]).length
+      : (this.partitions[lastIndex]?.valueLength ?? 0);
+    for (const [id, record] of newRecords) {
       if (lastLength >= FILL_LENGTH) {
         lastIndex += 1;
         lastLength = 0;
       }
-      lastLength += JSON.stringify(record).length + 1;
-      return lastIndex;
-    };
-
-    const recordsToPut = new Map(put.map((record) => [record.id, record]));
-    for (const id of remove) {
-      recordsToPut.delete(id);
-      const index = this.partitionIndexById.get(id);
-      if (index !== undefined) getDraft(index).delete(id);
-    }
-    for (const [id, record] of recordsToPut) {
-      getDraft(this.partitionIndexById.get(id) ?? allocatePartition(record)).set(id, record);
+      lastLength += JSON.stringify(record).length;
+      getDraft(lastIndex).set(id, record);
     }
 
     // Ascending order, so that an interrupted write leaves no gap between partition indexes.
     return [...drafts]
       .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
-      .map(([index, draft]) => {
-        const records = [...draft.values()];
-        const value = JSON.stringify(records);
-        return {
-          partition: { collection: this.collection, index, records, valueLength: value.length },
-          value,
-        };
-      });
+      .map(([index, draft]) => this.createWrite(index, [...draft.values()]));
+  }
+
+  planRewrite(index: number): PartitionWrite {
+    return this.createWrite(index, this.partitions[index]?.records ?? []);
+  }
+
+  private createWrite(index: number, records: readonly IdentifiedRecord[]): PartitionWrite {
+    const value = JSON.stringify(records);
+    return {
+      partition: { collection: this.collection, index, records, valueLength: value.length },
+      value,
+    };
   }
 }
 
@@ -93,6 +103,13 @@ export class PartitionSet {
       const change = changes[name];
       return change ? this.collections[name].planWrites(change) : [];
     });
+  }
+
+  /** The writes that undo `writes`, which must not have been applied to the set. */
+  planReversal(writes: readonly PartitionWrite[]): PartitionWrite[] {
+    return writes.map(({ partition }) =>
+      this.collections[partition.collection].planRewrite(partition.index),
+    );
   }
 
   applyWrites(writes: readonly PartitionWrite[]): void {

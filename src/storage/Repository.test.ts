@@ -123,6 +123,22 @@ test('an unfinished journal does not undo a later change', async () => {
   expect((await readDataset(services)).sessions).toEqual([]);
 });
 
+test('a replayed journal gives the partitions that the snapshot may already hold', async () => {
+  const { services, repository } = await createRepositoryWithSessions(0);
+  const notes = 'x'.repeat(5000);
+  await repository.commit({
+    sessions: { put: buildSessions(5).map((session) => ({ ...session, notes })) },
+  });
+  services.storage.failWhen((_, [key]) => key?.endsWith('.sessions.1') === true);
+  await repository.commit({
+    sessions: { remove: ['session-0'], put: [buildSession({ id: 'new' })] },
+    vials: { put: [buildVial()] },
+  });
+  services.storage.setFailure();
+
+  expect((await openRepository(services)).getGeneration()).toEqual(repository.getGeneration());
+});
+
 test('replaceAll keeps the old records when the manifest cannot be switched', async () => {
   const { services, repository } = await createRepositoryWithSessions(3);
   services.storage.failWhen((operation, [key]) => operation === 'write' && key === 'manifest');

@@ -29,8 +29,11 @@ export class Repository {
   private generation: string;
   private partitionSet: PartitionSet;
   private isManifestStored: boolean;
-  /** Defined while a journal key may exist: the writes that must precede its removal. */
-  private journaledWrites: readonly PartitionWrite[] | undefined;
+  /**
+   * Defined while the storage may differ from `partitionSet` or hold a journal: the writes that
+   * must precede the journal's removal and the next commit.
+   */
+  private pendingWrites: readonly PartitionWrite[] | undefined;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -41,8 +44,8 @@ export class Repository {
     this.partitionSet = new PartitionSet(stored?.partitions);
     this.isManifestStored = stored !== undefined;
     if (stored?.journal) {
-      this.journaledWrites = this.partitionSet.planWrites(stored.journal);
-      this.partitionSet.applyWrites(this.journaledWrites);
+      this.pendingWrites = this.partitionSet.planWrites(stored.journal);
+      this.partitionSet.applyWrites(this.pendingWrites);
     }
   }
 
@@ -68,8 +71,7 @@ export class Repository {
     } else if (journal) {
       await this.commitThroughJournal(journal, writes);
     } else {
-      await this.writePartitions(this.generation, writes);
-      this.partitionSet.applyWrites(writes);
+      await this.commitOnePartition(writes);
     }
   }
 
@@ -86,34 +88,45 @@ export class Repository {
     partitionSet.applyWrites(writes);
     this.generation = generation;
     this.partitionSet = partitionSet;
-    this.journaledWrites = undefined;
+    this.pendingWrites = undefined;
     await this.cleanUp().catch(deferToNextCleanUp);
   }
 
-  /** Finishes an interrupted commit and deletes the keys of other generations. */
+  /** Finishes an interrupted commit, undoes a rejected one and deletes the keys of other generations. */
   async cleanUp(): Promise<void> {
     await this.completePendingWrites();
     const staleKeys = listStaleKeys(await this.storage.getKeys(), this.generation);
     if (staleKeys.length > 0) await this.storage.removeValues(staleKeys);
   }
 
+  private async commitOnePartition(writes: PartitionWrite[]): Promise<void> {
+    try {
+      await this.writePartitions(this.generation, writes);
+    } catch (error) {
+      // On iOS, AsyncStorage keeps a rejected value in memory and stores it with the next write.
+      this.pendingWrites = this.partitionSet.planReversal(writes);
+      throw error;
+    }
+    this.partitionSet.applyWrites(writes);
+  }
+
   private async commitThroughJournal(journal: string, writes: PartitionWrite[]): Promise<void> {
     // A rejected write may still have been stored, so the key counts as present from here on.
-    this.journaledWrites = [];
+    this.pendingWrites = [];
     await this.storage.setValue(getJournalKey(this.generation), journal);
 
     // The change is durable: a load replays the journal.
-    this.journaledWrites = writes;
+    this.pendingWrites = writes;
     this.partitionSet.applyWrites(writes);
     await this.completePendingWrites().catch(deferToNextCleanUp);
   }
 
   private async completePendingWrites(): Promise<void> {
     if (!this.isManifestStored) await this.writeManifest(this.generation);
-    if (!this.journaledWrites) return;
-    await this.writePartitions(this.generation, this.journaledWrites);
+    if (!this.pendingWrites) return;
+    await this.writePartitions(this.generation, this.pendingWrites);
     await this.storage.removeValues([getJournalKey(this.generation)]);
-    this.journaledWrites = undefined;
+    this.pendingWrites = undefined;
   }
 
   private async writePartitions(

@@ -1,5 +1,9 @@
-import type { Dataset } from '@/domain/records/collections';
+import { z } from 'zod/v3';
+
+import { assertValidChanges } from '@/domain/records/assertValidChanges';
+import type { CollectionName, Dataset } from '@/domain/records/collections';
 import type { Timestamp } from '@/domain/records/fields';
+import { RECORD_SCHEMAS } from '@/domain/records/recordSchemas';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
@@ -17,11 +21,13 @@ import {
 } from './format';
 import { PartitionSet } from './PartitionSet';
 
+const identifiedRecordSchema = z.object({ id: z.string() });
+
 export interface RecoveryPlan {
   dataset: Dataset;
   /** Defined when at least one partition comes from the snapshot and its date is known. */
   snapshotSavedAt?: Timestamp;
-  /** Known partitions that are readable in neither storage. */
+  /** Known partitions that are whole in neither storage. An unreadable journal counts as one. */
   lostPartitionCount: number;
 }
 
@@ -37,6 +43,7 @@ export async function planRecovery({ storage, snapshotStorage }: Services): Prom
     manifest?.generation ?? snapshotManifest?.generation ?? findLargestGeneration(keys);
 
   const partitions: Partition[] = [];
+  let wholePartitionCount = 0;
   let snapshotSavedAt: Timestamp | undefined;
   const addresses = listPartitionAddresses(keys, generation);
   for (const address of addresses) {
@@ -44,25 +51,56 @@ export async function planRecovery({ storage, snapshotStorage }: Services): Prom
       readIfValid(source, getPartitionKey(generation, address), (value) =>
         parsePartition(address, value),
       );
-    const storedPartition = await read(storage);
-    const partition = storedPartition ?? (await read(snapshotStorage));
-    if (partition) partitions.push(partition);
-    if (partition && !storedPartition) snapshotSavedAt = snapshotManifest?.savedAt;
+    const copies = [await read(storage), await read(snapshotStorage)];
+    const [storedCopy] = copies;
+    const wholeCopy = copies.find((copy) => copy && hasOnlyValidRecords(copy));
+    const copy = wholeCopy ?? copies.find((other) => other !== undefined);
+    if (!copy) continue;
+    partitions.push(wholeCopy ?? omitInvalidRecords(copy));
+    if (wholeCopy) wholePartitionCount += 1;
+    if (copy !== storedCopy) snapshotSavedAt = snapshotManifest?.savedAt;
   }
 
   const partitionSet = new PartitionSet(partitions);
-  const journal = await readIfValid(storage, getJournalKey(generation), parseJournal);
-  if (journal) partitionSet.applyWrites(partitionSet.planWrites(journal));
+  const journalKey = getJournalKey(generation);
+  const journalWrites = await readIfValid(storage, journalKey, (value) => {
+    const journal = parseJournal(value);
+    assertValidChanges(journal);
+    return partitionSet.planWrites(journal);
+  });
+  partitionSet.applyWrites(journalWrites ?? []);
 
   const partitionCounts = new Map(
     addresses.map(({ collection, index }) => [collection, index + 1]),
   );
   const expectedCount = [...partitionCounts.values()].reduce((sum, count) => sum + count, 0);
+  const isJournalLost = keys.includes(journalKey) && !journalWrites;
   return {
     dataset: partitionSet.toDataset(),
     snapshotSavedAt,
-    lostPartitionCount: expectedCount - partitions.length,
+    lostPartitionCount: expectedCount - wholePartitionCount + (isJournalLost ? 1 : 0),
   };
+}
+
+/** False when `dataset` holds no more than settings and derived records. */
+export function hasUserRecords(dataset: Dataset): boolean {
+  const { sessions, vials, routines, products, measurements } = dataset;
+  return [sessions, vials, routines, products, measurements].some((records) => records.length > 0);
+}
+
+/** A value can be damaged and still be JSON. Recovering such a record would fail every load. */
+function isValidRecord(collection: CollectionName, record: unknown): boolean {
+  const schemas: Partial<Record<CollectionName, z.ZodTypeAny>> = RECORD_SCHEMAS;
+  return (schemas[collection] ?? identifiedRecordSchema).safeParse(record).success;
+}
+
+function hasOnlyValidRecords({ collection, records }: Partition): boolean {
+  return records.every((record) => isValidRecord(collection, record));
+}
+
+function omitInvalidRecords(partition: Partition): Partition {
+  const records = partition.records.filter((record) => isValidRecord(partition.collection, record));
+  return { ...partition, records };
 }
 
 async function readIfValid<Value>(

@@ -21,6 +21,12 @@ export function createRecordStore(services: Services, repository: Repository): R
   const refreshSnapshot = () =>
     enqueueSnapshot(() => snapshotWriter.refresh(repository.getGeneration()));
 
+  /** A rejected write may still have been stored, and would then take effect after a restart. */
+  async function undoAndRethrow(error: unknown): Promise<never> {
+    await repository.cleanUp().catch(() => undefined);
+    throw error;
+  }
+
   return {
     getState,
     getInitialState,
@@ -33,14 +39,14 @@ export function createRecordStore(services: Services, repository: Repository): R
         const changes = createChanges(tables);
         assertChangesAllowed(tables, changes, services.clock.getNow());
         assertValidChanges(changes);
-        await repository.commit(changes);
+        await repository.commit(changes).catch(undoAndRethrow);
         setState(applyChanges(tables, changes), true);
       }),
 
     async replaceAll(createDataset) {
       await enqueueWrite(async () => {
         const dataset = createDataset(getState());
-        await repository.replaceAll(dataset);
+        await repository.replaceAll(dataset).catch(undoAndRethrow);
         setState(createTables(dataset), true);
       });
       // The snapshot still holds the replaced records. After a failure the next refresh drops them.

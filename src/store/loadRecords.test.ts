@@ -5,7 +5,7 @@ import { buildSession, buildVial, NOW } from '@tests/support/records';
 
 import { loadRecords, recoverRecords } from './loadRecords';
 import { saveSessions } from './sessionActions';
-import { selectDeviceState } from './settings';
+import { selectDeviceState, updateDeviceState } from './settings';
 
 const SESSION_COUNT = 300;
 
@@ -33,6 +33,11 @@ async function getRecoveryPlan(services: FakeServices) {
   const result = await loadRecords(services);
   if (result.status !== 'failed') throw new Error(`loadRecords returned status ${result.status}`);
   return result.recoveryPlan;
+}
+
+async function recoverDeviceState(services: FakeServices) {
+  await recoverRecords(services, await getRecoveryPlan(services));
+  return selectDeviceState((await loadContext(services)).store.getState());
 }
 
 describe('loadRecords', () => {
@@ -146,6 +151,85 @@ describe('recovery', () => {
     expect((await loadContext(services)).store.getState().sessions.records).toHaveLength(
       SESSION_COUNT,
     );
+  });
+
+  test.each(['[null]', '[{"id":"vial-1"},7]'])(
+    'replaces the partition value %p from the snapshot',
+    async (value) => {
+      const { services } = await createSnapshotContext();
+      await services.storage.setValue(await findKey(services, 'vials.0'), value);
+      await services.storage.removeValues(['manifest']);
+
+      expect((await getRecoveryPlan(services)).dataset.vials).toEqual([buildVial()]);
+    },
+  );
+
+  test('keeps the valid records of a damaged partition that has no snapshot', async () => {
+    const { services } = await createStoredContext();
+    const value = JSON.stringify([null, buildVial()]);
+    await services.storage.setValue(await findKey(services, 'vials.0'), value);
+
+    expect(await getRecoveryPlan(services)).toMatchObject({
+      dataset: { vials: [buildVial()] },
+      lostPartitionCount: 1,
+    });
+  });
+
+  test.each(['corrupt', '{"vials":{"put":[null]}}'])(
+    'counts the journal value %p as lost',
+    async (value) => {
+      const { services } = await createStoredContext();
+      const journalKey = (await findKey(services, 'vials.0')).replace('vials.0', 'journal');
+      await services.storage.setValue(journalKey, value);
+
+      expect((await getRecoveryPlan(services)).lostPartitionCount).toBe(1);
+    },
+  );
+
+  test('replaces nothing once the storage is readable again', async () => {
+    const { services } = await createStoredContext();
+    services.storage.setFailure('read');
+    const emptyPlan = await getRecoveryPlan(services);
+    services.storage.setFailure();
+    await recoverRecords(services, emptyPlan);
+
+    expect((await loadContext(services)).store.getState().sessions.records).toHaveLength(
+      SESSION_COUNT,
+    );
+  });
+
+  test('keeps the app lock and the entitlement', async () => {
+    const context = await createStoredContext();
+    await updateDeviceState(context, { appLock: true });
+    await context.store.refreshSnapshot();
+    await context.services.storage.clear();
+
+    expect(await recoverDeviceState(context.services)).toMatchObject({
+      appLock: true,
+      entitlement: { active: true },
+    });
+  });
+
+  test('turns the app lock on when records outlive the device state', async () => {
+    const { services } = await createStoredContext();
+    await services.storage.setValue(await findKey(services, 'deviceState.0'), 'corrupt');
+
+    expect((await recoverDeviceState(services)).appLock).toBe(true);
+  });
+
+  test('leaves the app lock off when no record is recovered', async () => {
+    const services = createFakeServices();
+    await services.storage.setValue('manifest', 'corrupt');
+
+    expect((await recoverDeviceState(services)).appLock).toBe(false);
+  });
+
+  test('makes health sync read every weight again', async () => {
+    const context = await createStoredContext();
+    await updateDeviceState(context, { healthWeightCursor: '7' });
+    await context.services.storage.removeValues(['manifest']);
+
+    expect((await recoverDeviceState(context.services)).healthWeightCursor).toBeUndefined();
   });
 
   test('records its time, which protects older photo files from cleanup', async () => {

@@ -1,9 +1,11 @@
-import { DEFAULT_DEVICE_STATE } from '@/domain/records/deviceState';
+import type { Dataset } from '@/domain/records/collections';
+import { DEFAULT_DEVICE_STATE, type DeviceState } from '@/domain/records/deviceState';
+import type { Timestamp } from '@/domain/records/fields';
 import { repairReferences } from '@/domain/repairReferences';
 import type { Services } from '@/services/Services';
 import { NewerFormatError } from '@/storage/format';
 import { loadGeneration } from '@/storage/loadGeneration';
-import { planRecovery, type RecoveryPlan } from '@/storage/planRecovery';
+import { hasUserRecords, planRecovery, type RecoveryPlan } from '@/storage/planRecovery';
 import { Repository } from '@/storage/Repository';
 
 import type { AppContext } from './AppContext';
@@ -29,18 +31,27 @@ export async function loadRecords(services: Services): Promise<LoadResult> {
   }
 }
 
-/** Replaces the unreadable storage with the records of `plan`. Removes no photo. */
+/** Replaces the storage with the records of `plan`, if it is still unreadable. Removes no photo. */
 export async function recoverRecords(
   services: Services,
   { dataset }: RecoveryPlan,
 ): Promise<LoadResult> {
-  const deviceState = {
-    ...(dataset.deviceState[0] ?? DEFAULT_DEVICE_STATE),
-    recoveredAt: services.clock.getNow(),
-  };
+  // After a temporary read failure, the storage holds records that `plan` lacks.
+  const result = await loadRecords(services);
+  if (result.status !== 'failed') return result;
+
+  const deviceState = createRecoveredDeviceState(dataset, services.clock.getNow());
   const repository = new Repository(services.storage, services.idGenerator);
   await repository.replaceAll({ ...repairReferences(dataset), deviceState: [deviceState] });
   return createLoadedResult(services, repository);
+}
+
+function createRecoveredDeviceState(dataset: Dataset, recoveredAt: Timestamp): DeviceState {
+  // The lost state may have had the app lock on, and the recovery screen asks for no passcode.
+  const appLock = hasUserRecords(dataset);
+  const [deviceState = { ...DEFAULT_DEVICE_STATE, appLock }] = dataset.deviceState;
+  // Weights from the health app may be among the lost records, so they are read again.
+  return { ...deviceState, recoveredAt, healthWeightCursor: undefined };
 }
 
 function createLoadedResult(services: Services, repository: Repository): LoadResult {

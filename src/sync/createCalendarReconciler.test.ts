@@ -8,7 +8,7 @@ import { createReminderContext, type ReminderContext } from '@tests/support/crea
 import { NOW } from '@tests/support/records';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 
-import { removeAllReminders } from './removeAllReminders';
+import { removeCalendarEvents } from './removeReminders';
 
 const STEP = buildStep({ name: 'Retinol', timeOfDay: '21:00', endDate: '2027-01-12' });
 const ROUTINE = buildRoutine({ name: 'Evening routine', steps: [STEP], calendarSyncOn: true });
@@ -90,7 +90,7 @@ it.each<[string, (context: ReminderContext) => Promise<void>]>([
     (context) => saveRoutine(context, { ...ROUTINE, calendarSyncOn: false }),
   ],
   ['the routine is deleted', (context) => deleteRoutine(context, ROUTINE.id)],
-  ['all reminders are removed', removeAllReminders],
+  ['all events are removed', removeCalendarEvents],
 ])('keeps only the user’s own events when %s', async (_, applyChange) => {
   const context = await createSyncedContext();
   const ownEvent = { title: 'Dentist', notes: '', startAt: NOW, endAt: NOW };
@@ -100,10 +100,10 @@ it.each<[string, (context: ReminderContext) => Promise<void>]>([
   expect(getEvents(context).map(({ title }) => title)).toEqual(['Dentist']);
 });
 
-it('rejects removeAllReminders when events remain without access', async () => {
+it('rejects removeCalendarEvents when events remain without access', async () => {
   const context = await createSyncedContext();
   context.services.calendar.setPermission('denied');
-  await expect(removeAllReminders(context)).rejects.toThrow('Calendar permission is denied');
+  await expect(removeCalendarEvents(context)).rejects.toThrow('Calendar permission is denied');
 });
 
 it('removes the event of a skipped item', async () => {

@@ -9,7 +9,7 @@ import { createReminderContext, type ReminderContext } from '@tests/support/crea
 import { buildSession, buildVial, NOW } from '@tests/support/records';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 
-import { removeAllReminders } from './removeAllReminders';
+import { removeNotifications } from './removeReminders';
 
 const TODAY_ITEM_ID = 'step-1:2027-01-11';
 const TODAY_DUE_AT = toTimestamp('2027-01-11', '21:00');
@@ -144,10 +144,10 @@ it('records a denial and keeps nothing pending', async () => {
   expect(await getPending(context)).toEqual([]);
 });
 
-it('leaves no pending or delivered notification after removeAllReminders', async () => {
+it('leaves no pending or delivered notification after removeNotifications', async () => {
   const context = await createContext();
   context.services.notifier.fireDue(TODAY_DUE_AT);
-  await removeAllReminders(context);
+  await removeNotifications(context);
   expect(await getPending(context)).toEqual([]);
   expect(await context.services.notifier.getDeliveredNotifications()).toEqual([]);
 });

@@ -9,7 +9,7 @@ import { useToast } from '@/components/ui/useToast';
 import { toLocalDate } from '@/domain/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
-import type { RecoveryPlan } from '@/storage/planRecovery';
+import { hasUserRecords, type RecoveryPlan } from '@/storage/planRecovery';
 import { loadRecords, recoverRecords, type LoadResult } from '@/store/loadRecords';
 
 import { ProblemScreen } from './ProblemScreen';
@@ -23,10 +23,7 @@ export function RecoveryScreen({ plan, onLoad }: RecoveryScreenProps) {
   const services = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
-  const { sessions, vials, routines, products, measurements } = plan.dataset;
-  const hasRecords = [sessions, vials, routines, products, measurements].some(
-    (records) => records.length > 0,
-  );
+  const hasRecords = hasUserRecords(plan.dataset);
   const recoveryLabel = hasRecords ? 'Recover records' : 'Start without records';
 
   const retry = useAction(async () => {

@@ -3,20 +3,16 @@ import type { AppContext } from '@/store/AppContext';
 import { disableCalendarSync } from '@/store/reminderSettings';
 import { selectDeviceState } from '@/store/settings';
 
-/**
- * Removes this app's notifications and calendar events, and turns calendar sync off. Call it
- * before erasing the device state, which records where the events are.
- */
-export async function removeAllReminders(context: AppContext): Promise<void> {
-  await Promise.all([removeNotifications(context), removeCalendarEvents(context)]);
-}
-
-async function removeNotifications({ services: { notifier } }: AppContext): Promise<void> {
+export async function removeNotifications({ services: { notifier } }: AppContext): Promise<void> {
   for (const { id } of await notifier.getPendingNotifications()) await notifier.cancel(id);
   for (const { id } of await notifier.getDeliveredNotifications()) await notifier.dismiss(id);
 }
 
-async function removeCalendarEvents(context: AppContext): Promise<void> {
+/**
+ * Also turns calendar sync off. Call it before erasing the device state, which records where the
+ * events are.
+ */
+export async function removeCalendarEvents(context: AppContext): Promise<void> {
   const { calendar } = context.services;
   const { calendarSyncScope: scope } = selectDeviceState(context.store.getState());
   if (!scope) return;

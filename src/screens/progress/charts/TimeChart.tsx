@@ -87,6 +87,9 @@ export function TimeChart(props: TimeChartProps) {
       accessible
       role="slider"
       aria-label={summary}
+      aria-valuemin={1}
+      aria-valuemax={points.length}
+      aria-valuenow={points.indexOf(shownPoint) + 1}
       aria-valuetext={`${valueText}, ${caption}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => selectAdjacentPoint(nativeEvent.actionName)}

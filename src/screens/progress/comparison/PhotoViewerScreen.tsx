@@ -23,7 +23,6 @@ import { SPACING } from '@/theme/tokens';
 
 import { DarkScreen } from '../DarkScreen';
 import { useAreaPhotos } from '../useAreaPhotos';
-import { DeletedPhotoState } from './DeletedPhotoState';
 import { usePhotoZoom, ZoomButton, ZoomedPhoto, ZoomPane } from './ZoomPane';
 
 const MIN_SWIPE_DISTANCE = 48;
@@ -32,7 +31,7 @@ type ViewerNavigation = ScreenProps<'PhotoViewer'>['navigation'];
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
   const photo = useRecords(selectPhotos).find(({ id }) => id === route.params.photoId);
-  if (!photo) return <DeletedPhotoState title="Photo" />;
+  if (!photo) return <DarkScreen title="Photo removed" />;
   return <PhotoViewer photo={photo} navigation={navigation} />;
 }
 

@@ -26,6 +26,7 @@ export interface SampleOptions {
   now: Timestamp;
   dayCount: number;
   photoCount: number;
+  hasSupplementRoutine?: boolean;
   seed?: number;
 }
 
@@ -39,6 +40,7 @@ export function createSampleDataset({
   now,
   dayCount,
   photoCount,
+  hasSupplementRoutine,
   seed = 1,
 }: SampleOptions): Dataset {
   const { createId } = createFakeIdGenerator('5a3b1e00');
@@ -56,6 +58,7 @@ export function createSampleDataset({
     createId,
     vialIds: { glp1: glp1Series.getCurrentVial().id, blend: blendSeries.getCurrentVial().id },
     productIds: Object.fromEntries(products.map(({ name, id }) => [name, id])),
+    hasSupplementRoutine,
   });
 
   const categories = new Map(

@@ -12,6 +12,8 @@ interface SampleRoutineOptions {
   vialIds?: { glp1?: string; blend?: string };
   /** Product IDs by step name, such as `'Retinol 0.3%'`. */
   productIds?: Readonly<Record<string, string>>;
+  /** Adds two items a day. */
+  hasSupplementRoutine?: boolean;
 }
 
 type SampleStep = Partial<RoutineStep> & Pick<RoutineStep, 'timeOfDay'>;
@@ -21,7 +23,7 @@ const { topical, supplement, redLight, glp1, peptide, muscleRelaxant, microneedl
 
 /** About nine items a day. The doses are sample values, not recommendations. */
 export function createSampleRoutines(options: SampleRoutineOptions): Routine[] {
-  const { createdAt, createId, vialIds = {}, productIds = {} } = options;
+  const { createdAt, createId, vialIds = {}, productIds = {}, hasSupplementRoutine } = options;
   const createStep = (step: SampleStep): RoutineStep => ({
     id: createId(),
     treatmentTypeId: topical.id,
@@ -49,7 +51,7 @@ export function createSampleRoutines(options: SampleRoutineOptions): Routine[] {
     pauseAfter: { treatmentTypeId: microneedling.id, dayCount: 5 },
   } as const;
 
-  return [
+  const routines = [
     createRoutine('Morning routine', [
       { name: 'Vitamin C serum', timeOfDay: '07:15' },
       { name: 'Moisturiser', timeOfDay: '07:15' },
@@ -102,6 +104,21 @@ export function createSampleRoutines(options: SampleRoutineOptions): Routine[] {
         recurrence: 'after_last_session',
         everyN: 90,
       },
+    ]),
+  ];
+  if (!hasSupplementRoutine) return routines;
+
+  const supplementStep = {
+    treatmentTypeId: supplement.id,
+    area: 'systemic',
+    timeOfDay: '13:00',
+    doseUnit: 'mg',
+  } as const;
+  return [
+    ...routines,
+    createRoutine('Supplements', [
+      { ...supplementStep, name: 'Magnesium', defaultDose: 200 },
+      { ...supplementStep, name: 'Zinc', defaultDose: 15 },
     ]),
   ];
 }

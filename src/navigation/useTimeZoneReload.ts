@@ -3,6 +3,9 @@ import { useEffect } from 'react';
 
 import { useAppContext } from '@/hooks/useAppContext';
 
+/** A tap on a notification can be reported just after the resume, and a reload would lose it. */
+export const RELOAD_DELAY_MS = 500;
+
 /**
  * Hermes caches the time zone for the life of the runtime, so a change of zone needs a reload. It
  * waits until the tabs are in front, because a pushed screen can hold unsaved input.
@@ -15,6 +18,7 @@ export function useTimeZoneReload(): void {
     const { appLifecycle, locale } = services;
     const runtimeTimeZone = locale.getPreferences().timeZone;
     let hasZoneChanged = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
 
     const canReload = () => hasZoneChanged && navigation.getState()?.routes.length === 1;
 
@@ -27,14 +31,22 @@ export function useTimeZoneReload(): void {
       await appLifecycle.reload();
     }
 
+    function scheduleReload(): void {
+      clearTimeout(timer);
+      if (hasZoneChanged) timer = setTimeout(() => void reloadWhenSafe(), RELOAD_DELAY_MS);
+    }
+
     const subscriptions = [
       appLifecycle.subscribe((state) => {
         if (state !== 'active') return;
         hasZoneChanged = locale.getPreferences().timeZone !== runtimeTimeZone;
-        void reloadWhenSafe();
+        scheduleReload();
       }),
-      navigation.addListener('state', () => void reloadWhenSafe()),
+      navigation.addListener('state', scheduleReload),
     ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return () => {
+      clearTimeout(timer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
   }, [navigation, services, store]);
 }

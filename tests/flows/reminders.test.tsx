@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { toTimestamp } from '@/domain/localDate';
+import { RELOAD_DELAY_MS } from '@/navigation/useTimeZoneReload';
 import { press, typeText } from '@tests/support/interactions';
 import { deliverNotificationAt } from '@tests/support/notifications';
 import { flushAsyncWork, renderApp, type RenderedApp } from '@tests/support/renderApp';
@@ -82,12 +83,38 @@ describe('a change of time zone', () => {
     });
   }
 
-  it('reloads the runtime on resume, and an unchanged zone does not', async () => {
+  const waitForReloadDelay = () =>
+    flushAsyncWork(() => new Promise((resolve) => setTimeout(resolve, RELOAD_DELAY_MS)));
+
+  it('does not reload the runtime when the zone is unchanged', async () => {
     const app = await renderApp();
 
     await resumeInZone(app, app.services.locale.getPreferences().timeZone);
+    await waitForReloadDelay();
+
     expect(app.services.appLifecycle.getReloadCount()).toBe(0);
+  });
+
+  it('keeps a notification tap that is reported just after the resume', async () => {
+    const { app, notification, notifier } = await renderWithReminder(['Retinol']);
+
+    await flushAsyncWork(async () => {
+      app.services.locale.setPreferences({ timeZone: 'Asia/Tokyo' });
+      app.services.appLifecycle.setState('active');
+      await new Promise((resolve) => setTimeout(resolve, 20));
+      notifier.respond(notification);
+    });
+    await waitForReloadDelay();
+
+    expect(app.services.appLifecycle.getReloadCount()).toBe(0);
+    expect(queryHeading('New session')).toBeOnTheScreen();
+  });
+
+  it('reloads the runtime on resume', async () => {
+    const app = await renderApp();
+
     await resumeInZone(app, 'Asia/Tokyo');
+    await waitForReloadDelay();
 
     expect(app.services.appLifecycle.getReloadCount()).toBe(1);
   });
@@ -97,8 +124,10 @@ describe('a change of time zone', () => {
     await flushAsyncWork(() => notifier.respond(notification));
 
     await resumeInZone(app, 'Asia/Tokyo');
+    await waitForReloadDelay();
     expect(app.services.appLifecycle.getReloadCount()).toBe(0);
     await press('Save session');
+    await waitForReloadDelay();
 
     expect(app.services.appLifecycle.getReloadCount()).toBe(1);
   });

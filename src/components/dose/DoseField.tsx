@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/form/Field';
 import { NumberField } from '@/components/form/NumberField';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { useVisibleResult } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { toSubstanceKey } from '@/domain/dose';
@@ -46,6 +48,8 @@ export function DoseField({
   ...fieldProps
 }: DoseFieldProps) {
   const formatter = useFormatter();
+  const [isFocused, setIsFocused] = useState(false);
+  useVisibleResult(isFocused);
   const { decimalSeparator } = formatter.preferences;
   const { text, unit } = getDisplayedEntry(value, contents, decimalSeparator);
   const units = getDoseEntryUnits(contents);
@@ -64,6 +68,8 @@ export function DoseField({
         error={immediateError ?? error}
         value={text}
         onChangeText={(nextText) => onChange({ text: nextText, unit, basis: value.basis })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
       <SegmentedControl
         label={`${label} unit`}

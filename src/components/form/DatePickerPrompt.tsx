@@ -67,6 +67,7 @@ function SheetPrompt({
     <Sheet
       visible
       title={title}
+      isContentDraggable={false}
       onClose={() => onFinish(undefined)}
       footer={<Button label="Done" onPress={() => onFinish(value)} />}
     >

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -13,10 +14,28 @@ import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { ScreenBackground } from './ScreenBackground';
 import { Text } from './Text';
+import { useAndroidBack } from './useAndroidBack';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useBottomInset } from './useTabBarInset';
 
 /** Keeps a focused input's error line visible above the footer. */
 const FOCUSED_INPUT_MARGIN = 48;
+/** The height of a dose's unit control and draw card. */
+const RESULT_MARGIN = 320;
+/** The height of a label and its input. */
+const FIELD_HEIGHT = 80;
+
+const ResultCountContext = createContext<Dispatch<SetStateAction<number>> | undefined>(undefined);
+
+/** While `isFocused`, the enclosing `Screen` also keeps what follows the input above the keyboard. */
+export function useVisibleResult(isFocused: boolean): void {
+  const setResultCount = use(ResultCountContext);
+  useEffect(() => {
+    if (!isFocused) return;
+    setResultCount?.((count) => count + 1);
+    return () => setResultCount?.((count) => count - 1);
+  }, [isFocused, setResultCount]);
+}
 
 /** Scrolls the enclosing `Screen` to one of its descendants. */
 export const ScrollToViewContext = createContext<((view: View) => void) | undefined>(undefined);
@@ -25,7 +44,7 @@ interface ScreenProps {
   title: string;
   /** `close` suits a form and `back` a detail screen. */
   leading?: 'back' | 'close' | 'none';
-  /** Defaults to going back in the navigator. */
+  /** Also answers Android's back button. Defaults to going back in the navigator. */
   onBack?: () => void;
   headerRight?: ReactNode;
   /** Stays above the keyboard and the home indicator. */
@@ -51,6 +70,21 @@ export function Screen({
   const scrollRef = useRef<KeyboardAwareScrollViewRef & ScrollView>(null);
   const contentRef = useRef<View>(null);
   const keyboardOffset = bottomInset - SPACING.md;
+
+  const keyboardHeight = useKeyboardHeight();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [resultCount, setResultCount] = useState(0);
+  const visibleHeight = viewportHeight - keyboardHeight + (footer ? keyboardOffset : 0);
+  // On a short phone the result gets less space, so that the input itself stays visible.
+  const resultMargin = Math.min(RESULT_MARGIN, visibleHeight - FIELD_HEIGHT);
+  const showsResult = resultCount > 0 && keyboardHeight > 0;
+  const inputMargin = Math.max(FOCUSED_INPUT_MARGIN, showsResult ? resultMargin : 0);
+
+  useAndroidBack(onBack !== undefined, () => {
+    if (navigation && !navigation.isFocused()) return false;
+    onBack?.();
+    return true;
+  });
 
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
@@ -79,7 +113,8 @@ export function Screen({
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          bottomOffset={(footer ? footerHeight - keyboardOffset : 0) + FOCUSED_INPUT_MARGIN}
+          bottomOffset={(footer ? footerHeight - keyboardOffset : 0) + inputMargin}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
           style={styles.fill}
         >
           <View
@@ -87,7 +122,9 @@ export function Screen({
             collapsable={false}
             style={[styles.content, { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) }]}
           >
-            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+            <ScrollToViewContext value={scrollToView}>
+              <ResultCountContext value={setResultCount}>{children}</ResultCountContext>
+            </ScrollToViewContext>
           </View>
         </KeyboardAwareScrollView>
       ) : (

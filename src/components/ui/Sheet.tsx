@@ -12,6 +12,9 @@ interface SheetProps extends SheetContent {
 /**
  * A bottom sheet. Its content mounts anew on each opening and renders inside `OverlayProvider`:
  * of the contexts provided below that, only the screen's navigation and route reach it.
+ *
+ * New props reach the content one commit late, and a native input reverts a keystroke that its
+ * `value` lacks. So give an input a `defaultValue`, or hold its state inside the content.
  */
 export function Sheet({ visible, ...content }: SheetProps) {
   return visible ? <SheetPortal {...content} /> : null;
@@ -41,7 +44,7 @@ function SheetPortal({ children, footer, ...content }: SheetContent) {
   const route = use(NavigationRouteContext);
   const isFocused = useIsScreenFocused();
 
-  // A layout effect updates a controlled input in the same frame, which keeps its cursor in place.
+  // A layout effect updates the content in the same frame as its owner.
   useLayoutEffect(() => {
     const provideNavigation = (node: ReactNode) => (
       <NavigationContext value={navigation}>

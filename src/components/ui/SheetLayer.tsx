@@ -2,10 +2,10 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -14,10 +14,16 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { useOverlayStore, type SheetEntry } from './overlayStore';
 import { Text } from './Text';
+import { useAndroidBack } from './useAndroidBack';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useBottomInset } from './useTabBarInset';
 
 const TRANSITION = { duration: 260 };
 const LIST_SNAP_POINTS = ['90%'];
+/** The library locks scrolling until the sheet has finished growing. */
+const SCROLL_DELAY_MS = TRANSITION.duration + 100;
+/** The space that stays visible above a focused input. */
+const FOCUSED_INPUT_TOP = 120;
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
@@ -34,32 +40,29 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-function useAndroidBack(isEnabled: boolean, onBack: () => void) {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled, onBack]);
-}
-
 interface SheetLayerProps {
   sheet: SheetEntry;
   isTop: boolean;
 }
 
 export const SheetLayer = memo(function SheetLayer({ sheet, isTop }: SheetLayerProps) {
-  const { id, status, title, onClose, footer, scrollable = true, children } = sheet;
+  const { id, status, title, onClose, footer, children } = sheet;
+  const { scrollable = true, isContentDraggable = true } = sheet;
   const styles = useStyles();
   const store = useOverlayStore();
   const topInset = useSafeAreaInsets().top + SPACING.md;
-  const paddingBottom = useBottomInset();
+  const bottomInset = useBottomInset();
+  const keyboardHeight = useKeyboardHeight();
+  // The content grows by the keyboard's height. Shrinking the container instead would leave a tall
+  // sheet behind the keyboard, because the library ignores a resize that moves it to position 0.
+  const paddingBottom = keyboardHeight > 0 ? keyboardHeight + SPACING.md : bottomInset;
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
 
-  useAndroidBack(isTop, onClose);
+  useAndroidBack(isTop, () => {
+    onClose();
+    return true;
+  });
 
   useEffect(() => {
     if (status !== 'closing') return;
@@ -99,44 +102,71 @@ export const SheetLayer = memo(function SheetLayer({ sheet, isTop }: SheetLayerP
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles[status]]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <BottomSheet
-            ref={sheetRef}
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel=""
-            enablePanDownToClose
-            enableDynamicSizing={scrollable}
-            snapPoints={scrollable ? undefined : LIST_SNAP_POINTS}
-            topInset={topInset}
-            animationConfigs={TRANSITION}
-            backdropComponent={Backdrop}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onClose={handleSwipeClose}
-          >
-            {scrollable ? (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom }]}>
-                  {header}
-                  {children}
-                  {actions}
-                </View>
-              </BottomSheetScrollView>
-            ) : (
-              <View style={[styles.fill, styles.content, { paddingBottom }]}>
-                {header}
-                {children}
-                {actions}
-              </View>
-            )}
-          </BottomSheet>
-        </View>
-      </KeyboardAvoidingView>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
+        enableDynamicSizing={scrollable}
+        snapPoints={scrollable ? undefined : LIST_SNAP_POINTS}
+        topInset={topInset}
+        animationConfigs={TRANSITION}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={handleSwipeClose}
+      >
+        {scrollable ? (
+          <ScrollingContent keyboardHeight={keyboardHeight}>
+            <View style={[styles.content, { paddingBottom }]}>
+              {header}
+              {children}
+              {actions}
+            </View>
+          </ScrollingContent>
+        ) : (
+          <View style={[styles.fill, styles.content, { paddingBottom }]}>
+            {header}
+            {children}
+            {actions}
+          </View>
+        )}
+      </BottomSheet>
     </View>
   );
 });
+
+interface ScrollingContentProps {
+  keyboardHeight: number;
+  children: ReactNode;
+}
+
+/** Scrolls a focused input above the keyboard when the content is taller than the window. */
+function ScrollingContent({ keyboardHeight, children }: ScrollingContentProps) {
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (keyboardHeight === 0) return;
+    const timer = setTimeout(() => {
+      if (!contentRef.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) => {
+        scrollRef.current?.scrollTo({ y: Math.max(y - FOCUSED_INPUT_TOP, 0) });
+      });
+    }, SCROLL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [keyboardHeight]);
+
+  return (
+    <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false}>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
 
 // The library's own background and handle announce themselves to screen readers as sliders.
 function Background() {

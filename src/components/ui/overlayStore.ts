@@ -8,6 +8,8 @@ export interface SheetContent {
   footer?: ReactNode;
   /** Pass false for a tall sheet whose child is a `BottomSheetFlatList`. */
   scrollable?: boolean;
+  /** Pass false when the content has a vertical gesture of its own, such as a picker wheel. */
+  isContentDraggable?: boolean;
   children?: ReactNode;
 }
 

@@ -35,7 +35,7 @@ export function PointLabelSheet({ point, onSave, onClose }: PointLabelSheetProps
         placeholder={getSiteLabel(getSite(point))}
         hint="Leave it empty to use the zone’s name."
         maxLength={MAX_NAME_LENGTH}
-        value={label}
+        defaultValue={initialLabel}
         onChangeText={setLabel}
         onSubmitEditing={saveLabel}
       />

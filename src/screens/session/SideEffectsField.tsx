@@ -70,7 +70,6 @@ export function SideEffectsField({ value, onChange }: SideEffectsFieldProps) {
           label="Side effect"
           autoFocus
           maxLength={MAX_NAME_LENGTH}
-          value={customText ?? ''}
           onChangeText={setCustomText}
           onSubmitEditing={addCustomSideEffect}
         />

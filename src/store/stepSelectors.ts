@@ -34,6 +34,19 @@ export function selectStepTitle(
   );
 }
 
+/** Logging "Lips" must not postpone "Cheeks", although both steps are of one treatment type. */
+function isLinkedToOtherTreatment(tables: Tables, session: Session, step: RoutineStep): boolean {
+  const item = tables.scheduleItems.getById(session.scheduleItemId);
+  if (!item || item.stepId === step.id) return false;
+  const otherStep = tables.routines
+    .getById(item.routineId)
+    ?.steps.find(({ id }) => id === item.stepId);
+  return (
+    otherStep?.recurrence === 'after_last_session' &&
+    selectStepTitle(tables, otherStep) !== selectStepTitle(tables, step)
+  );
+}
+
 /** The latest session of the step's treatment type and of its product or substance, if it has one. */
 function selectLastSession(tables: Tables, step: RoutineStep): Session | undefined {
   const sessions =
@@ -44,6 +57,7 @@ function selectLastSession(tables: Tables, step: RoutineStep): Session | undefin
   return sessions.findLast(
     (session) =>
       session.treatmentTypeId === step.treatmentTypeId &&
+      !isLinkedToOtherTreatment(tables, session, step) &&
       (substance === undefined ||
         session.substance === undefined ||
         toSubstanceKey(session.substance) === toSubstanceKey(substance)),

@@ -192,6 +192,16 @@ describe('the reorder notification', () => {
     expect(await getPending(context)).toEqual([]);
   });
 
+  it('is not sent again after the routine is paused and resumed', async () => {
+    const context = await createLowSupplyContext();
+    deliverAfter(context, DAY_MS);
+    await setRoutineActive(context, 'routine-1', false);
+    await context.reconcile();
+    await setRoutineActive(context, 'routine-1', true);
+    await context.reconcile();
+    expect(await getPending(context)).toEqual([]);
+  });
+
   it('is sent again after the supply has risen above the threshold', async () => {
     const context = await createLowSupplyContext();
     deliverAfter(context, DAY_MS);

@@ -17,6 +17,7 @@ import { saveNotificationPermission } from '@/store/reminderSettings';
 import { selectLowVials } from '@/store/lowVials';
 import { isItemOpen, selectOpenItems } from '@/store/scheduleItemActions';
 import { selectDeviceState, selectSettings, updateDeviceState } from '@/store/settings';
+import { selectVialSteps } from '@/store/stepSelectors';
 import type { Tables } from '@/store/tables';
 
 import type { Reconciler } from './Reconciler';
@@ -78,13 +79,20 @@ export function createNotificationReconciler(): Reconciler {
 
 /** A vial keeps its time while it stays low, so its notice is sent once. */
 function selectReorderNoticeTimes(tables: Tables, now: Timestamp): ReorderNoticeTimes {
-  const storedTimes = selectDeviceState(tables).reorderNoticeTimes;
-  return Object.fromEntries(
-    selectLowVials(tables, now).map(({ vial: { id } }) => [
-      id,
-      storedTimes?.[id] ?? now + REORDER_NOTICE_DELAY_MS,
-    ]),
+  const storedTimes = selectDeviceState(tables).reorderNoticeTimes ?? {};
+  const pausedEntries = Object.entries(storedTimes).filter(
+    ([vialId, dueAt]) => dueAt <= now && areVialStepsPaused(tables, vialId),
   );
+  const lowEntries = selectLowVials(tables, now).map(
+    ({ vial: { id } }) => [id, storedTimes[id] ?? now + REORDER_NOTICE_DELAY_MS] as const,
+  );
+  return Object.fromEntries([...pausedEntries, ...lowEntries]);
+}
+
+/** Such a vial has no runway, although its supply has not risen. */
+function areVialStepsPaused(tables: Tables, vialId: string): boolean {
+  const steps = selectVialSteps(tables, vialId);
+  return steps.length > 0 && steps.every(({ routine }) => !routine.active);
 }
 
 async function saveReorderNoticeTimes(

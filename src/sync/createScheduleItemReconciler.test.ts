@@ -2,6 +2,7 @@ import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { toTimestamp } from '@/domain/localDate';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
 import * as stepPlanning from '@/domain/schedule/planStepItems';
+import { refreshEntitlement } from '@/store/entitlementActions';
 import { deleteRoutine, saveRoutine, setRoutineActive } from '@/store/routineActions';
 import { deleteSessions } from '@/store/sessionActions';
 import { createScheduleDriver } from '@tests/support/createScheduleDriver';
@@ -34,6 +35,14 @@ describe('generation', () => {
 
   it('backfills missed items after a long absence', async () => {
     const driver = await createDriver();
+    await driver.openAt('2027-05-11', '09:00');
+    expect(driver.getItems('2027-01-11', '2027-05-11')).toHaveLength(121);
+  });
+
+  it('backfills the days before an item that was skipped under an earlier timing', async () => {
+    const driver = await createDriver({ recurrence: 'every_n', everyN: 90 });
+    await driver.skipItem('2027-04-11');
+    await driver.changeSteps({ recurrence: 'daily' });
     await driver.openAt('2027-05-11', '09:00');
     expect(driver.getItems('2027-01-11', '2027-05-11')).toHaveLength(121);
   });
@@ -206,6 +215,43 @@ describe('sessions', () => {
     await driver.saveSession({ treatmentTypeId: microneedling.id, occurredAt });
     expect(driver.describeItems('2027-01-11', '2027-01-17')).toEqual(['2027-01-11 08:00 missed']);
   });
+
+  it('removes paused missed items of more than 7 days ago', async () => {
+    const driver = await createDriver({ pauseAfter });
+    await driver.openAt('2027-03-01', '09:00');
+    await refreshEntitlement(driver.context);
+    const occurredAt = toTimestamp('2027-01-12', '07:00');
+    await driver.saveSession({ treatmentTypeId: microneedling.id, occurredAt });
+    expect(driver.describeItems('2027-01-11', '2027-01-18')).toEqual([
+      '2027-01-11 08:00 missed',
+      '2027-01-18 08:00 missed',
+    ]);
+  });
+
+  it('removes an old missed item that a backdated session postpones', async () => {
+    const driver = await createDriver(toxinStep);
+    await driver.openAt('2027-03-01', '09:00');
+    await refreshEntitlement(driver.context);
+    const occurredAt = toTimestamp('2027-01-05', '15:00');
+    await driver.saveSession({ treatmentTypeId: muscleRelaxant.id, occurredAt });
+    expect(driver.describeItems('2027-01-01', FAR_FUTURE)).toEqual(['2027-04-05 08:00 due']);
+  });
+
+  it.each([
+    ['Forehead', 'Masseter', ['step-1', 'step-2']],
+    ['Forehead', 'Forehead', ['step-1']],
+  ])(
+    'after %s is logged with %s also due, today has items of %j',
+    async (name, otherName, expectedStepIds) => {
+      const steps = [
+        buildStep({ ...toxinStep, name }),
+        buildStep({ ...toxinStep, id: 'step-2', name: otherName }),
+      ];
+      const driver = await createDriver({}, { steps });
+      await driver.logItem('2027-01-11');
+      expect(driver.getItems('2027-01-11').map((item) => item.stepId)).toEqual(expectedStepIds);
+    },
+  );
 
   it('moves the next item to N days after an unlinked session', async () => {
     const driver = await createDriver(toxinStep);

@@ -5,7 +5,7 @@ import type { ScheduleItem } from '../records/scheduleItem';
 export type ItemStatus = 'due' | 'logged' | 'skipped' | 'missed';
 
 export const MISSED_AFTER_MS = DAY_MS;
-/** How long a missed item stays on Today, and how far back a session revises missed items. */
+/** How long a missed item stays on Today, and how far back items are always planned again. */
 export const RECENT_DAY_COUNT = 7;
 
 export function isPastMissedThreshold(dueAt: Timestamp, now: Timestamp): boolean {

@@ -4,7 +4,7 @@ import type { ScheduleItem } from '../records/scheduleItem';
 import { type ItemStatus, isPastMissedThreshold, RECENT_DAY_COUNT } from './itemStatus';
 import { iterateOccurrences } from './occurrences';
 import { getScheduledDose } from './stepProgress';
-import type { StepSchedule } from './stepSchedule';
+import { isPausedAllDay, type StepSchedule } from './stepSchedule';
 import {
   dateToEpochDay,
   type EpochDay,
@@ -33,7 +33,7 @@ export interface ItemChange {
 interface StepItemsInput {
   schedule: StepSchedule;
   title: string;
-  /** The step's stored items, ascending by `dueAt`. Only the recent ones are read. */
+  /** The step's stored items, ascending by `dueAt`. */
   items: readonly ScheduleItem[];
   getStatus: (item: ScheduleItem) => ItemStatus;
   now: Timestamp;
@@ -44,19 +44,34 @@ export function getItemId(stepId: string, date: LocalDate): string {
 }
 
 /**
- * The first day that generation looks at. It reaches back to the newest item that is no longer
- * recent, so that the days of a long absence are filled in.
+ * The day after the last generated one. Planning always ends on an open item, whereas a later
+ * logged or skipped item can remain from an earlier timing.
  */
-function getPlanningStartDay(
-  items: readonly ScheduleItem[],
-  effectiveDay: EpochDay,
-  today: EpochDay,
-): EpochDay {
-  const recentDay = today - RECENT_DAY_COUNT;
-  const recentDate = epochDayToDate(recentDay);
-  const olderItem = items.findLast((item) => item.date < recentDate);
-  const resumeDay = olderItem ? dateToEpochDay(olderItem.date) + 1 : -Infinity;
-  return Math.min(recentDay, Math.max(resumeDay, effectiveDay));
+function getBackfillDay({ items, getStatus }: StepItemsInput): EpochDay {
+  const lastItem =
+    items.findLast((item) => ['due', 'missed'].includes(getStatus(item))) ?? items.at(-1);
+  return lastItem ? dateToEpochDay(lastItem.date) + 1 : -Infinity;
+}
+
+/** The first day on which a backdated session can show that a missed item was never due. */
+function getRevisionDay({ schedule, items, getStatus }: StepItemsInput): EpochDay {
+  if (schedule.lastSessionDay !== undefined) return schedule.lastSessionDay;
+  if (!schedule.step.pauseAfter) return Infinity;
+  const effectiveDate = epochDayToDate(getWallDay(schedule.effectiveFrom));
+  const pausedItem = items.find(
+    (item) =>
+      item.date >= effectiveDate &&
+      getStatus(item) === 'missed' &&
+      isPausedAllDay(schedule, dateToEpochDay(item.date)),
+  );
+  return pausedItem ? dateToEpochDay(pausedItem.date) : Infinity;
+}
+
+/** The recent days are always planned, and older ones only when their items can be out of date. */
+function getPlanningStartDay(input: StepItemsInput, today: EpochDay): EpochDay {
+  const outdatedDay = Math.min(getBackfillDay(input), getRevisionDay(input));
+  const effectiveDay = getWallDay(input.schedule.effectiveFrom);
+  return Math.min(today - RECENT_DAY_COUNT, Math.max(outdatedDay, effectiveDay));
 }
 
 /**
@@ -66,7 +81,7 @@ function getPlanningStartDay(
 export function planStepItems(input: StepItemsInput): ItemChange {
   const { schedule, items, getStatus, now } = input;
   const today = toEpochDay(now);
-  const startDay = getPlanningStartDay(items, getWallDay(schedule.effectiveFrom), today);
+  const startDay = getPlanningStartDay(input, today);
   const unmatchedItems = indexItemsByDate(items, epochDayToDate(startDay));
   const put: ScheduleItem[] = [];
   let hasNextItem = false;
@@ -74,12 +89,13 @@ export function planStepItems(input: StepItemsInput): ItemChange {
   for (const minute of iterateOccurrences(schedule, startDay)) {
     const day = getWallDay(minute);
     if (day > today + HORIZON_DAYS && hasNextItem) break;
-    const expected = createItem(input, minute);
-    const stored = unmatchedItems.get(expected.date);
-    unmatchedItems.delete(expected.date);
+    const date = epochDayToDate(day);
+    const stored = unmatchedItems.get(date);
+    unmatchedItems.delete(date);
+    if (stored && getStatus(stored) !== 'due') continue;
 
+    const expected = createItem(input, minute);
     if (stored) {
-      if (getStatus(stored) !== 'due') continue;
       const updated = updateItem(stored, expected, now);
       if (updated !== stored) put.push(updated);
     } else {

@@ -74,6 +74,11 @@ export function findPause({ pauses }: StepSchedule, minute: WallMinute): Pause |
   return pause && minute < pause.end ? pause : undefined;
 }
 
+export function isPausedAllDay(schedule: StepSchedule, day: EpochDay): boolean {
+  const pause = findPause(schedule, day * MINUTES_PER_DAY);
+  return pause !== undefined && pause.end >= (day + 1) * MINUTES_PER_DAY;
+}
+
 /** False before the step's first day and on the off days of its cycle. */
 export function isOnDay({ step: { cycle }, startDay }: StepSchedule, day: EpochDay): boolean {
   if (day < startDay) return false;

@@ -117,6 +117,13 @@ describe('deleting', () => {
     expect(healthConnect.deleteRecordsByUuids).toHaveBeenLastCalledWith('Nutrition', [], ['known']);
   });
 
+  test('a lost connection rejects', async () => {
+    const error = { code: 'UNDERLYING_ERROR' };
+    healthConnect.deleteRecordsByUuids.mockRejectedValue(error);
+    healthConnect.getGrantedPermissions.mockRejectedValue(error);
+    await expect(health.deleteSamples('zinc', ['known'])).rejects.toBe(error);
+  });
+
   test('a permission error rejects', async () => {
     healthConnect.deleteRecordsByUuids.mockRejectedValue({ code: 'PERMISSION_ERROR' });
     await expect(health.deleteSamples('zinc', ['known'])).rejects.toEqual({

@@ -84,7 +84,7 @@ export function createDeviceHealthConnect(): Health {
     async deleteSamples(type, ids) {
       // Up to Android 13, one unknown ID fails the whole call with a RemoteException.
       if (await deleteRecords(type, ids)) return;
-      for (const id of ids) await deleteRecords(type, [id]);
+      for (const id of ids) await deleteRecordIfPresent(type, id);
     },
     getWeightChanges: getHealthConnectWeightChanges,
     openAccessSettings: async () => openHealthConnectSettings(),
@@ -126,6 +126,16 @@ async function deleteRecords(type: HealthSampleType, ids: readonly string[]): Pr
     if (getErrorCode(error) === 'UNDERLYING_ERROR') return false;
     throw error;
   }
+}
+
+/**
+ * An unknown ID and a lost connection are both a RemoteException. The ID counts as unknown only
+ * if its deletion fails again directly after the service has answered another call.
+ */
+async function deleteRecordIfPresent(type: HealthSampleType, id: string): Promise<void> {
+  if (await deleteRecords(type, [id])) return;
+  await getGrantedPermissions();
+  await deleteRecords(type, [id]);
 }
 
 function getRecordType(type: HealthSampleType) {

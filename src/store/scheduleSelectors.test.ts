@@ -111,6 +111,13 @@ describe('selectMatchingOpenItem', () => {
     expect(item).toBeUndefined();
   });
 
+  it('prefers the step that has the name of the session', async () => {
+    const steps = [buildStep({ name: 'Cleanser' }), buildStep({ id: 'step-2', name: 'Retinol' })];
+    const { context } = await createScheduleDriver({ routines: [buildRoutine({ steps })] });
+    const session = { treatmentTypeId: topical.id, productName: 'retinol', occurredAt };
+    expect(selectMatchingOpenItem(context.store.getState(), session)?.title).toBe('Retinol');
+  });
+
   it('matches a weekly dose that is two days late', async () => {
     const { getTables } = await createDriver({ recurrence: 'every_n', everyN: 7 });
     const session = { treatmentTypeId: topical.id, occurredAt: toTimestamp('2027-01-13', '10:00') };

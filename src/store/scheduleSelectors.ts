@@ -144,7 +144,10 @@ export function selectDoseChange(
   return isSameDose ? undefined : { lastDose, scheduledDose };
 }
 
-type UnlinkedSession = Pick<Session, 'treatmentTypeId' | 'vialId' | 'productId' | 'occurredAt'>;
+type UnlinkedSession = Pick<
+  Session,
+  'treatmentTypeId' | 'vialId' | 'productId' | 'productName' | 'occurredAt'
+>;
 
 /**
  * The due or missed item that a session logged with + most likely stands for. Each step offers
@@ -164,8 +167,14 @@ export function selectMatchingOpenItem(
     .filter((item) => item.treatmentTypeId === session.treatmentTypeId)
     .sort((first, second) => getDistance(first) - getDistance(second));
 
+  // Steps of one treatment type can differ by name only, as the steps of a starter layout do.
+  const name = tables.products.getById(session.productId)?.name ?? session.productName ?? '';
+  const namedCandidates = candidates.filter(
+    (item) => toSubstanceKey(item.title) === toSubstanceKey(name),
+  );
+
   const visitedStepIds = new Set<string>();
-  return candidates.find((item) => {
+  return (namedCandidates.length > 0 ? namedCandidates : candidates).find((item) => {
     if (visitedStepIds.has(item.stepId)) return false;
     visitedStepIds.add(item.stepId);
     const isOpen = !item.skipped && !selectItemSession(tables, item.id);

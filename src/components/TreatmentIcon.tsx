@@ -16,7 +16,7 @@ export const CATEGORY_ICONS: Record<TreatmentCategory, IconName> = {
   facial: 'sparkles-outline',
   topical: 'water-outline',
   supplement: 'nutrition-outline',
-  other: 'ellipse-outline',
+  other: 'medkit-outline',
 };
 
 export function TreatmentIcon({ category = 'other' }: { category: TreatmentCategory | undefined }) {

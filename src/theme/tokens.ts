@@ -1,6 +1,15 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
-export const RADIUS = { input: 14, tile: 14, banner: 18, card: 24, sheet: 30, pill: 999 } as const;
+/** `control` makes a pill of one line of text, and leaves room for the corners of several. */
+export const RADIUS = {
+  input: 14,
+  tile: 14,
+  banner: 18,
+  card: 24,
+  control: 28,
+  sheet: 30,
+  pill: 999,
+} as const;
 
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;

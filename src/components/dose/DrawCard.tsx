@@ -34,16 +34,11 @@ interface DrawCardProps {
   remainingAmount?: number;
 }
 
-/** Keeps a number and its unit on one line. */
-function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
-}
-
 function describeCalculation({ contents, dose }: DrawCardProps, formatter: Formatter): string {
   const concentration = calculateConcentration(contents, dose.basis);
   const doseText = describeDose(dose, formatter);
   return concentration
-    ? `${doseText} ÷ ${preventLineBreaks(describeConcentration(concentration, formatter))}`
+    ? `${doseText} ÷ ${describeConcentration(concentration, formatter)}`
     : doseText;
 }
 
@@ -53,11 +48,9 @@ function describeBalance(props: DrawCardProps, formatter: Formatter): string | u
   if (remainingAmount === undefined || deduction === undefined) return undefined;
   const balance = sumBalance([remainingAmount, -deduction], contents.amount);
   const { amountUnit } = contents;
-  return preventLineBreaks(
-    balance < 0
-      ? `only ${formatter.formatDose(remainingAmount, amountUnit)} left`
-      : `leaves ${formatter.formatDose(balance, amountUnit)}`,
-  );
+  return balance < 0
+    ? `only ${formatter.formatDose(remainingAmount, amountUnit)} left`
+    : `leaves ${formatter.formatDose(balance, amountUnit)}`;
 }
 
 /** The dose, its volume and its syringe units, together. Renders nothing when there is no draw. */

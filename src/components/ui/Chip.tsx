@@ -34,6 +34,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'onAccentContainer' : 'text';
+  const leadingIcon = role === 'checkbox' && selected ? 'checkmark' : icon;
   return (
     <PressableScale
       role={role}
@@ -47,7 +48,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
         <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
@@ -73,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 5,
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -51,6 +51,7 @@ export function ListRow({
 }: ListRowProps) {
   const style = [styles.row, flush && styles.flush, Boolean(action) && styles.beforeAction];
   const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const isCaptionInName = accessibilityProps['aria-label']?.includes(caption ?? '') ?? true;
   const details = (
     <>
       {trailing}
@@ -85,6 +86,7 @@ export function ListRow({
     <PressableScale
       feedback="card"
       disabled={disabled}
+      accessibilityHint={isCaptionInName ? undefined : caption}
       onPress={() => onPress()}
       style={style}
       {...accessibilityProps}

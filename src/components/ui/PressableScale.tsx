@@ -1,5 +1,7 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import {
+  Animated,
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -9,14 +11,27 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-interface PressableScaleProps extends Omit<PressableProps, 'style'> {
-  /** A card shrinks less than a button. */
-  feedback?: 'button' | 'card';
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESSED_BUTTON_SCALE = 0.96;
+const RELEASE_SPRING = {
+  toValue: 1,
+  damping: 24,
+  stiffness: 180,
+  useNativeDriver: Platform.OS !== 'web',
+};
+
+interface BasePressableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
-/** The base of every tappable element. It holds no animated value, so a list row mounts cheaply. */
+interface PressableScaleProps extends BasePressableProps {
+  /** A button springs back. A card or row holds no animated value, so lists mount cheaply. */
+  feedback?: 'button' | 'card';
+}
+
+/** The base of every tappable element. */
 export function PressableScale({
   feedback = 'button',
   role = 'button',
@@ -24,19 +39,43 @@ export function PressableScale({
   ...props
 }: PressableScaleProps) {
   const isMotionReduced = useReducedMotion();
-  const pressedStyle = isMotionReduced ? styles.dimmed : styles[feedback];
+  const baseStyle = [style, props.disabled && styles.disabled];
+  if (feedback === 'button' && !isMotionReduced) {
+    return <SpringPressable role={role} style={baseStyle} {...props} />;
+  }
+  const pressedStyle = isMotionReduced ? styles.dimmed : styles.pressedCard;
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
+      style={({ pressed }) => [pressed && pressedStyle, baseStyle]}
+      {...props}
+    />
+  );
+}
+
+/** Shrinks at once, so that feedback never waits for an animation. */
+function SpringPressable({ style, ...props }: BasePressableProps) {
+  const [scale] = useState(() => new Animated.Value(1));
+  const [isPressed, setIsPressed] = useState(false);
+  return (
+    <AnimatedPressable
+      onPressIn={() => {
+        setIsPressed(true);
+        scale.setValue(PRESSED_BUTTON_SCALE);
+      }}
+      onPressOut={() => {
+        setIsPressed(false);
+        Animated.spring(scale, RELEASE_SPRING).start();
+      }}
+      style={[isPressed && styles.pressedButton, { transform: [{ scale }] }, style]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { opacity: 0.85, transform: [{ scale: 0.96 }] },
-  card: { opacity: 0.75, transform: [{ scale: 0.985 }] },
+  pressedButton: { opacity: 0.8 },
+  pressedCard: { opacity: 0.75, transform: [{ scale: 0.985 }] },
   dimmed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

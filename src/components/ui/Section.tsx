@@ -24,14 +24,24 @@ export function Section({ title, action, footnote, children }: SectionProps) {
         {action && <Button variant="text" style={styles.action} {...action} />}
       </View>
       {children}
-      {footnote ? <Text variant="caption">{footnote}</Text> : null}
+      {footnote ? (
+        <Text variant="caption" style={styles.footnote}>
+          {footnote}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.md, paddingTop: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  section: { gap: SPACING.lg, paddingTop: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: -SPACING.xs,
+  },
   title: { flex: 1 },
+  footnote: { marginTop: -SPACING.xs },
   action: { marginVertical: -9 },
 });

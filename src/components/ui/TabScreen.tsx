@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 
+import { EDGE_FADE_HEIGHT, EdgeFade } from './EdgeFade';
 import { IconButton } from './IconButton';
 import { ScreenBackground } from './ScreenBackground';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ function TabHeader({ title, overline, addAction }: TabHeaderProps) {
         onPress={() => navigation.navigate('Settings')}
       />
       {addAction && <IconButton icon="add" variant="accent" {...addAction} />}
+      <EdgeFade bar="header" />
     </View>
   );
 }
@@ -68,9 +70,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.xs,
+    zIndex: 1,
   },
   titles: { flex: 1, gap: 2 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, gap: SPACING.md },
-  body: { flex: 1, paddingTop: SPACING.xs },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: EDGE_FADE_HEIGHT, gap: SPACING.md },
+  body: { flex: 1, paddingTop: EDGE_FADE_HEIGHT },
 });

@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { bindUnitsToNumbers } from '@/strings/bindUnitsToNumbers';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/theme/typography';
@@ -13,7 +14,15 @@ interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color, align, tabular, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  tabular,
+  style,
+  children,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'secondaryText' : 'text';
   return (
@@ -26,7 +35,9 @@ export function Text({ variant = 'body', color, align, tabular, style, ...props 
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? bindUnitsToNumbers(children) : children}
+    </NativeText>
   );
 }
 

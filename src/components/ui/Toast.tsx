@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SHADOWS, SPACING } from '@/theme/tokens';
@@ -13,6 +14,10 @@ import { useTabBarInset } from './useTabBarInset';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+const FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 180,
+};
 
 export function Toast({ toast }: { toast: ToastMessage }) {
   const styles = useStyles();
@@ -29,7 +34,7 @@ export function Toast({ toast }: { toast: ToastMessage }) {
 
   return (
     <KeyboardStickyView pointerEvents="box-none" style={[styles.container, { bottom }]}>
-      <View style={[styles.toast, !action && styles.passive]}>
+      <Animated.View style={[styles.toast, !action && styles.passive, FADE_IN]}>
         {tone === 'error' && <Icon name="alert-circle" color="onPrimary" />}
         <Text role="alert" variant="bodyMedium" color="onPrimary" style={styles.message}>
           {message}
@@ -47,7 +52,7 @@ export function Toast({ toast }: { toast: ToastMessage }) {
             </Text>
           </PressableScale>
         )}
-      </View>
+      </Animated.View>
     </KeyboardStickyView>
   );
 }

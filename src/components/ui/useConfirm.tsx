@@ -1,6 +1,7 @@
 import { useCallback, useId, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { useOverlayStore } from './overlayStore';
 import { Text } from './Text';
@@ -8,6 +9,8 @@ import { Text } from './Text';
 interface Confirmation {
   title: string;
   message?: string;
+  /** Each is shown as a banner, and cancelling becomes the primary button. */
+  warnings?: readonly string[];
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
@@ -24,7 +27,7 @@ export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
   const cancelOpenQuestion = useRef<() => void>(undefined);
 
   return useCallback(
-    ({ title, message, confirmLabel, cancelLabel = 'Cancel', destructive }) =>
+    ({ title, message, warnings, confirmLabel, cancelLabel = 'Cancel', destructive }) =>
       new Promise((resolve) => {
         const { putSheet, closeSheet } = store.getState();
         const id = `${idPrefix}${questionCount.current++}`;
@@ -37,20 +40,32 @@ export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
         cancelOpenQuestion.current?.();
         cancelOpenQuestion.current = cancel;
         Keyboard.dismiss();
+        const confirmVariant = warnings ? 'secondary' : 'primary';
         putSheet({
           id,
           status: 'open',
           title,
           onClose: cancel,
-          children: message ? <Text color="secondaryText">{message}</Text> : undefined,
+          children: (
+            <>
+              {message ? <Text color="secondaryText">{message}</Text> : null}
+              {warnings?.map((warning) => (
+                <Banner key={warning} tone="warning" message={warning} />
+              ))}
+            </>
+          ),
           footer: (
             <>
               <Button
                 label={confirmLabel}
-                variant={destructive ? 'destructive' : 'primary'}
+                variant={destructive ? 'destructive' : confirmVariant}
                 onPress={() => answer(true)}
               />
-              <Button label={cancelLabel} variant="secondary" onPress={cancel} />
+              <Button
+                label={cancelLabel}
+                variant={warnings ? 'primary' : 'secondary'}
+                onPress={cancel}
+              />
             </>
           ),
         });

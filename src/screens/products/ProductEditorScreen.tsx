@@ -109,7 +109,6 @@ export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>) {
       {product && (
         <Button
           variant="destructiveText"
-          icon="trash-outline"
           label="Delete product"
           onPress={() => remove.run(product.id)}
         />

@@ -8,7 +8,9 @@ import { SessionSiteMap } from '@/components/siteMap/SessionSiteMap';
 import { TreatmentIcon } from '@/components/TreatmentIcon';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { HighlightCard } from '@/components/ui/HighlightCard';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -95,12 +97,7 @@ export function SessionDetailScreen({ route, navigation }: ScreenProps<'SessionD
     <Screen
       title="Session"
       headerRight={
-        <Button
-          label="Edit"
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.push('SessionEditor', { sessionId })}
-        />
+        <Chip label="Edit" onPress={() => navigation.push('SessionEditor', { sessionId })} />
       }
       footer={
         <Button
@@ -136,34 +133,27 @@ function SessionSummary({ session }: { session: Session }) {
   const { occurredAt, utcOffsetMinutes } = session;
   const dose = getSessionDose(session);
   return (
-    <Card>
+    <HighlightCard>
       <View style={styles.heading}>
-        <TreatmentIcon category={type?.category} />
         <View style={styles.labels}>
-          <Text role="heading" variant="cardTitle">
-            {getSessionTitle(session, type)}
-          </Text>
-          <Text variant="caption">
+          <Text variant="overline" color="onAccentContainer">
             {joinCaption(
               formatter.formatDayHeading(toLocalDate(occurredAt, utcOffsetMinutes), today),
               formatter.formatTime(occurredAt, utcOffsetMinutes),
             )}
           </Text>
-        </View>
-      </View>
-      {dose && (
-        <View>
-          <Text variant="overline">Dose</Text>
-          <Text variant="figure" tabular>
-            {describeDose(dose, formatter)}
+          <Text role="heading" variant="cardTitle">
+            {getSessionTitle(session, type)}
           </Text>
         </View>
-      )}
-    </Card>
+        <TreatmentIcon category={type?.category} />
+      </View>
+      {dose && <Text variant="figure">{describeDose(dose, formatter)}</Text>}
+    </HighlightCard>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  labels: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  labels: { flex: 1, gap: 6 },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -45,8 +46,7 @@ export function SessionFacts({ session }: { session: Session }) {
     <Section title="Details">
       <RowGroup>
         {listFacts(session, tables, formatter).map(
-          ([label, value]) =>
-            value && <ListRow key={label} accessible title={label} value={value} />,
+          ([label, value]) => value && <FactRow key={label} label={label} value={value} />,
         )}
         {vial && (
           <ListRow

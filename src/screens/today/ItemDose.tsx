@@ -18,18 +18,11 @@ import { joinCaption, type Formatter } from '@/strings/createFormatter';
 import { describeDose, describeDoseWarning, describeDraw } from '@/strings/doseDescriptions';
 import { describeDrawNotice } from '@/strings/drawNotices';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** The figures that the session form would show for the entry. */
 function selectPlannedDose(tables: Tables, { details: { sessionDefaults } }: AgendaEntry) {
   const dose = getSessionDose(sessionDefaults);
   const vial = tables.vials.getById(sessionDefaults.vialId);
   return dose && { dose, vial, draw: vial && calculateDraw(getVialContents(vial), dose) };
-}
-
-/** A line break between "50" and "syringe units" invites a misreading. */
-function bindFiguresToUnits(text: string): string {
-  return text.replace(/(\d|syringe) /g, `$1${NO_BREAK_SPACE}`);
 }
 
 /** Dose, mL and syringe units, always together. */
@@ -42,7 +35,7 @@ export function ItemDose({ entry }: { entry: AgendaEntry }) {
   const doseText = !(draw && dose.unit === 'mL') && describeDose(dose, formatter);
   return (
     <Text variant="bodyMedium" tabular>
-      {bindFiguresToUnits(joinCaption(doseText, draw && describeDraw(draw, formatter)))}
+      {joinCaption(doseText, draw && describeDraw(draw, formatter))}
     </Text>
   );
 }

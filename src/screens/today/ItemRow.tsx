@@ -52,7 +52,8 @@ export function ItemRow({ entry, showsDate }: ItemRowProps) {
     if (!entry.isOpen || status === 'scheduled') return undefined;
     return (
       <Button
-        variant="text"
+        variant="secondary"
+        size="small"
         label="Log"
         aria-label={`Log ${item.title}`}
         style={styles.logButton}
@@ -76,4 +77,4 @@ export function ItemRow({ entry, showsDate }: ItemRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ logButton: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({ logButton: { marginHorizontal: SPACING.xs } });

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { MoveStepsCard } from '@/components/routines/MoveStepsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { getVialContents, isVialAvailable } from '@/domain/vial';
@@ -53,15 +54,7 @@ export function VialDetailScreen({ navigation, route }: ScreenProps<'VialDetail'
   return (
     <Screen
       title={vial.productName}
-      headerRight={
-        <Button
-          label="Edit"
-          aria-label="Edit vial"
-          variant="secondary"
-          size="small"
-          onPress={openEditor}
-        />
-      }
+      headerRight={<Chip label="Edit" aria-label="Edit vial" onPress={openEditor} />}
       footer={isAvailable && <Button label="Log a dose" onPress={logDose} />}
     >
       {isAvailable && state.isExpired && state.useByDate && (

@@ -79,7 +79,9 @@ export function VialEditorScreen({ route }: ScreenProps<'VialEditor'>) {
     if (strength === previousStrength) return true;
     return confirm({
       title: 'Change this vial’s strength?',
-      message: `It changes from ${previousStrength} to ${strength}, and so does every future draw. Logged sessions stay as they are.`,
+      warnings: [
+        `It changes from ${previousStrength} to ${strength}, and so does every future draw. Logged sessions stay as they are.`,
+      ],
       confirmLabel: 'Change strength',
     });
   }

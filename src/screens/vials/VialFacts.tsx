@@ -1,4 +1,4 @@
-import { ListRow } from '@/components/ui/ListRow';
+import { FactRow } from '@/components/ui/FactRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import type { LocalDate } from '@/domain/records/fields';
@@ -29,6 +29,7 @@ function listFacts({ vial, state }: InventoryEntry, formatter: Formatter) {
       vial.molecularWeight && `${formatter.formatNumber(vial.molecularWeight)} g/mol`,
     ],
     ['PubChem CID', vial.pubchemCid?.toString()],
+    ['Notes', vial.notes],
   ] as const;
   return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
@@ -39,9 +40,8 @@ export function VialFacts(entry: InventoryEntry) {
     <Section title="Details">
       <RowGroup>
         {listFacts(entry, formatter).map(({ label, value }, index) => (
-          <ListRow key={index} accessible title={label} value={value} />
+          <FactRow key={index} label={label} value={value} />
         ))}
-        {entry.vial.notes ? <ListRow accessible title="Notes" caption={entry.vial.notes} /> : null}
       </RowGroup>
     </Section>
   );

@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './e2e/support/chromium';
+import type { TestOptions } from './e2e/support/fixtures';
 
 const PHONE_HEIGHTS = { 320: 640, 390: 844, 430: 932 };
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -13,7 +14,13 @@ const screenshotProjects = COLOR_SCHEMES.flatMap((colorScheme) =>
   })),
 );
 
-export default defineConfig({
+const largeTextProject = {
+  name: 'screenshots-large-text',
+  testMatch: '*.screenshots.ts',
+  use: { fontScale: 2, deviceScaleFactor: 2 },
+};
+
+export default defineConfig<TestOptions>({
   testDir: 'e2e',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -27,5 +34,5 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
   },
-  projects: [{ name: 'browser', testMatch: '*.spec.ts' }, ...screenshotProjects],
+  projects: [{ name: 'browser', testMatch: '*.spec.ts' }, ...screenshotProjects, largeTextProject],
 });

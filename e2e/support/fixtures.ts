@@ -1,13 +1,20 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { findAccessibilityViolations } from './findAccessibilityViolations';
 import { PreviewApp } from './PreviewApp';
+import { simulateFontScale } from './simulateFontScale';
 import { startPreviewServer } from './startPreviewServer';
 
 const TRANSITION_MS = 600;
 
-interface TestFixtures {
+export interface TestOptions {
+  /** The phone's text size setting, where 1 is the default. */
+  fontScale: number;
+}
+
+interface TestFixtures extends TestOptions {
   app: PreviewApp;
-  /** Writes `screenshots/<theme>-<width>/<name>.png`. */
+  /** Writes `screenshots/<project>/<name>.png`, and fails the test on an accessibility violation. */
   capture: (name: string) => Promise<void>;
 }
 
@@ -21,7 +28,10 @@ export const test = baseTest.extend<TestFixtures, { previewUrl: string }>({
     { scope: 'worker' },
   ],
 
-  app: async ({ page, previewUrl }, provide) => {
+  fontScale: [1, { option: true }],
+
+  app: async ({ page, previewUrl, fontScale }, provide) => {
+    if (fontScale !== 1) await simulateFontScale(page, fontScale);
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await provide(new PreviewApp(page, previewUrl));
@@ -33,6 +43,7 @@ export const test = baseTest.extend<TestFixtures, { previewUrl: string }>({
     await provide(async (name) => {
       await page.waitForTimeout(TRANSITION_MS);
       await page.screenshot({ path: `${outputDirectory}/${name}.png` });
+      expect.soft(await findAccessibilityViolations(page), `violations in ${name}`).toEqual([]);
     });
   },
 });

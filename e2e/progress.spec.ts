@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DAY_MS } from '@/domain/localDate';
 import { createSampleCheckIns } from '@dev/sampleData/createSamplePhotos';
 import { buildSession } from '@tests/support/records';
 
@@ -8,7 +9,6 @@ import type { PreviewApp } from './support/PreviewApp';
 import { dragFingers, getCenter } from './support/touch';
 
 const NOW = Date.parse('2027-01-11T08:04:00Z');
-const DAY_MS = 86_400_000;
 
 async function openProgressWithPhotos(app: PreviewApp, photoCount: number): Promise<void> {
   const sessions = createSampleCheckIns({ now: NOW, dayCount: 1825, photoCount, areas: ['face'] });

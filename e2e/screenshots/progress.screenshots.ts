@@ -16,6 +16,7 @@ test('progress tab', async ({ app, page, capture }) => {
   await app.openTab('Progress');
   await app.press('Face', 'radio');
   await capture('progress');
+  await app.press('6M', 'radio');
   await scrollToHeading(page, 'Trends');
   await capture('progress-dose');
   await scrollToHeading(page, 'Measurements');

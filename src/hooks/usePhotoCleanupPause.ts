@@ -5,11 +5,10 @@ import { pausePhotoCleanup } from '@/store/photoCleanup';
 import { useAppContext } from './useAppContext';
 
 /** Keeps unsaved photo files while the calling component is mounted, and deletes them afterwards. */
-export function usePhotoCleanupPause(isActive = true): void {
+export function usePhotoCleanupPause(): void {
   const context = useAppContext();
   useEffect(() => {
-    if (!isActive) return;
     const resumeCleanup = pausePhotoCleanup(context);
     return () => void resumeCleanup();
-  }, [context, isActive]);
+  }, [context]);
 }

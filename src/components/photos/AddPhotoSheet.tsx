@@ -12,8 +12,7 @@ import { usePhotoCleanupPause } from '@/hooks/usePhotoCleanupPause';
 import { waitForCapture } from '@/navigation/captureRequests';
 import type { TemporaryImage } from '@/services/photoLibrary/PhotoLibrary';
 import { selectPhotos } from '@/store/photoSelectors';
-import { joinCaption } from '@/strings/createFormatter';
-import { AREA_LABELS, PHOTO_KIND_LABELS } from '@/strings/labels';
+import { PHOTO_KIND_LABELS } from '@/strings/labels';
 import { CAMERA_DENIED_MESSAGE, CAMERA_DENIED_TITLE } from '@/strings/photoDescriptions';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -71,7 +70,7 @@ export function AddPhotoSheet(props: AddPhotoSheetProps) {
       .at(-1);
     navigation.navigate('PhotoCapture', {
       requestId,
-      title: joinCaption(PHOTO_KIND_LABELS[kind], AREA_LABELS[area]),
+      title: PHOTO_KIND_LABELS[kind],
       overlayFileName: previousPhoto?.filePath,
     });
     const uri = await waitForCapture(requestId);

@@ -98,7 +98,7 @@ export function CameraStep(props: CameraStepProps) {
       </PressableScale>
       <View style={styles.trailingControl}>
         <IconButton
-          icon="camera-reverse-outline"
+          icon="sync-outline"
           label={facing === 'front' ? 'Use back camera' : 'Use front camera'}
           disabled={areSettingsLocked}
           onPress={switchCamera}

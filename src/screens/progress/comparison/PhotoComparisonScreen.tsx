@@ -69,7 +69,7 @@ function InlineComparison({ pair, mode, onChooseOthers }: InlineComparisonProps)
   return (
     <View style={styles.comparison}>
       <ComparisonView pair={pair} mode={mode} photoZoom={photoZoom} />
-      <View style={styles.row}>
+      <View style={styles.dates}>
         <Text variant="label" style={styles.fill}>
           {formatPhotoDate(pair.earlier, formatter)}
         </Text>
@@ -95,5 +95,6 @@ function InlineComparison({ pair, mode, onChooseOthers }: InlineComparisonProps)
 const styles = StyleSheet.create({
   comparison: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  dates: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
 });

@@ -3,13 +3,14 @@ import {
   calculateConcentration,
   calculateDeduction,
   getBasisAmount,
+  isBlend,
   toDose,
   type Amount,
   type Dose,
 } from './dose';
 import type { LocalDate } from './records/fields';
 import type { Session } from './records/session';
-import type { VialContents } from './records/vial';
+import type { DoseBasis, VialContents } from './records/vial';
 import { convertAmount } from './units';
 import { sumBalance, type VialState } from './vial';
 
@@ -27,11 +28,15 @@ interface DoseWarningInput {
   contents?: VialContents;
   /** Without the deduction of the session that is being edited. */
   vialState?: VialState;
-  /** Earlier sessions of the same substance, oldest first. */
-  previousSessions: readonly Session[];
+  /** The vial had been discarded by the time of the dose. */
+  isDiscarded: boolean;
+  substance: string;
+  /** The earlier sessions that delivered `substance`, blends included, oldest first. */
+  getPreviousSessions: (substance: string) => readonly Session[];
 }
 
 const MAX_UNWARNED_DOSE_RATIO = 2;
+const TOTAL_BASIS: DoseBasis = { kind: 'total' };
 
 export function getDoseWarnings(input: DoseWarningInput): DoseWarning[] {
   return [
@@ -42,8 +47,8 @@ export function getDoseWarnings(input: DoseWarningInput): DoseWarning[] {
   ].filter((warning) => warning !== undefined);
 }
 
-function getVialWarning({ vialState }: DoseWarningInput): DoseWarning | undefined {
-  if (vialState?.status === 'discarded') return { kind: 'discarded' };
+function getVialWarning({ vialState, isDiscarded }: DoseWarningInput): DoseWarning | undefined {
+  if (isDiscarded) return { kind: 'discarded' };
   if (!vialState?.isExpired || !vialState.useByDate) return undefined;
   return { kind: 'expired', useByDate: vialState.useByDate };
 }
@@ -61,11 +66,17 @@ function getSupplyWarning(input: DoseWarningInput): DoseWarning | undefined {
   };
 }
 
-/** Includes every component of a blend, so that doses with different bases are comparable. */
-function getTotalAmount(dose: Dose, contents: VialContents | undefined): Amount {
-  const basisAmount = contents && getBasisAmount(contents, dose.basis);
-  if (!contents || !basisAmount) return dose;
-  return { amount: scaleDecimal(dose.amount, contents.amount, basisAmount), unit: dose.unit };
+function toComponentBasis(substance: string): DoseBasis {
+  return { kind: 'component', substance };
+}
+
+/** The same draw from a blend, measured on `basis`. Any other dose is returned unchanged. */
+function convertBasis(dose: Dose, contents: VialContents | undefined, basis: DoseBasis): Dose {
+  if (!contents || !isBlend(contents)) return dose;
+  const sourceAmount = getBasisAmount(contents, dose.basis);
+  const targetAmount = getBasisAmount(contents, basis);
+  if (!sourceAmount || !targetAmount) return dose;
+  return { amount: scaleDecimal(dose.amount, targetAmount, sourceAmount), unit: dose.unit, basis };
 }
 
 function calculateRatio(current: Amount, previous: Amount): number | undefined {
@@ -73,28 +84,53 @@ function calculateRatio(current: Amount, previous: Amount): number | undefined {
   return currentAmount && removeStorageError(scaleDecimal(currentAmount, 1, previous.amount));
 }
 
-function getDoseIncreaseWarning(input: DoseWarningInput): DoseWarning | undefined {
-  const { dose, contents, previousSessions } = input;
-  const session = previousSessions.findLast((candidate) => candidate.dose !== undefined);
-  const previousDose = session && toDose(session.dose, session.doseUnit, session.doseBasis);
-  if (!previousDose) return undefined;
-  const ratio = calculateRatio(
-    getTotalAmount(dose, contents),
-    getTotalAmount(previousDose, session.vialContents),
+/** What the session delivered on `basis`. A session without a blend has only its dose. */
+function getDeliveredDose(session: Session, basis: DoseBasis): Dose | undefined {
+  const dose = toDose(session.dose, session.doseUnit, session.doseBasis);
+  return dose && convertBasis(dose, session.vialContents, basis);
+}
+
+function findPreviousSession(
+  { substance, getPreviousSessions }: DoseWarningInput,
+  basis: DoseBasis,
+  isCandidate: (session: Session) => boolean,
+): Session | undefined {
+  return getPreviousSessions(basis.kind === 'component' ? basis.substance : substance).findLast(
+    isCandidate,
   );
-  if (ratio === undefined || ratio <= MAX_UNWARNED_DOSE_RATIO) return undefined;
-  return { kind: 'dose_increase', dose, previousDose };
+}
+
+/** Compares each component of a blend, and then its total, with the previous dose of that. */
+function getDoseIncreaseWarning(input: DoseWarningInput): DoseWarning | undefined {
+  const { contents, substance } = input;
+  const bases: DoseBasis[] = contents?.components?.length
+    ? [
+        ...contents.components.map((component) => toComponentBasis(component.substance)),
+        TOTAL_BASIS,
+      ]
+    : [toComponentBasis(substance)];
+  for (const basis of bases) {
+    const dose = convertBasis(input.dose, contents, basis);
+    const session = findPreviousSession(input, basis, (candidate) => candidate.dose !== undefined);
+    const previousDose = session && getDeliveredDose(session, basis);
+    if (previousDose && (calculateRatio(dose, previousDose) ?? 0) > MAX_UNWARNED_DOSE_RATIO) {
+      return { kind: 'dose_increase', dose, previousDose };
+    }
+  }
+  return undefined;
 }
 
 function getConcentrationWarning(input: DoseWarningInput): DoseWarning | undefined {
-  const { dose, contents, previousSessions } = input;
-  const concentration = contents && calculateConcentration(contents, dose.basis);
+  const { dose, contents, substance } = input;
+  const basis = isBlend(contents) ? (dose.basis ?? TOTAL_BASIS) : toComponentBasis(substance);
+  const concentration = contents && calculateConcentration(contents, basis);
   if (!concentration) return undefined;
-  const previousContents = previousSessions.findLast(
+  const previousContents = findPreviousSession(
+    input,
+    basis,
     (session) => session.vialContents?.volumeMl !== undefined,
   )?.vialContents;
-  const previousConcentration =
-    previousContents && calculateConcentration(previousContents, dose.basis);
+  const previousConcentration = previousContents && calculateConcentration(previousContents, basis);
   if (!previousConcentration || calculateRatio(concentration, previousConcentration) === 1) {
     return undefined;
   }

@@ -1,24 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { toLocalDate } from '@/domain/localDate';
-import { selectVialSteps } from '@/store/stepSelectors';
-import { selectVialState } from '@/store/vialSelectors';
+import type { Session } from '@/domain/records/session';
+import { selectVialToReplace } from '@/store/vialReplacement';
 
 import { useAppContext } from './useAppContext';
 
 /**
- * Returns a function to call after a save has closed its form. It offers to move the vial's steps
- * if the vial is now empty, and otherwise does nothing.
+ * Returns a function to call after a save has closed its form. It offers to move the steps of a
+ * vial that `session` has finished or replaced, and otherwise does nothing.
  */
-export function useMoveStepsOffer(): (vialId: string | undefined) => void {
+export function useMoveStepsOffer(): (session: Session) => void {
   const navigation = useNavigation();
-  const { services, store } = useAppContext();
+  const { store } = useAppContext();
 
-  return (vialId) => {
-    const tables = store.getState();
-    const vial = tables.vials.getById(vialId);
-    if (!vial || selectVialSteps(tables, vial.id).length === 0) return;
-    const { status } = selectVialState(tables, vial, toLocalDate(services.clock.getNow()));
-    if (status === 'empty') navigation.navigate('MoveSteps', { vialId: vial.id });
+  return (session) => {
+    const vial = selectVialToReplace(store.getState(), session);
+    if (vial) navigation.navigate('MoveSteps', { vialId: vial.id });
   };
 }

@@ -4,6 +4,7 @@ import type { Dataset } from '@/domain/records/collections';
 import { createTestContext } from '@tests/support/createTestContext';
 import { buildSession, buildVial, NOW } from '@tests/support/records';
 import { buildRoutine, buildScheduleItem, buildStep } from '@tests/support/routineFixtures';
+import { buildPoint, LEFT_THIGH, RIGHT_THIGH } from '@tests/support/sitePointFixtures';
 
 import { selectLogPage, selectProductNames, type LogFilter } from './logSelectors';
 
@@ -60,6 +61,14 @@ describe('order', () => {
 
     expect(await findIds({ scheduleItems, sessions })).toEqual(['session-1']);
   });
+});
+
+test('a search matches the name of a site', async () => {
+  const sessions = [LEFT_THIGH, RIGHT_THIGH].map((position, index) =>
+    buildSession({ id: `session-${index}`, points: [buildPoint(position)] }),
+  );
+
+  expect(await findIds({ sessions }, { query: 'right thigh' })).toEqual(['session-1']);
 });
 
 describe('paging', () => {

@@ -1,4 +1,5 @@
 import { toLocalDate } from '@/domain/localDate';
+import { getPointLabel } from '@/domain/map/sites';
 import type { Area, LocalDate, Timestamp } from '@/domain/records/fields';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
@@ -44,8 +45,9 @@ function getSessionSearchText(session: Session): string {
   if (text === undefined) {
     const { productName = '', substance = '', batch = '', clinic = '', notes, area } = session;
     const sideEffects = session.sideEffects?.join(' ') ?? '';
+    const sites = session.points.map(getPointLabel).join(' ');
     text = toSearchText(
-      `${productName} ${substance} ${batch} ${clinic} ${notes} ${area} ${sideEffects}`,
+      `${productName} ${substance} ${batch} ${clinic} ${notes} ${area} ${sideEffects} ${sites}`,
     );
     searchTextBySession.set(session, text);
   }

@@ -184,6 +184,21 @@ export function selectMatchingOpenItem(
   });
 }
 
+/** A dose that was logged on the item's day without a link, such as before its routine existed. */
+export function selectUnlinkedSession(tables: Tables, item: ScheduleItem): Session | undefined {
+  const { sessionDefaults } = selectItemDetails(tables, item);
+  return tables.sessions
+    .getRange(item.dueAt - DAY_MS, item.dueAt + DAY_MS)
+    .findLast(
+      (session) =>
+        session.scheduleItemId === undefined &&
+        session.dose !== undefined &&
+        session.treatmentTypeId === item.treatmentTypeId &&
+        toLocalDate(session.occurredAt, session.utcOffsetMinutes) === item.date &&
+        hasSameSupply(tables, sessionDefaults, session),
+    );
+}
+
 /** True when both use one product, vials of one substance, or when the step names neither. */
 function hasSameSupply(tables: Tables, step: SessionDefaults, session: UnlinkedSession): boolean {
   if (step.productId !== undefined) return step.productId === session.productId;

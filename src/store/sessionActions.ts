@@ -34,6 +34,20 @@ export async function saveSessions(
   return sessions;
 }
 
+/** Makes a stored session count as the schedule item `scheduleItemId`. */
+export function linkSession(
+  { services, store }: AppContext,
+  sessionId: string,
+  scheduleItemId: string,
+): Promise<void> {
+  return store.commit((tables) => {
+    const session = tables.sessions.getById(sessionId);
+    if (!session) throw new Error(`sessionId ${sessionId} does not exist`);
+    const updatedAt = services.clock.getNow();
+    return { sessions: { put: [{ ...session, scheduleItemId, updatedAt }] } };
+  });
+}
+
 /** Vial balances, item statuses and photo files follow from the remaining sessions. */
 export function deleteSessions(
   { store }: AppContext,

@@ -2,6 +2,7 @@ import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { DAY_MS } from '@/domain/localDate';
 import { EMPTY_DATASET, type Dataset } from '@/domain/records/collections';
 import { buildSession, buildVial, NOW } from '@tests/support/records';
+import { buildRoutine, buildScheduleItem, buildStep } from '@tests/support/routineFixtures';
 
 import { selectInitialInput, selectRecentTreatments } from './sessionPrefill';
 import { createTables } from './tables';
@@ -53,6 +54,39 @@ test('choosing a treatment type suggests no dose', () => {
   expect(
     selectInitialInput(tables, { treatmentTypeId: BUILTIN_TYPES.peptide.id }, NOW)?.dose,
   ).toBeUndefined();
+});
+
+describe('choosing a treatment type', () => {
+  const findVialId = (records: Partial<Dataset>) =>
+    selectInitialInput(toTables(records), { treatmentTypeId: BUILTIN_TYPES.peptide.id }, NOW)
+      ?.vialId;
+
+  test('suggests the vial last used with it', () => {
+    expect(findVialId({ vials: [vial], sessions: [buildSession({ dose: 1 }, vial)] })).toBe(
+      'vial-1',
+    );
+  });
+
+  test('suggests no vial when it is used with several substances', () => {
+    const vials = [vial, buildVial({ id: 'other', substance: 'TB-500' })];
+    const sessions = vials.map((usedVial) => buildSession({ id: usedVial.id, dose: 1 }, usedVial));
+
+    expect(findVialId({ vials, sessions })).toBeUndefined();
+  });
+});
+
+test('a schedule item repeats the route, clinic and substance of its last session', () => {
+  const { id: treatmentTypeId } = BUILTIN_TYPES.peptide;
+  const details = { route: 'intradermal', clinic: 'Skin clinic', substance: 'GHK-Cu' } as const;
+  const tables = toTables({
+    routines: [buildRoutine({ steps: [buildStep({ treatmentTypeId })] })],
+    scheduleItems: [buildScheduleItem(), buildScheduleItem({ date: '2027-01-12' })],
+    sessions: [buildSession({ ...details, scheduleItemId: 'step-1:2027-01-11' })],
+  });
+
+  expect(selectInitialInput(tables, { scheduleItemId: 'step-1:2027-01-12' }, NOW)).toMatchObject(
+    details,
+  );
 });
 
 test('a vial that was never used leaves the treatment type to the user', () => {

@@ -4,6 +4,7 @@ import { toSubstanceKey } from '@/domain/dose';
 import { toLocalDate } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
+import type { TreatmentType } from '@/domain/records/treatmentType';
 import type { Vial } from '@/domain/records/vial';
 import type { SessionInput } from '@/domain/session';
 
@@ -15,6 +16,7 @@ import { selectVialSessions, selectVialState } from './vialSelectors';
 const MAX_RECENT_COUNT = 5;
 /** Bounds the search for recent treatments, so that its cost does not grow with history. */
 const RECENT_SEARCH_DEPTH = 200;
+const VIAL_SUGGESTION_DEPTH = 10;
 
 /** Where a session form takes its first values from. At most one ID is set. */
 export interface SessionSource {
@@ -48,15 +50,39 @@ export function selectInitialInput(
   );
   if (!type) return undefined;
 
-  const lastSession =
-    lastVialSession ?? tables.sessions.getGroup(SESSIONS_BY_TREATMENT_TYPE, type.id).at(-1);
+  const defaults = selectTypeDefaults(tables, type, now);
   return {
     occurredAt: now,
     treatmentTypeId: type.id,
+    area: lastVialSession?.area ?? defaults.area,
+    route: (lastVialSession ?? defaults).route,
+    vialId: source.vialId ?? defaults.vialId,
+    doseUnit: 'none',
+  };
+}
+
+/**
+ * The area, route and vial last used with `type`. There is no vial when the type's recent sessions
+ * name several substances, because a wrong guess would show a wrong draw.
+ */
+export function selectTypeDefaults(
+  tables: Tables,
+  type: TreatmentType,
+  now: Timestamp,
+): Pick<Session, 'area' | 'route' | 'vialId'> {
+  const sessions = tables.sessions
+    .getGroup(SESSIONS_BY_TREATMENT_TYPE, type.id)
+    .slice(-VIAL_SUGGESTION_DEPTH);
+  const lastSession = sessions.at(-1);
+  const substanceKeys = new Set(sessions.map(({ substance = '' }) => toSubstanceKey(substance)));
+  substanceKeys.delete('');
+  return {
     area: lastSession?.area ?? CATEGORY_FIELDS[type.category].defaultArea,
     route: lastSession?.route,
-    vialId: source.vialId,
-    doseUnit: 'none',
+    vialId:
+      lastSession && substanceKeys.size === 1
+        ? selectRepeatVial(tables, lastSession, now)?.id
+        : undefined,
   };
 }
 

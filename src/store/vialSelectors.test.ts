@@ -57,6 +57,49 @@ describe('selectDoseWarnings', () => {
     expect(selectWarnings([session], 0.6, { vial: blend })).toEqual([]);
   });
 
+  describe('across a blend and a plain vial', () => {
+    const blend = buildVial({
+      id: 'blend',
+      substance: 'BPC-157 + TB-500',
+      amount: 10,
+      components: BLEND_CONTENTS.components,
+    });
+    const total = { kind: 'total' } as const;
+
+    test("compares a blend's component with the plain dose before it", () => {
+      const dose = { amount: 1.2, unit: 'mg', basis: total } as const;
+      expect(selectWarnings([previousSession], 0, { vial: blend, dose })).toMatchObject([
+        {
+          kind: 'dose_increase',
+          dose: { amount: 0.6, basis: { substance: 'BPC-157' } },
+          previousDose: { amount: 250, unit: 'mcg' },
+        },
+      ]);
+    });
+
+    test("compares a plain dose with the blend's component before it", () => {
+      const session = buildSession({ dose: 0.5, doseBasis: total }, blend);
+      expect(selectWarnings([session], 0.6)).toMatchObject([
+        { kind: 'dose_increase', previousDose: { amount: 0.25, basis: { substance: 'BPC-157' } } },
+      ]);
+    });
+
+    test("compares the component's concentration", () => {
+      const session = buildSession({ dose: 0.5, doseBasis: total }, { ...blend, diluentMl: 1 });
+      expect(selectWarnings([session], 0.25)).toMatchObject([
+        { kind: 'concentration_change', previousConcentration: { amount: 5, unit: 'mg' } },
+      ]);
+    });
+  });
+
+  test('compares doses without a substance by treatment type', () => {
+    const session = buildSession({ dose: 2.5 });
+    const { treatmentTypeId } = session;
+    expect(selectWarnings([session], 25, { vial: undefined, treatmentTypeId })).toMatchObject([
+      { kind: 'dose_increase' },
+    ]);
+  });
+
   test("warns when the concentration differs from the previous vial's", () => {
     const nextVial = buildVial({ id: 'vial-2', diluentMl: 1 });
     expect(selectWarnings([previousSession], 0.25, { vial: nextVial })).toEqual([

@@ -1,4 +1,4 @@
-import { toSubstanceKey, type Dose } from '@/domain/dose';
+import { isBlend, toSubstanceKey, type Dose } from '@/domain/dose';
 import { getDoseWarnings, type DoseWarning } from '@/domain/doseWarnings';
 import { toLocalDate } from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
@@ -10,8 +10,18 @@ import type { RecordIndex } from './RecordTable';
 import { SESSIONS_BY_VIAL } from './sessionIndexes';
 import type { Tables } from './tables';
 
+type SubstanceFields = Partial<Pick<Session, 'substance' | 'productName' | 'treatmentTypeId'>>;
+
+/** A dose that names no substance is compared with those of its product or treatment type. */
+function getDoseSubject({ substance, productName, treatmentTypeId }: SubstanceFields): string {
+  return substance?.trim() || productName?.trim() || (treatmentTypeId ?? '');
+}
+
 const SESSIONS_BY_SUBSTANCE: RecordIndex<Session> = (session) =>
-  session.substance && toSubstanceKey(session.substance);
+  session.dose === undefined ? undefined : toSubstanceKey(getDoseSubject(session));
+
+const BLEND_SESSIONS_BY_SUBSTANCE: RecordIndex<Session> = (session) =>
+  isBlend(session.vialContents) ? session.substance : undefined;
 
 /** Keeps decimal arithmetic over a vial's history out of every render and reconciler run. */
 const stateCache = new WeakMap<
@@ -48,31 +58,48 @@ export function selectVialStateWithoutSession(
   return getVialState(vial, sessions, today);
 }
 
-interface PlannedDose {
+/** The substance fields apply only without `vial`. */
+interface PlannedDose extends SubstanceFields {
   dose: Dose;
   occurredAt: Timestamp;
   vial?: Vial;
   /** Defaults to the vial's current contents. An edited session passes its stored ones. */
   contents?: VialContents;
-  /** Used without a vial. */
-  substance?: string;
   wasteMl?: number;
   /** The session that is being edited. */
   sessionId?: string;
 }
 
+/** The sessions of `substance` and of every blend that contains it, oldest first. */
+function selectSubstanceSessions(tables: Tables, substance: string): readonly Session[] {
+  const substanceKey = toSubstanceKey(substance);
+  const containsSubstance = (session: Session | undefined) =>
+    session?.vialContents?.components?.some(
+      (component) => toSubstanceKey(component.substance) === substanceKey,
+    );
+  const blendSessions = [...tables.sessions.getGroups(BLEND_SESSIONS_BY_SUBSTANCE).values()]
+    .filter((sessions) => containsSubstance(sessions[0]))
+    .flat();
+  const sessions = tables.sessions.getGroup(SESSIONS_BY_SUBSTANCE, substanceKey);
+  if (blendSessions.length === 0) return sessions;
+  return [...sessions, ...blendSessions].sort(
+    (first, second) => first.occurredAt - second.occurredAt,
+  );
+}
+
 export function selectDoseWarnings(tables: Tables, plannedDose: PlannedDose): DoseWarning[] {
   const { dose, occurredAt, vial, wasteMl, sessionId } = plannedDose;
-  const substanceKey = toSubstanceKey(vial?.substance ?? plannedDose.substance ?? '');
-  const previousSessions = tables.sessions
-    .getGroup(SESSIONS_BY_SUBSTANCE, substanceKey)
-    .filter((session) => session.occurredAt <= occurredAt && session.id !== sessionId);
   return getDoseWarnings({
     dose,
     wasteMl,
     contents: plannedDose.contents ?? (vial && getVialContents(vial)),
     vialState:
       vial && selectVialStateWithoutSession(tables, vial, toLocalDate(occurredAt), sessionId),
-    previousSessions,
+    isDiscarded: vial?.discardedAt !== undefined && vial.discardedAt <= occurredAt,
+    substance: vial?.substance ?? getDoseSubject(plannedDose),
+    getPreviousSessions: (substance) =>
+      selectSubstanceSessions(tables, substance).filter(
+        (session) => session.occurredAt <= occurredAt && session.id !== sessionId,
+      ),
   });
 }

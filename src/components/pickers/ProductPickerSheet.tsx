@@ -8,10 +8,12 @@ import { useRecords } from '@/hooks/useRecords';
 import { joinCaption } from '@/strings/createFormatter';
 
 import type { PickerSheetProps } from './PickerSheetProps';
+import { useSelectAddedRecord } from './useSelectAddedRecord';
 
 export function ProductPickerSheet(props: PickerSheetProps<string | undefined>) {
   const navigation = useNavigation();
   const products = useRecords((tables) => tables.products.records);
+  useSelectAddedRecord(products, props);
   if (!props.visible) return null;
 
   const options = products.map(({ id, name, brand, category }): Option<string | undefined> => ({

@@ -8,11 +8,13 @@ import { useTables } from '@/hooks/useRecords';
 import { SESSIONS_BY_TREATMENT_TYPE } from '@/store/sessionIndexes';
 
 import type { PickerSheetProps } from './PickerSheetProps';
+import { useSelectAddedRecord } from './useSelectAddedRecord';
 
 /** Lists the most recently logged types first. */
 export function TreatmentTypePickerSheet(props: PickerSheetProps<string>) {
   const navigation = useNavigation();
   const { treatmentTypes, sessions } = useTables();
+  useSelectAddedRecord(treatmentTypes.records, props);
   if (!props.visible) return null;
 
   const getLastUse = ({ id }: TreatmentType) =>

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { toLocalDate } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/records/fields';
 import type { Vial } from '@/domain/records/vial';
 import { isVialAvailable, type VialState } from '@/domain/vial';
@@ -11,7 +12,8 @@ import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
-import { selectVialState } from '@/store/vialSelectors';
+import type { Tables } from '@/store/tables';
+import { selectVialSessions, selectVialState } from '@/store/vialSelectors';
 import { joinCaption, type Formatter } from '@/strings/createFormatter';
 import { describeDoseWarning } from '@/strings/doseDescriptions';
 import {
@@ -21,6 +23,7 @@ import {
 } from '@/strings/vialDescriptions';
 
 import type { PickerSheetProps } from './PickerSheetProps';
+import { useSelectAddedRecord } from './useSelectAddedRecord';
 
 interface VialPickerSheetProps extends PickerSheetProps<string | undefined> {
   /** The day on which expiry is judged. Defaults to today. */
@@ -47,7 +50,13 @@ function createOption(
   };
 }
 
-/** Lists opened vials, then sealed ones. Choosing an expired vial needs confirmation. */
+/** A dose that is logged late can come from a vial that has since been emptied or discarded. */
+function wasFinishedAfter(tables: Tables, vial: Vial, date: LocalDate): boolean {
+  const finishedAt = vial.discardedAt ?? selectVialSessions(tables, vial.id).at(-1)?.occurredAt;
+  return finishedAt !== undefined && toLocalDate(finishedAt) > date;
+}
+
+/** Lists opened vials first. Choosing an expired vial needs confirmation. */
 export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetProps) {
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -55,18 +64,11 @@ export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetPro
   const today = useToday();
   const confirm = useConfirm();
   const guard = useEntitlementGuard();
-  if (!props.visible) return null;
-
-  const entries = tables.vials.records
-    .map((vial) => ({ vial, state: selectVialState(tables, vial, date ?? today) }))
-    .filter(({ vial, state }) => isVialAvailable(state) || vial.id === props.value)
-    .sort(
-      (first, second) =>
-        Number(first.state.status === 'sealed') - Number(second.state.status === 'sealed'),
-    );
+  const getState = (vial: Vial) => selectVialState(tables, vial, date ?? today);
 
   async function selectVial(vialId: string | undefined) {
-    const state = entries.find(({ vial }) => vial.id === vialId)?.state;
+    const vial = tables.vials.getById(vialId);
+    const state = vial && getState(vial);
     if (state?.isExpired && state.useByDate && vialId !== props.value) {
       const isConfirmed = await confirm({
         title: 'Use an expired vial?',
@@ -77,6 +79,22 @@ export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetPro
     }
     onSelect(vialId);
   }
+
+  useSelectAddedRecord(tables.vials.records, { ...props, onSelect: selectVial });
+  if (!props.visible) return null;
+
+  const entries = tables.vials.records
+    .map((vial) => ({ vial, state: getState(vial) }))
+    .filter(
+      ({ vial, state }) =>
+        isVialAvailable(state) ||
+        vial.id === props.value ||
+        (date !== undefined && wasFinishedAfter(tables, vial, date)),
+    )
+    .sort(
+      (first, second) =>
+        Number(first.state.status !== 'active') - Number(second.state.status !== 'active'),
+    );
 
   return (
     <OptionSheet

@@ -1,3 +1,4 @@
+import type { Area } from '../records/fields';
 import type { SitePoint, SitePosition, SiteView } from '../records/sitePoint';
 import type { Position } from '../zoomTransform';
 
@@ -99,6 +100,11 @@ export function getZoneShape(position: SitePosition): ZoneShape {
 export function getSite(position: SitePosition): Site {
   const { zoneId } = getZoneShape(position);
   return { zoneId, side: isPairedZone(zoneId) ? getSide(position) : 'centre' };
+}
+
+export function getPointArea(position: SitePosition): Area {
+  if (getSite(position).zoneId === 'neck') return 'neck';
+  return position.view === 'face' ? 'face' : 'body';
 }
 
 export function getSiteKey({ zoneId, side }: Site): string {

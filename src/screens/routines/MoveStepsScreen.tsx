@@ -44,7 +44,7 @@ export function MoveStepsScreen({ navigation, route }: ScreenProps<'MoveSteps'>)
   const vial = tables.vials.getById(vialId);
   if (!vial) return null;
   const routineNames = new Set(selectVialSteps(tables, vialId).map(({ routine }) => routine.name));
-  const isEmpty = selectVialState(tables, vial, today).status === 'empty';
+  const { remainingAmount } = selectVialState(tables, vial, today);
 
   function describeSpare(spare: Vial): string {
     const { status, useByDate } = selectVialState(tables, spare, today);
@@ -64,11 +64,15 @@ export function MoveStepsScreen({ navigation, route }: ScreenProps<'MoveSteps'>)
     >
       <HighlightCard>
         <Text variant="overline" color="onAccentContainer">
-          {isEmpty ? 'This vial is empty' : 'Current vial'}
+          {remainingAmount === 0 ? 'This vial is empty' : 'Current vial'}
         </Text>
         <Text variant="cardTitle">{vial.productName}</Text>
         <Text variant="bodyMedium" tabular>
-          {joinCaption(describeVialStrength(vial, formatter), vial.batch && `batch ${vial.batch}`)}
+          {joinCaption(
+            describeVialStrength(vial, formatter),
+            remainingAmount > 0 && `${formatter.formatDose(remainingAmount, vial.amountUnit)} left`,
+            vial.batch && `batch ${vial.batch}`,
+          )}
         </Text>
         {routineNames.size > 0 && (
           <Text variant="caption">Used by {[...routineNames].join(', ')}</Text>

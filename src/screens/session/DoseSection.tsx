@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 
 import { DoseField } from '@/components/dose/DoseField';
@@ -16,6 +17,7 @@ import type { SessionForm } from './useSessionForm';
 export function DoseSection({ form }: { form: SessionForm }) {
   const { control, values, sessionDose, previous, warnings } = form;
   const { vial, contents, dose, wasteMl, isUnchanged } = sessionDose;
+  const navigation = useNavigation();
   const formatter = useFormatter();
   const tables = useTables();
   const today = useToday();
@@ -59,7 +61,13 @@ export function DoseSection({ form }: { form: SessionForm }) {
         />
       )}
       {vial && !contents?.volumeMl && (
-        <Banner message="This vial has no diluent, so there is no draw to show. Add the diluent to the vial once it is mixed." />
+        <Banner
+          message="This vial isn’t mixed yet, so there is no draw to show."
+          action={{
+            label: 'Add the diluent',
+            onPress: () => navigation.navigate('VialEditor', { vialId: vial.id }),
+          }}
+        />
       )}
       {warnings.map((warning) => (
         <Banner

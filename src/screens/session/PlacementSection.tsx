@@ -7,15 +7,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { toOptions } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { createDoseEntry, isDoseEntryEmpty } from '@/domain/doseEntry';
-import { convertPointDoses, sumPointDoses } from '@/domain/map/pointDoses';
+import { sumPointDoses } from '@/domain/map/pointDoses';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
-import type { SitePoint } from '@/domain/records/sitePoint';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { joinCaption } from '@/strings/createFormatter';
 import { AREA_LABELS } from '@/strings/labels';
 
+import { createTotalEntry, getPointsUpdate } from './sessionFormEdits';
 import { hasValue, type SessionForm } from './useSessionForm';
 
 interface PlacementSectionProps {
@@ -25,30 +24,23 @@ interface PlacementSectionProps {
 
 /** Where the session belongs: its area, its points on the map and its place in a routine. */
 export function PlacementSection({ form, scheduleItem }: PlacementSectionProps) {
-  const { values, type, sessionDose, previous, setValues } = form;
+  const { values, type, sessionDose, points, previous, setValues } = form;
   const { dose, storedUnit } = sessionDose;
   const formatter = useFormatter();
   const today = useToday();
   const [isAreaPickerOpen, setIsAreaPickerOpen] = useState(false);
 
-  const points = convertPointDoses(values.points, values.pointDoseUnit, storedUnit);
   const pointTotal = sumPointDoses(points);
-  const losesPointDoses = pointTotal === undefined && sumPointDoses(values.points) !== undefined;
+  const unconvertedTotal = pointTotal === undefined ? sumPointDoses(values.points) : undefined;
   const takesDose = sessionDose.vial !== undefined || form.showsField('dose', 'dose');
 
-  function setTotal(amount: number) {
+  function applyPointTotal(amount: number) {
     setValues({
-      dose: createDoseEntry({ amount, unit: storedUnit, basis: values.dose.basis }, storedUnit),
+      dose: createTotalEntry(form, amount),
+      points,
+      pointDoseUnit: storedUnit,
+      isDoseAtOnePoint: points.length === 1,
     });
-  }
-
-  function changePoints(nextPoints: SitePoint[]) {
-    const nextTotal = sumPointDoses(nextPoints);
-    const isDosePrefilled = !previous && values.dose.prefilledAmount !== undefined;
-    const followsPoints =
-      isDoseEntryEmpty(values.dose) || isDosePrefilled || dose?.amount === pointTotal;
-    setValues({ points: nextPoints, pointDoseUnit: storedUnit });
-    if (nextTotal !== undefined && followsPoints) setTotal(nextTotal);
   }
 
   return (
@@ -57,7 +49,7 @@ export function PlacementSection({ form, scheduleItem }: PlacementSectionProps) 
         {(type.usesSiteMap || hasValue(form.initialValues, 'points') || points.length > 0) && (
           <SitePointsField
             points={points}
-            onChange={changePoints}
+            onChange={(nextPoints) => setValues(getPointsUpdate(form, nextPoints))}
             doseUnit={takesDose ? storedUnit : 'none'}
             treatmentTypeId={type.id}
             occurredAt={values.occurredAt}
@@ -88,13 +80,21 @@ export function PlacementSection({ form, scheduleItem }: PlacementSectionProps) 
       {pointTotal !== undefined && pointTotal !== dose?.amount && (
         <Banner
           message={`Your points add up to ${formatter.formatDose(pointTotal, storedUnit)}. The dose above is the one that is recorded.`}
-          action={{ label: 'Use the points’ total', onPress: () => setTotal(pointTotal) }}
+          action={{ label: 'Use the points’ total', onPress: () => applyPointTotal(pointTotal) }}
         />
       )}
-      {losesPointDoses && (
+      {unconvertedTotal !== undefined && (
         <Banner
           tone="warning"
           message={`Your points’ doses are in ${values.pointDoseUnit}. Saving in ${storedUnit} keeps the points without their doses.`}
+          action={{
+            label: `I meant ${formatter.formatDose(unconvertedTotal, storedUnit)}`,
+            onPress: () =>
+              setValues({
+                dose: createTotalEntry(form, unconvertedTotal),
+                pointDoseUnit: storedUnit,
+              }),
+          }}
         />
       )}
       <OptionSheet

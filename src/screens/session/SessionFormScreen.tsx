@@ -59,14 +59,14 @@ export function SessionFormScreen({ initialInput }: { initialInput: SessionInput
 
   const save = useAction(async (input: SessionInput) => {
     const scheduleItemId = values.isLinkedToSchedule ? scheduleLink.item?.id : undefined;
-    await saveSessions(context, [
+    const [session] = await saveSessions(context, [
       { ...input, id: sessionId, utcOffsetMinutes, scheduleItemId, importId: previous?.importId },
     ]);
     isSaved.current = true;
     playHaptic('success');
     showToast({ message: 'Session saved' });
     leaveScreen();
-    offerStepMove(input.vialId);
+    if (session && !previous) offerStepMove(session);
   });
 
   async function confirmWarnings(): Promise<boolean> {

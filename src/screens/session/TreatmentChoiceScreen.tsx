@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { toLocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/records/session';
 import { getSessionTitle } from '@/domain/session';
+import { useAddedRecord } from '@/hooks/useAddedRecord';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords, useTables } from '@/hooks/useRecords';
@@ -27,6 +28,7 @@ export function TreatmentChoiceScreen({ offersRecent, onChoose }: TreatmentChoic
   const tables = useTables();
   const recentSessions = offersRecent ? selectRecentTreatments(tables) : [];
   const types = tables.treatmentTypes.records.filter((type) => !type.archived);
+  useAddedRecord(tables.treatmentTypes.records, (treatmentTypeId) => onChoose({ treatmentTypeId }));
 
   return (
     <Screen title="New session" leading="close">

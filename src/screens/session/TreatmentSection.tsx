@@ -15,19 +15,20 @@ import { selectVialState } from '@/store/vialSelectors';
 import { joinCaption } from '@/strings/createFormatter';
 import { describeVialStrength } from '@/strings/vialDescriptions';
 
+import { getTypeUpdate, getVialUpdate } from './sessionFormEdits';
 import type { SessionForm } from './useSessionForm';
 
 export function TreatmentSection({ form }: { form: SessionForm }) {
   const { values, type, sessionDose, setValues } = form;
   const [openPicker, setOpenPicker] = useState<'type' | 'vial' | 'product'>();
   const closePicker = () => setOpenPicker(undefined);
-  const product = useTables().products.getById(values.productId);
+  const tables = useTables();
+  const product = tables.products.getById(values.productId);
   const date = toLocalDate(values.occurredAt);
 
-  function selectVial(vialId = '') {
-    // The copied fields describe the old vial. Saving copies them from the new one.
-    const copiedFields = values.vialId ? { productName: '', substance: '', batch: '' } : {};
-    if (vialId !== values.vialId) setValues({ vialId, ...copiedFields });
+  function selectType(typeId: string) {
+    const nextType = tables.treatmentTypes.getById(typeId);
+    if (nextType) setValues(getTypeUpdate(form, nextType, tables));
   }
 
   function selectProduct(productId = '') {
@@ -60,14 +61,14 @@ export function TreatmentSection({ form }: { form: SessionForm }) {
       <TreatmentTypePickerSheet
         visible={openPicker === 'type'}
         value={type.id}
-        onSelect={(treatmentTypeId) => setValues({ treatmentTypeId })}
+        onSelect={selectType}
         onClose={closePicker}
       />
       <VialPickerSheet
         visible={openPicker === 'vial'}
         value={sessionDose.vial?.id}
         date={date}
-        onSelect={selectVial}
+        onSelect={(vialId) => setValues(getVialUpdate(form, tables.vials.getById(vialId)))}
         onClose={closePicker}
       />
       <ProductPickerSheet

@@ -2,12 +2,12 @@ import { z } from 'zod/v3';
 
 import { createOptionalDecimalSchema } from '@/components/form/decimalSchemas';
 import type { DecimalSeparator } from '@/domain/decimalInput';
-import { convertPointDoses } from '@/domain/map/pointDoses';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, type Timestamp } from '@/domain/records/fields';
 import { isTooFarInFuture, type SessionInput } from '@/domain/session';
 import { describeDoseEntryError } from '@/strings/doseDescriptions';
 
 import type { SessionDose } from './resolveSessionDose';
+import { resolveSessionPoints } from './resolveSessionPoints';
 import type { SessionFormValues } from './sessionFormValues';
 
 const MAX_WASTE_ML = 10;
@@ -45,7 +45,6 @@ export function createSessionSchema(context: SchemaContext) {
   const { values, sessionDose, decimalSeparator, now } = context;
   const { dose, contents, wasteMl } = sessionDose;
   const doseError = describeDoseError(context);
-  const doseUnit = dose?.unit ?? 'none';
 
   return z
     .object({
@@ -77,13 +76,13 @@ export function createSessionSchema(context: SchemaContext) {
       vialId: values.vialId || undefined,
       productId: values.productId || undefined,
       dose: dose?.amount,
-      doseUnit,
+      doseUnit: dose?.unit ?? 'none',
       doseBasis: dose?.basis,
       wasteMl,
       route: values.route || undefined,
       sideEffects: values.sideEffects.length > 0 ? values.sideEffects : undefined,
       isMindful: values.isMindful || undefined,
-      points: convertPointDoses(values.points, values.pointDoseUnit, doseUnit),
+      points: resolveSessionPoints(values, sessionDose),
       photos: values.photos,
     }));
 }

@@ -28,6 +28,8 @@ export interface SessionFormValues {
   points: SitePoint[];
   /** The unit in which the doses of `points` were entered. */
   pointDoseUnit: DoseUnit;
+  /** The only point holds the whole dose, so it follows changes to `dose`. */
+  isDoseAtOnePoint: boolean;
   photos: Photo[];
   isLinkedToSchedule: boolean;
 }
@@ -57,7 +59,12 @@ export function toFormValues(
     notes: input.notes ?? '',
     points: input.points ?? [],
     pointDoseUnit: input.doseUnit,
+    isDoseAtOnePoint:
+      input.dose !== undefined &&
+      input.points?.length === 1 &&
+      input.points[0]?.dose === input.dose,
     photos: input.photos ?? [],
-    isLinkedToSchedule: true,
+    // Editing never links a stored session unless the user turns the switch on.
+    isLinkedToSchedule: input.id === undefined || input.scheduleItemId !== undefined,
   };
 }

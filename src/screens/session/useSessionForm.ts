@@ -14,6 +14,7 @@ import { selectDoseWarnings } from '@/store/vialSelectors';
 
 import { createSessionSchema } from './createSessionSchema';
 import { resolveSessionDose } from './resolveSessionDose';
+import { resolveSessionPoints } from './resolveSessionPoints';
 import { toFormValues, type SessionFormValues } from './sessionFormValues';
 
 export type SessionForm = ReturnType<typeof useSessionForm>;
@@ -61,6 +62,8 @@ export function useSessionForm(initialInput: SessionInput) {
           dose,
           occurredAt: values.occurredAt,
           substance: values.substance,
+          productName: tables.products.getById(values.productId)?.name ?? values.productName,
+          treatmentTypeId: type.id,
           sessionId: previous?.id,
         })
       : [];
@@ -74,6 +77,7 @@ export function useSessionForm(initialInput: SessionInput) {
     previous,
     type,
     sessionDose,
+    points: resolveSessionPoints(values, sessionDose),
     warnings,
 
     setValues(update: Partial<SessionFormValues>) {

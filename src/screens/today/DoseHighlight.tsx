@@ -16,6 +16,7 @@ import { SPACING } from '@/theme/tokens';
 import { describeTiming } from './agendaText';
 import { ItemDose, ItemDoseWarnings } from './ItemDose';
 import { ItemSheet } from './ItemSheet';
+import { UnlinkedSessionBanner } from './UnlinkedSessionBanner';
 
 const PREVIEW_WIDTH = 64;
 const PREVIEW_HEIGHT = 100;
@@ -55,6 +56,7 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
           )}
         </View>
         {site && <Text variant="caption">{site.description}</Text>}
+        <UnlinkedSessionBanner item={item} />
         <ItemDoseWarnings entry={entry} />
         <View style={styles.actions}>
           <Button

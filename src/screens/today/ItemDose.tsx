@@ -57,9 +57,12 @@ function selectWarningMessages(
       `The dose has changed. You last logged ${describeDose(doseChange.lastDose, formatter)}.`,
     vial && !draw && 'The draw is unknown. Check this vial’s diluent and unit.',
     drawNotice && describeDrawNotice(drawNotice, syringeCapacityMl, formatter),
-    ...selectDoseWarnings(tables, { dose, vial, occurredAt: now }).map((warning) =>
-      describeDoseWarning(warning, formatter),
-    ),
+    ...selectDoseWarnings(tables, {
+      ...entry.details.sessionDefaults,
+      dose,
+      vial,
+      occurredAt: now,
+    }).map((warning) => describeDoseWarning(warning, formatter)),
   ].filter((message) => typeof message === 'string');
 }
 

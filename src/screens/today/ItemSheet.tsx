@@ -14,6 +14,7 @@ import { joinCaption } from '@/strings/createFormatter';
 import { describeStepProgress, describeTiming } from './agendaText';
 import { ItemDose, ItemDoseWarnings } from './ItemDose';
 import { SnoozeOptions } from './SnoozeOptions';
+import { UnlinkedSessionBanner } from './UnlinkedSessionBanner';
 
 const LOG_LABELS: Partial<Record<AgendaStatus, string>> = {
   missed: 'Log late',
@@ -47,6 +48,7 @@ export function ItemSheet({ entry, onClose }: ItemSheetProps) {
       {isOpen ? (
         <>
           <ItemDose entry={entry} />
+          <UnlinkedSessionBanner item={item} />
           <ItemDoseWarnings entry={entry} />
           <Button
             label={LOG_LABELS[status] ?? 'Log'}

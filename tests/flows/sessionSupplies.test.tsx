@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, typeText } from '@tests/support/interactions';
+import { buildVial } from '@tests/support/records';
+import { renderApp } from '@tests/support/renderApp';
+import { openNewSession } from '@tests/support/sessionForm';
+
+describe('a record that is added from the session form is selected', () => {
+  test('a vial', async () => {
+    await renderApp();
+    await openNewSession('Peptide');
+    await press(/^Vial/);
+    await press('Add a vial');
+    await typeText('Product name', 'BPC-157');
+    await typeText('Amount', '5');
+    await press('Save vial');
+
+    expect(screen.getByRole('button', { name: /^Vial, BPC-157/ })).toBeOnTheScreen();
+  });
+
+  test('a product', async () => {
+    await renderApp();
+    await openNewSession('Topical');
+    await press(/^Product/);
+    await press('Add a product');
+    await typeText('Name', 'Retinol');
+    await typeText('Category', 'Serum');
+    await press('Save product');
+
+    expect(screen.getByRole('button', { name: 'Product, Retinol' })).toBeOnTheScreen();
+  });
+
+  test('a treatment type', async () => {
+    await renderApp();
+    await press('New session');
+    await press('Add a treatment type');
+    await typeText('Name', 'hCG');
+    await press('Save type');
+
+    expect(screen.getByRole('button', { name: 'Treatment, hCG' })).toBeOnTheScreen();
+  });
+});
+
+test('a sealed vial can be mixed without leaving the session', async () => {
+  const vials = [buildVial({ diluentMl: undefined, reconstitutedAt: undefined })];
+  await renderApp({ records: { vials } });
+  await openNewSession('Peptide', /^BPC-157/);
+  await typeText('Dose', '0.25');
+  await press('Add the diluent');
+  await typeText('Diluent', '2');
+  await press('Save vial');
+
+  expect(screen.getByText('10 syringe units')).toBeOnTheScreen();
+});

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { describeSites } from '@/domain/map/sites';
 import type { Session } from '@/domain/records/session';
@@ -16,6 +15,7 @@ import { MiniMap } from './siteMap/MiniMap';
 import { TreatmentIcon } from './TreatmentIcon';
 import { ListRow } from './ui/ListRow';
 import { StatusChip } from './ui/StatusChip';
+import { useScaledWidth } from './ui/useTextSize';
 
 const MINI_MAP_SIZE = 40;
 /** In a narrower window, the map takes the place of the icon so that the title keeps its room. */
@@ -54,7 +54,7 @@ export const SessionRow = memo(function SessionRow({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
   const { occurredAt, utcOffsetMinutes, points } = session;
 
@@ -67,7 +67,7 @@ export const SessionRow = memo(function SessionRow({
   const miniMap = points.length > 0 && <MiniMap points={points} size={MINI_MAP_SIZE} />;
   // A blend's dose names its component, which is too long for the end of the row.
   const isAmountInCaption = showsStatus || session.doseBasis !== undefined;
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON_AND_MAP;
+  const isNarrow = scaledWidth < MIN_WIDTH_FOR_ICON_AND_MAP;
 
   return (
     <ListRow

@@ -6,11 +6,6 @@ import type { SitePoint } from '@/domain/records/sitePoint';
 
 import { joinCaption, type Formatter } from './createFormatter';
 
-/** Keeps a short phrase on one line by using no-break spaces. */
-export function preventWrapping(phrase: string): string {
-  return phrase.replaceAll(' ', '\u00a0');
-}
-
 export function describeAge(ageDays: number): string {
   if (ageDays < 0) return 'tomorrow';
   if (ageDays === 0) return 'today';

@@ -34,3 +34,12 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Text that is already large grows less than body text, as in the phones' own type scales. */
+export const MAX_VARIANT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  screenTitle: 1.4,
+  cardTitle: 1.4,
+  sectionTitle: 1.6,
+  figure: 1.5,
+};

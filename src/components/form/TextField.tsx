@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useMaxFontScale } from '@/components/ui/FixedBar';
 import { useTheme } from '@/theme/ThemeProvider';
-import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { Text } from '../ui/Text';
 import { Field, type FieldProps } from './Field';
@@ -32,6 +32,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useInputStyles();
   const { colors, scheme } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -56,7 +57,7 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint ?? suffix}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={scheme}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}

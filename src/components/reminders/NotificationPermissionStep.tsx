@@ -30,7 +30,7 @@ export function NotificationPermissionStep({ onDone }: { onDone: () => void }) {
 
   return (
     <ScreenBackground>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
           <HighlightCard aria-hidden style={styles.illustration}>
             <SampleNotification />
@@ -38,7 +38,7 @@ export function NotificationPermissionStep({ onDone }: { onDone: () => void }) {
         )}
         <View style={styles.introduction}>
           <Text variant="overline">Reminders</Text>
-          <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="screenTitle">
             Know when it’s due
           </Text>
           <Text color="secondaryText">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
@@ -7,9 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
-
-/** Above this text size, the value moves below the title so that neither breaks mid-word. */
-const MAX_SINGLE_LINE_FONT_SCALE = 1.4;
+import { useIsTextLarge } from './useTextSize';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -50,7 +48,8 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const style = [styles.row, flush && styles.flush, Boolean(action) && styles.beforeAction];
-  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  // Large text takes the icon's room, and the value moves below the title.
+  const isStacked = useIsTextLarge();
   const isCaptionInName = accessibilityProps['aria-label']?.includes(caption ?? '') ?? true;
   const details = (
     <>
@@ -69,7 +68,8 @@ export function ListRow({
   );
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={destructive ? 'error' : 'accent'} />)}
+      {!isStacked &&
+        (leading ?? (icon && <IconTile name={icon} tone={destructive ? 'error' : 'accent'} />))}
       <View style={styles.labels}>
         <Text variant="rowTitle" color={destructive ? 'onErrorContainer' : 'text'}>
           {title}

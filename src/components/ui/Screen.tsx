@@ -11,9 +11,10 @@ import {
 import { useTheme } from '@/theme/ThemeProvider';
 import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 
-import { IconButton } from './IconButton';
+import { EDGE_FADE_HEIGHT, EdgeFade } from './EdgeFade';
+import { FixedBar } from './FixedBar';
 import { ScreenBackground } from './ScreenBackground';
-import { Text } from './Text';
+import { ScreenHeader } from './ScreenHeader';
 import { useAndroidBack } from './useAndroidBack';
 import { useKeyboardHeight } from './useKeyboardHeight';
 import { useBottomInset } from './useTabBarInset';
@@ -96,21 +97,19 @@ export function Screen({
   return (
     <ScreenBackground>
       <View style={styles.header}>
-        {leading !== 'none' && (
-          <IconButton
-            icon={leading === 'close' ? 'close' : 'chevron-back'}
-            label={leading === 'close' ? 'Close' : 'Back'}
-            onPress={onBack ?? (() => navigation?.goBack())}
-          />
-        )}
-        <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.4} style={styles.fill}>
-          {title}
-        </Text>
-        {headerRight}
+        <ScreenHeader
+          title={title}
+          leading={leading}
+          onBack={onBack ?? (() => navigation?.goBack())}
+        >
+          {headerRight}
+        </ScreenHeader>
+        <EdgeFade bar="header" />
       </View>
       {scrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           bottomOffset={(footer ? footerHeight - keyboardOffset : 0) + inputMargin}
@@ -128,7 +127,7 @@ export function Screen({
           </View>
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.body}>{children}</View>
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: keyboardOffset }}>
@@ -139,7 +138,8 @@ export function Screen({
               { paddingBottom: bottomInset, backgroundColor: colors.backgroundGradientEnd },
             ]}
           >
-            {footer}
+            <EdgeFade bar="footer" />
+            <FixedBar>{footer}</FixedBar>
           </View>
         </KeyboardStickyView>
       ) : null}
@@ -149,14 +149,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.lg },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, gap: SPACING.sm },
+  header: { zIndex: 1 },
+  body: { flex: 1, paddingTop: SPACING.xs },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: EDGE_FADE_HEIGHT, gap: SPACING.lg },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.sm },
 });

@@ -196,7 +196,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: SPACING.sm },
   handle: { width: 40, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.border },
-  content: { paddingHorizontal: SPACING.xxl, gap: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  content: { paddingHorizontal: SPACING.xxl, gap: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.xs },
 }));

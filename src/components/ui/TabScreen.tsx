@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 
 import { EDGE_FADE_HEIGHT, EdgeFade } from './EdgeFade';
+import { FixedBar } from './FixedBar';
 import { IconButton } from './IconButton';
 import { ScreenBackground } from './ScreenBackground';
 import { Text } from './Text';
@@ -28,10 +29,12 @@ function TabHeader({ title, overline, addAction }: TabHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="overline">{overline}</Text>
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
+        <FixedBar>
+          <Text variant="overline">{overline}</Text>
+          <Text role="heading" variant="screenTitle">
+            {title}
+          </Text>
+        </FixedBar>
       </View>
       <IconButton
         icon="settings-outline"

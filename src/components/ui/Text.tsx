@@ -3,7 +3,9 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { bindUnitsToNumbers } from '@/strings/bindUnitsToNumbers';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
-import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/theme/typography';
+import { MAX_VARIANT_SCALES, TYPOGRAPHY, type TextVariant } from '@/theme/typography';
+
+import { useMaxFontScale } from './FixedBar';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,10 +26,11 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'secondaryText' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_VARIANT_SCALES[variant] ?? maxFontScale)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color ?? defaultColor], textAlign: align },

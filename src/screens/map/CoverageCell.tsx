@@ -12,7 +12,7 @@ import type { Session } from '@/domain/records/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useRecords';
 import { joinCaption } from '@/strings/createFormatter';
-import { describeAge, preventWrapping } from '@/strings/siteDescriptions';
+import { describeAge } from '@/strings/siteDescriptions';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -54,7 +54,7 @@ export function CoverageCell({ site, coverage }: CoverageCellProps) {
   const age = describeAge(latest.ageDays);
   const counts = joinCaption(
     formatCount(sessionCount, 'session'),
-    pointCount > sessionCount && preventWrapping(formatCount(pointCount, 'point')),
+    pointCount > sessionCount && formatCount(pointCount, 'point'),
   );
   const totals = doseTotals.map(({ session, amount, unit }) => ({
     dose: formatDose(amount, unit),

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/components/ui/useTextSize';
 import { calculateCoverage } from '@/domain/map/coverage';
 import { getSiteKey, getZoneLabel, type Side } from '@/domain/map/sites';
 import { isPairedZone, ZONE_SHAPES, type ZoneId } from '@/domain/map/zones';
@@ -20,6 +21,7 @@ import { ViewControl } from './ViewControl';
 const SIDES: readonly Side[] = ['left', 'centre', 'right'];
 
 export function CoverageScreen({ route }: ScreenProps<'Coverage'>) {
+  const isTextLarge = useIsTextLarge();
   const [view, setView] = useState(route.params.view);
   const [filters, setFilters] = useState(route.params.filters);
   const treatedPoints = useTreatedPoints(filters);
@@ -49,7 +51,7 @@ export function CoverageScreen({ route }: ScreenProps<'Coverage'>) {
             {getZoneLabel(zoneId)}
           </Text>
           {isPairedZone(zoneId) && (
-            <View style={styles.cells}>
+            <View style={isTextLarge ? styles.stackedCells : styles.cells}>
               {renderCell(zoneId, 'left')}
               {renderCell(zoneId, 'right')}
             </View>
@@ -80,4 +82,5 @@ const styles = StyleSheet.create({
   zone: { gap: SPACING.sm, padding: SPACING.md },
   zoneTitle: { paddingHorizontal: SPACING.sm, paddingTop: 2 },
   cells: { flexDirection: 'row', gap: SPACING.sm },
+  stackedCells: { gap: SPACING.sm },
 });

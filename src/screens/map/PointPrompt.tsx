@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   dose: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  column: { flexGrow: 1, flexBasis: 110 },
-  sameDoseButton: { flexBasis: 160, paddingVertical: SPACING.xs },
+  column: { flexGrow: 1, flexBasis: 136 },
+  sameDoseButton: { flexBasis: 136, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
 });

@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinCaption } from '@/strings/createFormatter';
-import { describeAge, preventWrapping } from '@/strings/siteDescriptions';
+import { describeAge } from '@/strings/siteDescriptions';
 
 interface TreatedPointRowProps {
   treatedPoint: TreatedPoint;
@@ -28,7 +28,7 @@ export function TreatedPointRow({ treatedPoint, flush, list }: TreatedPointRowPr
   const today = useToday();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
   const date = formatDate(toLocalDate(session.occurredAt, session.utcOffsetMinutes), today);
-  const dateAndAge = preventWrapping(`${date}, ${describeAge(ageDays)}`);
+  const dateAndAge = `${date}, ${describeAge(ageDays)}`;
   return (
     <ListRow
       flush={flush}

@@ -27,7 +27,7 @@ export function NoticeStep({ onBack }: { onBack: () => void }) {
       footer={<Button label="I understand and accept" onPress={accept.run} />}
     >
       <HighlightCard>
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="screenTitle">
           {title}
         </Text>
         <Text color="secondaryText">{summary}</Text>

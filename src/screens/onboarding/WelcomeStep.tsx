@@ -25,11 +25,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
           <Text variant="overline" style={!isCompact && styles.overline}>
             Meet Stipple
           </Text>
-          <Text
-            role="heading"
-            variant={isCompact ? 'screenTitle' : 'display'}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Text role="heading" variant={isCompact ? 'screenTitle' : 'display'}>
             {'Every dose,\nevery site,\nremembered.'}
           </Text>
           {!isCompact && <View style={styles.rule} />}

@@ -81,7 +81,7 @@ export function Paywall({ onClose }: { onClose: () => void }) {
     >
       <HighlightCard style={styles.card}>
         <View style={styles.row}>
-          <Text variant="cardTitle" maxFontSizeMultiplier={1.4} style={styles.fill}>
+          <Text variant="cardTitle" style={styles.fill}>
             Your whole protocol, in one private log.
           </Text>
           <BrandMark height={64} />

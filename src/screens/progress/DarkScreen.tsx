@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { FixedBar } from '@/components/ui/FixedBar';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useBottomInset } from '@/components/ui/useTabBarInset';
 import { DARK_COLORS } from '@/theme/colors';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -29,15 +29,15 @@ export function DarkScreen({ title, headerRight, footer, children }: DarkScreenP
     <ThemeProvider appearance="dark">
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.screen, { paddingTop, paddingBottom }]}>
-        <View style={styles.header}>
-          <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
-          <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.3} style={styles.fill}>
-            {title}
-          </Text>
+        <ScreenHeader title={title} leading="close" onBack={() => navigation.goBack()}>
           {headerRight}
-        </View>
-        <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </ScreenHeader>
+        <View style={styles.body}>{children}</View>
+        {footer ? (
+          <View style={styles.footer}>
+            <FixedBar>{footer}</FixedBar>
+          </View>
+        ) : null}
       </View>
     </ThemeProvider>
   );
@@ -45,13 +45,6 @@ export function DarkScreen({ title, headerRight, footer, children }: DarkScreenP
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_COLORS.background },
-  fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.md,
-  },
+  body: { flex: 1, marginTop: SPACING.sm },
   footer: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
 });

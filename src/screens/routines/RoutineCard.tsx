@@ -134,7 +134,7 @@ function SyncIcons({ routine: { remindersOn, calendarSyncOn } }: { routine: Rout
 const styles = StyleSheet.create({
   content: { padding: SPACING.xl, paddingBottom: SPACING.lg, gap: SPACING.md },
   heading: { paddingRight: MIN_TOUCH_SIZE - SPACING.sm, gap: 2, marginBottom: SPACING.xs },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
   dose: { maxWidth: '45%' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

@@ -91,7 +91,7 @@ function UpcomingDates({ routine, step }: PreviewedStep) {
             {formatter.formatDateTime(dueAt, toLocalDate(now))}
           </Text>
           {dose && (
-            <Text variant="rowTitle" align="right" tabular style={styles.dose}>
+            <Text variant="rowTitle" tabular style={styles.dose}>
               {describeDose(dose, formatter)}
             </Text>
           )}
@@ -103,8 +103,8 @@ function UpcomingDates({ routine, step }: PreviewedStep) {
 
 const styles = StyleSheet.create({
   dates: { gap: SPACING.md, marginTop: SPACING.xs },
-  date: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  date: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   weekday: { minWidth: 34 },
-  dateTime: { flex: 1 },
-  dose: { maxWidth: '45%' },
+  dateTime: { flexGrow: 1 },
+  dose: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldRow } from '@/components/form/FieldRow';
 import {
   FormDateField,
   FormNumberField,
@@ -102,9 +103,11 @@ function CycleFields({ control }: { control: StepFormControl }) {
         caption="Days on, then a break, repeating"
       />
       {hasCycle && (
-        <View style={[styles.fields, styles.row]}>
-          <DayCountField control={control} name="onDays" label="On for" style={styles.half} />
-          <DayCountField control={control} name="offDays" label="Off for" style={styles.half} />
+        <View style={styles.fields}>
+          <FieldRow>
+            <DayCountField control={control} name="onDays" label="On for" />
+            <DayCountField control={control} name="offDays" label="Off for" />
+          </FieldRow>
         </View>
       )}
     </Card>
@@ -146,6 +149,4 @@ function PauseAfterFields({ control }: { control: StepFormControl }) {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-  row: { flexDirection: 'row' },
-  half: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { useScaledWidth } from '@/components/ui/useTextSize';
 import type { AgendaStatus } from '@/store/agendaSelectors';
 import { joinCaption } from '@/strings/createFormatter';
 
@@ -24,14 +24,14 @@ interface StatusRowProps {
 }
 
 export function StatusRow({ leading, caption, status, ...rowProps }: StatusRowProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   const chip = STATUS_CHIPS[status];
-  const showsChip = width / fontScale >= MIN_WIDTH_FOR_CHIP;
+  const showsChip = scaledWidth >= MIN_WIDTH_FOR_CHIP;
   return (
     <ListRow
       {...rowProps}
       aria-label={`${rowProps.title}, ${caption}, ${chip.label}`}
-      leading={width / fontScale >= MIN_WIDTH_FOR_ICON ? leading : undefined}
+      leading={scaledWidth >= MIN_WIDTH_FOR_ICON ? leading : undefined}
       caption={showsChip ? caption : joinCaption(chip.label, caption)}
       trailing={showsChip && <StatusChip {...chip} />}
     />

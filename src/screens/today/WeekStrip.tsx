@@ -112,9 +112,10 @@ function describeProgress(progress: DayProgress, formatter: Formatter): string {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { gap: SPACING.xs, marginBottom: -SPACING.xs },
-  days: { flexDirection: 'row', marginHorizontal: -BAR_INSET },
+  days: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -BAR_INSET },
   day: {
     flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: 5,

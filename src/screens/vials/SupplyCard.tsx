@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Figure, FigureRow } from '@/components/dose/Figure';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { calculateDraw } from '@/domain/dose';
 import type { LocalDate } from '@/domain/records/fields';
@@ -18,7 +17,7 @@ import { SPACING } from '@/theme/tokens';
 
 import type { InventoryEntry } from './inventory';
 import { SupplyBar } from './SupplyBar';
-import { VialStatusChips } from './VialStatusChips';
+import { VialHeading } from './VialHeading';
 
 function describeCoverage(runway: Runway | undefined, formatter: Formatter, today: LocalDate) {
   if (!runway) return 'Use it in a routine to see how long it lasts.';
@@ -40,21 +39,14 @@ export function SupplyCard(entry: InventoryEntry) {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <IconTile name="vial" />
-        <View style={styles.titles}>
-          <Text variant="button" tabular>
-            {describeVialStrength(vial, formatter)}
-          </Text>
-          <Text variant="caption">
-            {joinCaption(
-              VIAL_KIND_LABELS[vial.kind],
-              isAvailable && VIAL_STATUS_LABELS[state.status],
-            )}
-          </Text>
-        </View>
-        <VialStatusChips {...entry} />
-      </View>
+      <VialHeading
+        entry={entry}
+        title={describeVialStrength(vial, formatter)}
+        caption={joinCaption(
+          VIAL_KIND_LABELS[vial.kind],
+          isAvailable && VIAL_STATUS_LABELS[state.status],
+        )}
+      />
       <FigureRow>
         <Figure
           label="Left"
@@ -93,7 +85,5 @@ export function SupplyCard(entry: InventoryEntry) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
-  titles: { flex: 1 },
   notes: { gap: SPACING.xs },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/records/fields';
@@ -14,6 +13,7 @@ import { SPACING } from '@/theme/tokens';
 
 import type { InventoryEntry } from './inventory';
 import { SupplyBar } from './SupplyBar';
+import { VialHeading } from './VialHeading';
 import { listVialStatuses, VialStatusChips } from './VialStatusChips';
 
 /** The one fact that best tells this vial from others of the same product. */
@@ -58,14 +58,7 @@ export function VialCard({ spareCount, ...entry }: InventoryEntry & { spareCount
       onPress={() => navigation.navigate('VialDetail', { vialId: vial.id })}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <IconTile name="vial" />
-        <View style={styles.fill}>
-          <Text variant="button">{vial.productName}</Text>
-          <Text variant="caption">{caption}</Text>
-        </View>
-        <VialStatusChips {...entry} />
-      </View>
+      <VialHeading entry={entry} title={vial.productName} caption={caption} />
       <SupplyBar {...entry} />
       <View style={styles.footer}>
         <View style={styles.row}>

@@ -25,7 +25,7 @@ export function CameraPermissionStep({ title, isDenied, onRequest }: CameraPermi
 
   return (
     <DarkScreen title={title} footer={<Button {...action} />}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <HighlightCard style={styles.card}>
           <IconTile name="camera-outline" />
           <Text role="heading" variant="screenTitle">

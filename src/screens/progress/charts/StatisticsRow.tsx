@@ -14,7 +14,7 @@ export function StatisticsRow({ statistics }: StatisticsRowProps) {
     <View style={styles.row}>
       {statistics.map(({ label, value }, index) => (
         <View key={label} accessible style={[styles.cell, index > 0 && styles.dividedCell]}>
-          <Text variant="cardTitle" align="center" maxFontSizeMultiplier={1.4}>
+          <Text variant="cardTitle" align="center">
             {value}
           </Text>
           <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>

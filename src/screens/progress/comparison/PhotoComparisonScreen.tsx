@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/components/ui/useTextSize';
 import { countDaysApart, type PhotoPair } from '@/domain/progress/photoComparison';
 import { toPhotoArea } from '@/domain/progress/photoTimeline';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -66,6 +67,8 @@ interface InlineComparisonProps {
 function InlineComparison({ pair, mode, onChooseOthers }: InlineComparisonProps) {
   const formatter = useFormatter();
   const photoZoom = usePhotoZoom();
+  const isTextLarge = useIsTextLarge();
+  const interval = <StatusChip label={describeDaysApart(countDaysApart(pair), formatter)} />;
   return (
     <View style={styles.comparison}>
       <ComparisonView pair={pair} mode={mode} photoZoom={photoZoom} />
@@ -73,11 +76,12 @@ function InlineComparison({ pair, mode, onChooseOthers }: InlineComparisonProps)
         <Text variant="label" style={styles.fill}>
           {formatPhotoDate(pair.earlier, formatter)}
         </Text>
-        <StatusChip label={describeDaysApart(countDaysApart(pair), formatter)} />
+        {!isTextLarge && interval}
         <Text variant="label" align="right" style={styles.fill}>
           {formatPhotoDate(pair.later, formatter)}
         </Text>
       </View>
+      {isTextLarge && <View style={styles.interval}>{interval}</View>}
       <View style={styles.row}>
         <Button
           label="Choose other photos"
@@ -96,5 +100,6 @@ const styles = StyleSheet.create({
   comparison: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   dates: { flexDirection: 'row', alignItems: 'center' },
+  interval: { alignItems: 'center' },
   fill: { flex: 1 },
 });

@@ -56,6 +56,6 @@ test('three decimals are ambiguous after the other separator', () => {
   expect(parseDecimalInput('1,125', '.')).toEqual({ error: 'ambiguous' });
 });
 
-test('ambiguous text has a decimal and a grouped value', () => {
-  expect(getAmbiguousValues('5,000')).toEqual({ decimalValue: 5, groupedValue: 5000 });
+test.each(['5,000', '5.000'])('"%s" has a decimal and a grouped value', (text) => {
+  expect(getAmbiguousValues(text)).toEqual({ decimalValue: 5, groupedValue: 5000 });
 });

@@ -95,6 +95,10 @@ describe('calculateDeduction', () => {
     expect(calculateDeduction(BLEND_CONTENTS, COMPONENT_DOSE)).toBe(0.5);
   });
 
+  test('deducts every component of the waste of a blend', () => {
+    expect(calculateDeduction(BLEND_CONTENTS, COMPONENT_DOSE, 0.02)).toBe(0.6);
+  });
+
   test('deducts from a powder that has no diluent', () => {
     expect(calculateDeduction({ amount: 5, amountUnit: 'mg' }, { amount: 1, unit: 'mg' })).toBe(1);
   });
@@ -103,6 +107,10 @@ describe('calculateDeduction', () => {
 describe('calculateConcentration', () => {
   test('divides the amount by the volume', () => {
     expect(calculateConcentration(POWDER)).toEqual({ amount: 2.5, unit: 'mg' });
+  });
+
+  test('of a blend follows the basis', () => {
+    expect(calculateConcentration(BLEND_CONTENTS, COMPONENT_DOSE.basis)?.amount).toBe(2.5);
   });
 
   test('is undefined for a product that is measured by volume', () => {
@@ -117,9 +125,21 @@ test("a dose of a blend lists each component's share", () => {
   ]);
 });
 
+test('the shares of an unequal blend follow its proportions', () => {
+  const components = [
+    { substance: 'BPC-157', amount: 2 },
+    { substance: 'GHK-Cu', amount: 8 },
+  ];
+  const shares = calculateComponentShares({ ...BLEND_CONTENTS, components }, COMPONENT_DOSE);
+  expect(shares.map(({ amount }) => amount)).toEqual([250, 1000]);
+});
+
 test.each([
   [0.175, 0.18, true],
   [0.025, 0.03, true],
+  [0.245, 0.25, true],
+  [0.104, 0.1, true],
+  [0.25, 0.255, false],
   [0.255, 0.26, false],
   [0.1, 0.1, false],
 ])('rounding %d mL to %d mL is significant: %s', (exactVolumeMl, volumeMl, expected) => {

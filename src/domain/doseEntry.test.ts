@@ -48,6 +48,19 @@ describe('resolveDose', () => {
     });
   });
 
+  test('asks for the basis again when the blend lacks the chosen component', () => {
+    const basis = { kind: 'component', substance: 'GHK-Cu' } as const;
+    expect(resolveDose({ text: '1', unit: 'mg', basis }, BLEND_CONTENTS, '.')).toEqual({
+      error: 'basis_required',
+    });
+  });
+
+  test('drops the basis for a vial that is not a blend', () => {
+    expect(resolveDose({ text: '1', unit: 'mg', basis: { kind: 'total' } }, POWDER, '.')).toEqual({
+      dose: { amount: 1, unit: 'mg' },
+    });
+  });
+
   test('a typed volume is drawn as that volume, for any concentration', () => {
     const count = (max: number) => fc.integer({ min: 1, max });
     fc.assert(
@@ -75,6 +88,12 @@ describe('a prefilled dose', () => {
   ] as const)('is displayed in %s as %s', (unit, text) => {
     const changedEntry = changeDoseEntryUnit(entry, unit, POWDER);
     expect(getDisplayedEntry(changedEntry, POWDER, '.')).toEqual({ text, unit });
+  });
+
+  test('is displayed as its exact volume, not the rounded one', () => {
+    const toxinEntry = createDoseEntry({ amount: 1, unit: 'units' }, 'mg');
+    const changedEntry = changeDoseEntryUnit(toxinEntry, 'mL', TOXIN);
+    expect(getDisplayedEntry(changedEntry, TOXIN, '.').text).toBe('0.025');
   });
 
   test('keeps its amount when the unit and then the vial change', () => {

@@ -1,7 +1,8 @@
 import { buildSession, buildVial, NOW } from '@tests/support/records';
+import { BLEND_CONTENTS } from '@tests/support/vialFixtures';
 
 import { DAY_MS } from './localDate';
-import { createSession, isTooFarInFuture } from './session';
+import { createSession, isTooFarInFuture, type SessionInput } from './session';
 
 const vial = buildVial({ batch: 'A1' });
 const previous = buildSession({ dose: 250, doseUnit: 'mcg' }, vial);
@@ -38,6 +39,34 @@ test('editing the dose recomputes the draw from the current vial', () => {
   const session = createSession({ ...previous, dose: 500 }, { ...sources, vial: editedVial });
 
   expect(session).toMatchObject({ batch: 'B2', drawVolumeMl: 0.1, deductedAmount: 0.5 });
+});
+
+test.each<[string, Partial<SessionInput>, number]>([
+  ['unit', { doseUnit: 'mg' }, 250],
+  ['waste', { wasteMl: 0.1 }, 0.5],
+])('editing only the %s recomputes the deduction', (_name, update, expectedAmount) => {
+  const session = createSession({ ...previous, ...update }, { ...sources, vial });
+
+  expect(session.deductedAmount).toBe(expectedAmount);
+});
+
+test('editing only the basis recomputes the deduction', () => {
+  const blend = buildVial({ amount: 10, components: BLEND_CONTENTS.components });
+  const logged = buildSession({ dose: 1, doseBasis: { kind: 'total' } }, blend);
+  const session = createSession(
+    { ...logged, doseBasis: { kind: 'component', substance: 'TB-500' } },
+    { ...sources, vial: blend, previous: logged },
+  );
+
+  expect(session.deductedAmount).toBe(2);
+});
+
+test('the stored draw is the rounded volume', () => {
+  expect(buildSession({ dose: 0.26 }, vial).drawVolumeMl).toBe(0.1);
+});
+
+test('an edit keeps createdAt', () => {
+  expect(createSession(previous, { ...sources, vial }).createdAt).toBe(NOW);
 });
 
 test('removing the vial removes the draw and the deduction', () => {

@@ -1,9 +1,16 @@
 import { buildSession, buildVial } from '@tests/support/records';
 
-import type { Vial } from './records/vial';
+import type { Vial, VialAdjustment } from './records/vial';
 import { createSealedCopy, getVialContents, getVialState } from './vial';
 
 const TODAY = '2027-01-11';
+const OPENING_BALANCE: VialAdjustment = {
+  id: 'a',
+  kind: 'opening_balance',
+  amount: -1,
+  amountUnit: 'mg',
+  createdAt: 0,
+};
 
 function createSessions(vial: Vial, count: number, amountMg: number) {
   return Array.from({ length: count }, () => buildSession({ dose: amountMg }, vial));
@@ -75,6 +82,16 @@ describe('the status', () => {
     expect(getVialState(premixedVial, sessions, TODAY).status).toBe(expectedStatus);
   });
 
+  test('of a premixed vial with an opening balance is active', () => {
+    const vial = { ...premixedVial, adjustments: [OPENING_BALANCE] };
+    expect(getVialState(vial, [], TODAY).status).toBe('active');
+  });
+
+  test('of an overdrawn vial is empty', () => {
+    const vial = buildVial({ amount: 0.2 });
+    expect(getVialState(vial, createSessions(vial, 1, 0.5), TODAY).status).toBe('empty');
+  });
+
   test('of a discarded vial is discarded', () => {
     expect(getVialState(buildVial({ discardedAt: 0 }), [], TODAY).status).toBe('discarded');
   });
@@ -98,7 +115,9 @@ describe('expiry', () => {
 
   test('"discard after" counts from first use without a reconstitution date', () => {
     const vial = buildVial({ reconstitutedAt: undefined, discardAfterDays: 28 });
-    expect(getVialState(vial, createSessions(vial, 1, 1), TODAY).useByDate).toBe('2027-02-08');
+    const inTokyo = { occurredAt: Date.parse('2027-01-05T07:00+09:00'), utcOffsetMinutes: 540 };
+    const sessions = [buildSession({ dose: 1, ...inTokyo }, vial), ...createSessions(vial, 1, 1)];
+    expect(getVialState(vial, sessions, TODAY).useByDate).toBe('2027-02-02');
   });
 
   test('"discard after" does not count before the vial is opened', () => {
@@ -122,8 +141,8 @@ test('the volume of a vial that is measured by volume is its amount', () => {
   expect(getVialContents({ kind: 'volume', amount: 2.5, amountUnit: 'mL' }).volumeMl).toBe(2.5);
 });
 
-test('a sealed copy has no batch, expiry or diluent', () => {
-  const vial = buildVial({ batch: 'B1', expiry: TODAY, reconstitutedAt: TODAY });
+test('a sealed copy has no batch, expiry, diluent or adjustments', () => {
+  const vial = buildVial({ batch: 'B1', expiry: TODAY, adjustments: [OPENING_BALANCE] });
   expect(createSealedCopy(vial, { id: 'copy', createdAt: 1 })).toEqual(
     buildVial({ id: 'copy', createdAt: 1, diluentMl: undefined, reconstitutedAt: undefined }),
   );

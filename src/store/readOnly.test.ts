@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/localDate';
 import type { Changes } from '@/domain/records/collections';
 import { createTestContext } from '@tests/support/createTestContext';
 import { buildSession, buildVial } from '@tests/support/records';
@@ -33,4 +34,11 @@ test.each<[string, Changes]>([
   ['creating a product', { products: { put: [{ id: 'new', name: 'Zinc', category: 'Other' }] } }],
 ])('read-only mode allows %s', async (_name, changes) => {
   await expect(commitInReadOnlyMode(changes)).resolves.toBeUndefined();
+});
+
+test('a cache that is older than 7 days rejects creating a session', async () => {
+  const { services, store } = await createTestContext();
+  services.clock.advance(8 * DAY_MS);
+  const commit = store.commit(() => ({ sessions: { put: [buildSession()] } }));
+  await expect(commit).rejects.toThrow(ReadOnlyError);
 });

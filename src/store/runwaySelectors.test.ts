@@ -48,6 +48,7 @@ describe('runway days', () => {
     ],
     ['1 mg, 5 days on and 2 off', 7, { defaultDose: 1, cycle: { onDays: 5, offDays: 2 } }, 9],
     ['1 mg for 2 days, then 2 mg', 10, { titration: [{ dose: 1, lengthDays: 2 }, { dose: 2 }] }, 6],
+    ['1 mg daily from next week', 5, { defaultDose: 1, startOffsetDays: 7 }, 5],
     ['1 mg daily, beyond the forecast', 1000, { defaultDose: 1 }, 1000],
   ])('%s from %d mg', async (_name, amount, step, expectedDays) => {
     expect((await getRunway({ amount }, step))?.days).toBe(expectedDays);
@@ -67,6 +68,25 @@ describe('runway days', () => {
 
   it('is undefined without a step', async () => {
     expect(await getRunway({})).toBeUndefined();
+  });
+
+  it('is undefined for a discarded vial', async () => {
+    expect(await getRunway({ discardedAt: 0 }, { defaultDose: 1 })).toBeUndefined();
+  });
+
+  it('is undefined after the last day of the step', async () => {
+    const driver = await createDriver({}, [{ defaultDose: 1, endDate: '2027-01-11' }]);
+    await driver.openAt('2027-01-12', '09:00');
+    expect(driver.getRunway()).toBeUndefined();
+  });
+
+  it('is 0 for an empty vial on the off days of a cycle', async () => {
+    const driver = await createDriver({ amount: 1 }, [
+      { defaultDose: 1, cycle: { onDays: 1, offDays: 6 } },
+    ]);
+    await driver.logItem('2027-01-11');
+    await driver.openAt('2027-01-12', '09:00');
+    expect(driver.getRunway()?.days).toBe(0);
   });
 
   it('is undefined while the routine is paused', async () => {
@@ -104,6 +124,12 @@ describe('first uncovered dose', () => {
     expect(driver.getRunway()?.firstUncoveredDose?.date).toBe('2027-01-16');
   });
 
+  it('is in 0 days when it is overdue', async () => {
+    const driver = await createDriver({ amount: 1 }, [{ defaultDose: 2 }]);
+    await driver.openAt('2027-01-12', '07:00');
+    expect(driver.getRunway()?.firstUncoveredDose).toMatchObject({ date: '2027-01-11', inDays: 0 });
+  });
+
   it('counts the dose of yesterday while it is still due', async () => {
     const driver = await createDriver({ amount: 1 }, [{ defaultDose: 0.25 }]);
     await driver.openAt('2027-01-12', '07:00');
@@ -117,6 +143,20 @@ describe('reorder', () => {
     [8, false],
   ])('with %d days of supply and reorderDays 7 is %s', async (amount, expected) => {
     expect((await getRunway({ amount }, { defaultDose: 1 }))?.needsReorder).toBe(expected);
+  });
+
+  it('follows the reorderDays of the vial', async () => {
+    const runway = await getRunway({ amount: 14, reorderDays: 14 }, { defaultDose: 1 });
+    expect(runway?.needsReorder).toBe(true);
+  });
+
+  it('is needed when only the runway is within reorderDays', async () => {
+    const step = { defaultDose: 5, startOffsetDays: 3, ...WEEKLY };
+    expect(await getRunway({ amount: 5 }, step)).toMatchObject({
+      days: 7,
+      firstUncoveredDose: { inDays: 10 },
+      needsReorder: true,
+    });
   });
 
   it('is needed when only the first uncovered dose is within reorderDays', async () => {

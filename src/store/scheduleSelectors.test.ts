@@ -56,6 +56,13 @@ describe('selectItemDetails', () => {
     });
   });
 
+  it('logs the basis of a blend dose', async () => {
+    const doseBasis = { kind: 'component', substance: 'TB-500' } as const;
+    const { getTables, getItem } = await createDriver({ defaultDose: 0.25, doseBasis });
+    const { sessionDefaults } = selectItemDetails(getTables(), getItem('2027-01-11'));
+    expect(sessionDefaults.doseBasis).toEqual(doseBasis);
+  });
+
   it('describes a missed item after its routine is deleted', async () => {
     const { context, getTables, getItem, openAt } = await createDriver({
       vialId: 'vial-1',
@@ -80,6 +87,20 @@ describe('selectDoseChange', () => {
       lastDose: { amount: 2.5, unit: 'mg' },
       scheduledDose: { amount: 5, unit: 'mg' },
     });
+  });
+
+  it('reports a dose that is lower than the latest logged one', async () => {
+    const { getTables, getItem, logItem } = await createDriver({ defaultDose: 2.5 });
+    await logItem('2027-01-11');
+    await logItem('2027-01-12', { dose: 5 });
+    expect(selectDoseChange(getTables(), getItem('2027-01-13'))?.lastDose.amount).toBe(5);
+  });
+
+  it('reports the same amount with another basis', async () => {
+    const doseBasis = { kind: 'component', substance: 'TB-500' } as const;
+    const { getTables, getItem, logItem } = await createDriver({ defaultDose: 0.25, doseBasis });
+    await logItem('2027-01-11', { doseBasis: { kind: 'total' } });
+    expect(selectDoseChange(getTables(), getItem('2027-01-12'))).toBeDefined();
   });
 
   it('treats the same amount in another unit as unchanged', async () => {
@@ -109,6 +130,26 @@ describe('selectMatchingOpenItem', () => {
     await logItem('2027-01-11');
     const item = selectMatchingOpenItem(getTables(), { treatmentTypeId: topical.id, occurredAt });
     expect(item).toBeUndefined();
+  });
+
+  it('offers no skipped item', async () => {
+    const { getTables, skipItem } = await createDriver();
+    await skipItem('2027-01-11');
+    const item = selectMatchingOpenItem(getTables(), { treatmentTypeId: topical.id, occurredAt });
+    expect(item).toBeUndefined();
+  });
+
+  it.each([
+    ['treatment type', { treatmentTypeId: peptide.id, productId: 'serum' }],
+    ['product', { treatmentTypeId: topical.id, productId: 'cream' }],
+  ])('offers no item of another %s', async (_name, session) => {
+    const { context } = await createScheduleDriver({
+      products: [{ id: 'serum', name: 'Serum', category: 'Serum' }],
+      routines: [buildRoutine({ steps: [buildStep({ productId: 'serum' })] })],
+    });
+    expect(
+      selectMatchingOpenItem(context.store.getState(), { ...session, occurredAt }),
+    ).toBeUndefined();
   });
 
   it('prefers the step that has the name of the session', async () => {

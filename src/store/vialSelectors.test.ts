@@ -1,6 +1,7 @@
 import { buildSession, buildVial, NOW } from '@tests/support/records';
 import { BLEND_CONTENTS } from '@tests/support/vialFixtures';
 
+import { toTimestamp } from '@/domain/localDate';
 import { EMPTY_DATASET } from '@/domain/records/collections';
 import type { Session } from '@/domain/records/session';
 
@@ -44,6 +45,35 @@ describe('selectDoseWarnings', () => {
 
   test('ignores doses of another substance', () => {
     expect(selectWarnings([{ ...previousSession, substance: 'TB-500' }], 1)).toEqual([]);
+  });
+
+  test('compares with the latest session that has a dose', () => {
+    const sessions = [
+      buildSession({ id: 'oldest', dose: 1, occurredAt: NOW - 2 }, vial),
+      { ...previousSession, occurredAt: NOW - 1 },
+      buildSession({ id: 'no-dose', substance: 'BPC-157' }),
+    ];
+    expect(selectWarnings(sessions, 1)).toMatchObject([{ previousDose: { amount: 250 } }]);
+  });
+
+  test('compares with the concentration of the latest session that had one', () => {
+    const sessions = [
+      { ...previousSession, occurredAt: NOW - 2 },
+      buildSession(
+        { id: 'stronger', dose: 0.25, occurredAt: NOW - 1 },
+        buildVial({ diluentMl: 1 }),
+      ),
+      buildSession({ id: 'clinic', dose: 0.25, substance: 'BPC-157' }),
+    ];
+    expect(selectWarnings(sessions, 0.25)).toMatchObject([
+      { previousConcentration: { amount: 5 } },
+    ]);
+  });
+
+  test('accepts a backdated dose from before the vial expired', () => {
+    const occurredAt = toTimestamp('2027-01-05', '08:00');
+    const expiredVial = buildVial({ expiry: '2027-01-05' });
+    expect(selectWarnings([], 1, { vial: expiredVial, occurredAt })).toEqual([]);
   });
 
   test('ignores later sessions', () => {
@@ -156,4 +186,11 @@ test('selectVialState reflects a session that is added after the first call', ()
   selectVialState(tables, vial, '2027-01-11');
   const nextTables = applyChanges(tables, { sessions: { put: [previousSession] } });
   expect(selectVialState(nextTables, vial, '2027-01-11').remainingAmount).toBe(4.75);
+});
+
+test('selectVialState reflects an expiry that passes after the first call', () => {
+  const expiringVial = buildVial({ expiry: '2027-01-11' });
+  const tables = createTables({ ...EMPTY_DATASET, vials: [expiringVial] });
+  selectVialState(tables, expiringVial, '2027-01-11');
+  expect(selectVialState(tables, expiringVial, '2027-01-12').isExpired).toBe(true);
 });

@@ -46,6 +46,15 @@ it('names the routine and its steps when the user allows details', async () => {
   expect(getEvents(context)[0]?.notes).toMatch(/^Retinol\n/);
 });
 
+it('follows the name of the routine when the user allows details', async () => {
+  const context = await createSyncedContext();
+  await updateSettings(context, { showsReminderDetails: true });
+  await context.reconcile();
+  await saveRoutine(context, { ...ROUTINE, name: 'Night' });
+  await context.reconcile();
+  expect(getEvents(context)[0]?.title).toBe('Night');
+});
+
 it('gives the steps of one routine at one time a single event', async () => {
   const context = await createSyncedContext({ ...ROUTINE, steps: [STEP, { ...STEP, id: 'b' }] });
   expect(getEventTimes(context)).toEqual(['2027-01-11 21:00', '2027-01-12 21:00']);

@@ -49,6 +49,23 @@ it('schedules every reminder again when the queue is empty at launch', async () 
   expect(await getPending(context)).toHaveLength(32);
 });
 
+it('renews pending reminders on foreground, because Android lists erased alarms', async () => {
+  const context = await createContext();
+  context.services.notifier.calls.length = 0;
+  await context.reconcile('foreground');
+  expect(context.services.notifier.calls).toHaveLength(32);
+});
+
+it('counts a reminder that the system is delivering late among the 64', async () => {
+  const steps = ['10:00', '14:00', '18:00'].map((timeOfDay, index) =>
+    buildStep({ id: `step-${index}`, timeOfDay }),
+  );
+  const context = await createReminderContext({ routines: [buildRoutine({ steps })] });
+  context.services.clock.setNow(toTimestamp('2027-01-11', '10:10'));
+  await context.reconcile('foreground');
+  expect(await getPending(context)).toHaveLength(64);
+});
+
 it('keeps 64 pending for 12 daily steps and a 90-day step, the 90-day one among them', async () => {
   const dailySteps = Array.from({ length: 12 }, (_, index) =>
     buildStep({ id: `daily-${index}`, timeOfDay: `${10 + index}:00` }),
@@ -183,6 +200,13 @@ describe('the reorder notification', () => {
         target: { kind: 'vial', vialId: 'vial-1' },
       },
     ]);
+  });
+
+  it('names the product when the user allows details', async () => {
+    const context = await createLowSupplyContext();
+    await updateSettings(context, { showsReminderDetails: true });
+    await context.reconcile();
+    expect((await getPending(context))[0]?.body).toBe('BPC-157 is running low.');
   });
 
   it('is not sent again while the vial stays low', async () => {

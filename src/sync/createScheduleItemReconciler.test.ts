@@ -4,6 +4,7 @@ import type { Routine, RoutineStep } from '@/domain/records/routine';
 import * as stepPlanning from '@/domain/schedule/planStepItems';
 import { refreshEntitlement } from '@/store/entitlementActions';
 import { deleteRoutine, saveRoutine, setRoutineActive } from '@/store/routineActions';
+import { snoozeItems } from '@/store/scheduleItemActions';
 import { deleteSessions } from '@/store/sessionActions';
 import { createScheduleDriver } from '@tests/support/createScheduleDriver';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
@@ -31,6 +32,12 @@ describe('generation', () => {
     await saveRoutine(driver.context, buildRoutine({ startDate: '2027-01-01' }));
     await driver.reconcile();
     expect(driver.describeItems('2027-01-01', '2027-01-12')).toEqual(['2027-01-12 08:00 due']);
+  });
+
+  it('creates no item before createdAt after a flight east moves effectiveFrom back', async () => {
+    const createdAt = toTimestamp('2027-01-11', '08:02');
+    const driver = await createDriver({ effectiveFrom: '2027-01-11T02:02' }, { createdAt });
+    expect(driver.getItems('2027-01-11')).toEqual([]);
   });
 
   it('backfills missed items after a long absence', async () => {
@@ -126,6 +133,19 @@ describe('changing a step', () => {
     await driver.changeSteps({ defaultDose: 2.5 });
     const doses = driver.getItems('2027-01-11', '2027-01-13').map((item) => item.dose);
     expect(doses).toEqual([5, 2.5, 2.5]);
+  });
+
+  it('changes the unit of due items when the number stays the same', async () => {
+    const driver = await createDriver({ defaultDose: 5 });
+    await driver.changeSteps({ doseUnit: 'mcg' });
+    expect(driver.getItem('2027-01-11').doseUnit).toBe('mcg');
+  });
+
+  it('drops a snooze when the time changes', async () => {
+    const driver = await createDriver();
+    await snoozeItems(driver.context, ['step-1:2027-01-11'], toTimestamp('2027-01-11', '09:00'));
+    await driver.changeSteps({ timeOfDay: '08:30' });
+    expect(driver.getItem('2027-01-11').snoozedUntil).toBeUndefined();
   });
 
   it('keeps a snooze when the time stays the same', async () => {

@@ -92,6 +92,18 @@ describe('pauses', () => {
     expect(listDates(3, {}, { routine: { pauses } })).toEqual(['01-11', '01-14', '01-15']);
   });
 
+  it('has an occurrence at the minute of resuming', () => {
+    const pauses = [{ start: '2027-01-11T09:00', end: '2027-01-14T08:00' }];
+    expect(listDates(2, {}, { routine: { pauses } })).toEqual(['01-11', '01-14']);
+  });
+
+  it('keeps the end of a routine pause that contains a pause after a treatment', () => {
+    const pauseAfter = { treatmentTypeId: 'microneedling', dayCount: 2 };
+    const routine = { pauses: [{ start: '2027-01-11T07:00', end: '2027-01-20T07:00' }] };
+    const pauseTriggerDates = ['2027-01-12'];
+    expect(listDates(1, { pauseAfter }, { routine, pauseTriggerDates })).toEqual(['01-20']);
+  });
+
   it('has no occurrence after the start of an open pause', () => {
     const pauses = [{ start: '2027-01-12T07:00' }];
     expect(listDates(9, {}, { routine: { pauses } })).toEqual(['01-11']);
@@ -119,6 +131,11 @@ describe('after the last session', () => {
 
   it('is due N days after a session that precedes the routine', () => {
     expect(listDates(1, step, { lastSessionDate: '2026-12-01' })).toEqual(['03-01']);
+  });
+
+  it('is not due before the first day of the step', () => {
+    const delayedStep = { ...step, startOffsetDays: 10 };
+    expect(listDates(1, delayedStep, { lastSessionDate: '2026-01-01' })).toEqual(['01-21']);
   });
 
   it('is due at the next possible time when it is already overdue', () => {

@@ -1,7 +1,12 @@
 import { NOW } from '@tests/support/records';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 
-import { applyRoutineInput, clearVialFromSteps, copyRoutineInput } from './routineEdits';
+import {
+  applyRoutineActive,
+  applyRoutineInput,
+  clearVialFromSteps,
+  copyRoutineInput,
+} from './routineEdits';
 
 describe('applyRoutineInput', () => {
   const step = buildStep({ effectiveFrom: '2027-01-01T07:00' });
@@ -24,6 +29,18 @@ describe('applyRoutineInput', () => {
       pauses: [{ start: '2027-01-05T10:00' }],
     });
   });
+});
+
+it('resuming ends only the open pause', () => {
+  const earlierPause = { start: '2027-01-02T10:00', end: '2027-01-03T10:00' };
+  const paused = buildRoutine({
+    active: false,
+    pauses: [earlierPause, { start: '2027-01-05T10:00' }],
+  });
+  expect(applyRoutineActive(paused, true, NOW).pauses).toEqual([
+    earlierPause,
+    { start: '2027-01-05T10:00', end: '2027-01-11T08:04' },
+  ]);
 });
 
 describe('copyRoutineInput', () => {

@@ -30,7 +30,18 @@ describe('getScheduledDose', () => {
   });
 
   it('ignores a pause that ended before the start date', () => {
-    expect(getDose('2027-02-08', [{ start: '2027-01-01T10:00', end: '2027-01-08T10:00' }])).toBe(5);
+    const pauses = [{ start: '2027-01-01T10:00', end: '2027-01-08T10:00' }];
+    expect([getDose('2027-02-07', pauses), getDose('2027-02-08', pauses)]).toEqual([2.5, 5]);
+  });
+
+  it('ignores a later pause', () => {
+    expect(getDose('2027-02-08', [{ start: '2027-03-01T10:00', end: '2027-03-20T10:00' }])).toBe(5);
+  });
+
+  it('continues the last phase beyond its length', () => {
+    const step = buildStep({ titration: [{ dose: 2.5, lengthDays: 28 }] });
+    const schedule = createStepSchedule(buildRoutine(), step);
+    expect(getScheduledDose(schedule, dateToEpochDay('2030-01-01'))).toBe(2.5);
   });
 
   it('does not count the days of a pause after another treatment', () => {

@@ -17,6 +17,10 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 export function LoadedApp({ context }: { context: AppContext }) {
   const appearance = useStore(context.store, (tables) => selectSettings(tables).appearance);
 
+  useEffect(
+    () => context.services.nativeAppearance.setAppearance(appearance),
+    [context, appearance],
+  );
   useEffect(() => startReconcilers(context, createReconcilers()).stop, [context]);
   useEffect(() => startStorageMaintenance(context), [context]);
 

@@ -12,6 +12,7 @@ import { createFakeFileExchange } from './createFakeFileExchange';
 import { createFakeHealth } from './createFakeHealth';
 import { createFakeIdGenerator } from './createFakeIdGenerator';
 import { createFakeLocale } from './createFakeLocale';
+import { createFakeNativeAppearance } from './createFakeNativeAppearance';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifier } from './createFakeNotifier';
 import { createFakePdfPrinter } from './createFakePdfPrinter';
@@ -32,6 +33,7 @@ export function createHeadlessFakes(clock = createFakeClock()) {
     idGenerator: createFakeIdGenerator(),
     locale: createFakeLocale(),
     appLifecycle: createFakeAppLifecycle(),
+    nativeAppearance: createFakeNativeAppearance(),
     systemLinks: createFakeSystemLinks(),
     notifier: createFakeNotifier(),
     calendar: createFakeCalendar(),

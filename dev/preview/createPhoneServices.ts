@@ -9,6 +9,7 @@ import { createDeviceIdGenerator } from '@/services/idGenerator/createDeviceIdGe
 import { createDeviceSnapshotStorage } from '@/services/keyValueStorage/createDeviceSnapshotStorage';
 import { createDeviceStorage } from '@/services/keyValueStorage/createDeviceStorage';
 import { createDeviceLocale } from '@/services/locale/createDeviceLocale';
+import { createDeviceNativeAppearance } from '@/services/nativeAppearance/createDeviceNativeAppearance';
 import { createDevicePdfPrinter } from '@/services/pdfPrinter/createDevicePdfPrinter';
 import { createDevicePhotoFiles } from '@/services/photoFiles/createDevicePhotoFiles';
 import { createDevicePhotoLibrary } from '@/services/photoLibrary/createDevicePhotoLibrary';
@@ -31,6 +32,7 @@ export function createPhoneServices(): { fakes: FakeServices; services: Services
     idGenerator: createDeviceIdGenerator(),
     locale: createDeviceLocale(),
     appLifecycle: createDeviceAppLifecycle(),
+    nativeAppearance: createDeviceNativeAppearance(),
     systemLinks: createDeviceSystemLinks(),
     datePicker: createDeviceDatePicker(),
     photoFiles: createDevicePhotoFiles(),

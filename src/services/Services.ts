@@ -13,6 +13,7 @@ import type { Health } from './health/Health';
 import type { IdGenerator } from './idGenerator/IdGenerator';
 import type { KeyValueStorage } from './keyValueStorage/KeyValueStorage';
 import type { Locale } from './locale/Locale';
+import type { NativeAppearance } from './nativeAppearance/NativeAppearance';
 import type { Network } from './network/Network';
 import type { Notifier } from './notifier/Notifier';
 import type { PdfPrinter } from './pdfPrinter/PdfPrinter';
@@ -32,6 +33,7 @@ export interface Services {
   idGenerator: IdGenerator;
   locale: Locale;
   appLifecycle: AppLifecycle;
+  nativeAppearance: NativeAppearance;
   systemLinks: SystemLinks;
   datePicker: DatePicker;
   notifier: Notifier;

@@ -14,6 +14,7 @@ import { createDeviceIdGenerator } from './idGenerator/createDeviceIdGenerator';
 import { createDeviceSnapshotStorage } from './keyValueStorage/createDeviceSnapshotStorage';
 import { createDeviceStorage } from './keyValueStorage/createDeviceStorage';
 import { createDeviceLocale } from './locale/createDeviceLocale';
+import { createDeviceNativeAppearance } from './nativeAppearance/createDeviceNativeAppearance';
 import { createDeviceNetwork } from './network/createDeviceNetwork';
 import { createDeviceNotifier } from './notifier/createDeviceNotifier';
 import { createDevicePdfPrinter } from './pdfPrinter/createDevicePdfPrinter';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     idGenerator: createDeviceIdGenerator(),
     locale: createDeviceLocale(),
     appLifecycle: createDeviceAppLifecycle(),
+    nativeAppearance: createDeviceNativeAppearance(),
     systemLinks: createDeviceSystemLinks(),
     datePicker: createDeviceDatePicker(),
     notifier: createDeviceNotifier(),

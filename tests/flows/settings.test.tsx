@@ -33,6 +33,12 @@ test('the appearance is stored', async () => {
   expect(selectSettings(await app.readStoredTables()).appearance).toBe('dark');
 });
 
+test('the appearance reaches the native pickers and dialogs', async () => {
+  const { services } = await openSettings();
+  await press('Dark', 'radio');
+  expect(services.nativeAppearance.getAppearance()).toBe('dark');
+});
+
 describe('subscription', () => {
   test('a trial shows its end date', async () => {
     await openSettings(createServicesWithAccount('trial'));

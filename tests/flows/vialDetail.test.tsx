@@ -63,6 +63,15 @@ describe('an adjustment', () => {
     expect(screen.getByText('4.75 mg')).toBeOnTheScreen();
   });
 
+  test('asks before it discards a typed amount', async () => {
+    await openDetail();
+    await press('Adjust supply');
+    await typeText('Amount really left', '3');
+    await press('Close');
+    await press('Keep editing');
+    expect(screen.getByLabelText('Amount really left')).toHaveDisplayValue('3');
+  });
+
   test('cannot waste more than is left', async () => {
     await openDetail();
     await press('Adjust supply');

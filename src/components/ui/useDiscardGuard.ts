@@ -3,6 +3,14 @@ import { useRef } from 'react';
 
 import { useConfirm } from './useConfirm';
 
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard changes?',
+  message: 'What you entered hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
 /**
  * While `isDirty`, asks before the screen is left by a button, a swipe or Android's back button.
  * Returns `leaveScreen`, which runs `navigate` (by default, going back) without asking.
@@ -17,13 +25,7 @@ export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => vo
       navigation.dispatch(data.action);
       return;
     }
-    void confirm({
-      title: 'Discard changes?',
-      message: 'What you entered hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    }).then((isConfirmed) => {
+    void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

@@ -9,6 +9,8 @@ import { playHaptic } from '@/components/ui/haptics';
 import { toOptions } from '@/components/ui/Option';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/components/ui/useAction';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { DISCARD_CONFIRMATION } from '@/components/ui/useDiscardGuard';
 import { calculateAmountInVolume } from '@/domain/dose';
 import { MAX_NAME_LENGTH } from '@/domain/records/fields';
 import { getVialContents, sumBalance } from '@/domain/vial';
@@ -50,8 +52,13 @@ export function AdjustmentSheet({ onClose, ...entry }: InventoryEntry & { onClos
   const { vial, state } = entry;
   const context = useAppContext();
   const formatter = useFormatter();
+  const confirm = useConfirm();
   const schema = createAdjustmentSchema(entry, formatter);
-  const { control, handleSubmit } = useForm<z.input<typeof schema>, unknown, AdjustmentInput>({
+  const { control, getValues, handleSubmit } = useForm<
+    z.input<typeof schema>,
+    unknown,
+    AdjustmentInput
+  >({
     defaultValues: { kind: 'correction', quantity: '', measure: 'amount', note: '' },
     resolver: zodResolver(schema),
   });
@@ -64,11 +71,16 @@ export function AdjustmentSheet({ onClose, ...entry }: InventoryEntry & { onClos
     onClose();
   });
 
+  async function requestClose() {
+    const { quantity, note } = getValues();
+    if ((quantity === '' && note === '') || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
   return (
     <Sheet
       visible
       title="Adjust supply"
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <Button label="Save adjustment" loading={save.isPending} onPress={handleSubmit(save.run)} />
       }

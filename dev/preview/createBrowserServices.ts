@@ -5,6 +5,7 @@ import { createFakeServices, type FakeServices } from '@dev/fakes/createFakeServ
 import { createFakeStorage } from '@dev/fakes/createFakeStorage';
 
 import { createBrowserFileExchange } from './createBrowserFileExchange';
+import { createBrowserPdfPrinter } from './createBrowserPdfPrinter';
 import { createBrowserPhotoFiles } from './createBrowserPhotoFiles';
 import { createBrowserStorage } from './createBrowserStorage';
 
@@ -22,5 +23,6 @@ export async function createBrowserServices(): Promise<FakeServices> {
     snapshotStorage: createFakeStorage(createBrowserStorage('stipple-snapshot')),
     photoFiles: await createBrowserPhotoFiles(clock),
     fileExchange: createBrowserFileExchange(fakes.fileExchange),
+    pdfPrinter: createBrowserPdfPrinter(fakes.pdfPrinter),
   };
 }

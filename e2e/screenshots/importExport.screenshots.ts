@@ -1,0 +1,79 @@
+import type { PreviewApp } from '../support/PreviewApp';
+import { test } from '../support/fixtures';
+
+const SPREADSHEET = `Shots and skin,,,,,
+
+Date,Time,What,Dose,Site,Mood
+02/03/2026,07:30,Semaglutide,0.5 mg,right thigh,fine
+09/03/2026,7:45 AM,semaglutide,0.5mg,left abdomen,
+09/03/2026,7:45 AM,semaglutide,0.5mg,left abdomen,
+10/03/2026,,Muscle relaxant,18 units,glabella,
+11/03/2026,21:00,Night blend,,,
+12/03/2026,,Vitamin D,"5,000 IU",,
+12/04/2026,,Semaglutide,1-2 mg,,
+soon,,Semaglutide,1 mg,,
+`;
+
+async function chooseFile(app: PreviewApp, buffer: Buffer): Promise<void> {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.press('Choose a CSV file');
+  await (await fileChooser).setFiles({ name: 'shots.csv', mimeType: 'text/csv', buffer });
+}
+
+test('import', async ({ app, page, capture }) => {
+  await app.open({ records: {} });
+  await app.press('Settings');
+  await app.press(/^Import/);
+  await capture('import');
+  await app.press('Paste notes');
+  await capture('import-notes');
+  await app.press('Back');
+  await chooseFile(app, Buffer.from('Date,What\n2026-03-02,Crème', 'latin1'));
+  await capture('import-error');
+  await chooseFile(app, Buffer.from(SPREADSHEET));
+  await capture('import-columns');
+  await app.press('Mood: Ignored');
+  await capture('import-column-choice');
+  await app.press('Notes', 'radio');
+  await app.press('Continue');
+  await page.getByText('New names').waitFor();
+  await capture('import-questions');
+  await app.press(/^Which date/);
+  await app.press(/^Day first/, 'radio');
+  await app.press(/^Which number/);
+  await capture('import-number');
+  await app.press(/^5000/, 'radio');
+  await app.press('Night blend: Choose');
+  await app.press('Topical', 'radio');
+  await app.press('Continue');
+  await page.getByText('Ready to import').waitFor();
+  await capture('import-preview');
+  await app.press(/^Duplicates/, 'radio');
+  await capture('import-duplicates');
+  await app.press(/^Skipped/, 'radio');
+  await capture('import-skipped');
+  await app.press('Import 5 records');
+  await page.getByText('History imported').waitFor();
+  await capture('import-done');
+  await app.press('Done');
+  await app.press(/^Import/);
+  await page.getByText('5 sessions').scrollIntoViewIfNeeded();
+  await capture('import-earlier');
+});
+
+test('export', async ({ app, page, capture }) => {
+  await app.open({ sample: 'sixMonths' });
+  await app.press('Settings');
+  await app.press(/^Export/);
+  await capture('export');
+  await app.press('Set up a report');
+  await app.press(/^Photos/, 'switch');
+  await capture('export-report');
+  const popup = page.waitForEvent('popup');
+  await app.press(/^Create PDF/);
+  const report = await popup;
+  await report.getByText('Treatment record').waitFor();
+  await report.pdf({ path: test.info().outputPath('report.pdf'), format: 'A4' });
+  await report.close();
+  await capture('export-ready');
+});

@@ -1,0 +1,99 @@
+import { toSubstanceKey } from '@/domain/dose';
+import { toLocalDate } from '@/domain/localDate';
+import { describeSites } from '@/domain/map/sites';
+import type { Session } from '@/domain/records/session';
+import { getSessionDose, getSessionTitle } from '@/domain/session';
+import type { Tables } from '@/store/tables';
+import { joinCaption, type Formatter } from '@/strings/createFormatter';
+import { describeDose } from '@/strings/doseDescriptions';
+import { AREA_LABELS, ROUTE_LABELS } from '@/strings/labels';
+
+import { html, type Html } from './html';
+
+export interface TableContext {
+  treatmentTypes: Tables['treatmentTypes'];
+  formatter: Formatter;
+  includesNotes: boolean;
+}
+
+function describeDate({ occurredAt, utcOffsetMinutes }: Session, formatter: Formatter): string {
+  return formatter.formatDate(toLocalDate(occurredAt, utcOffsetMinutes));
+}
+
+function describeSessionDose(session: Session, formatter: Formatter): string {
+  const dose = getSessionDose(session);
+  return dose ? describeDose(dose, formatter) : '';
+}
+
+/** The title, over the substance and type where they add something. */
+// prettier-ignore
+function renderName(session: Session, { treatmentTypes }: TableContext): Html {
+  const type = treatmentTypes.getById(session.treatmentTypeId);
+  const title = getSessionTitle(session, type);
+  const details = [session.substance, type?.name].filter((name) => name !== title);
+  return html`<div class="strong">${title}</div><div class="secondary">${joinCaption(...details)}</div>`;
+}
+
+// prettier-ignore
+function renderTable(columns: Record<string, number>, rowGroups: readonly Html[]): Html {
+  const headers = Object.entries(columns).map(([label, widthPercent]) =>
+    html`<th style="width:${widthPercent}%">${label}</th>`);
+  return html`<table><thead><tr>${headers}</tr></thead>${rowGroups}</table>`;
+}
+
+function groupByTreatment(sessions: readonly Session[]): [Session, ...Session[]][] {
+  const groups = new Map<string, [Session, ...Session[]]>();
+  for (const session of sessions) {
+    const { treatmentTypeId, productName = '', substance = '' } = session;
+    const key = [treatmentTypeId, productName, substance].map(toSubstanceKey).join('\n');
+    const group = groups.get(key);
+    if (group) group.push(session);
+    else groups.set(key, [session]);
+  }
+  return [...groups.values()];
+}
+
+/** One row per treatment. `sessions` are oldest first. */
+// prettier-ignore
+export function renderSummaryTable(sessions: readonly Session[], context: TableContext): Html {
+  const { formatter } = context;
+  const rows = groupByTreatment(sessions).map((group) => {
+    const [first] = group;
+    const last = group.at(-1) ?? first;
+    const batches = new Set(group.flatMap(({ batch }) => batch ?? []));
+    return html`<tbody><tr>
+      <td>${renderName(last, context)}</td>
+      <td>${formatter.formatNumber(group.length)}</td>
+      <td>${describeDate(first, formatter)}<div class="strong">${describeSessionDose(first, formatter)}</div></td>
+      <td>${describeDate(last, formatter)}<div class="strong">${describeSessionDose(last, formatter)}</div></td>
+      <td>${[...batches].join(', ')}</td>
+    </tr></tbody>`;
+  });
+  return renderTable({ Treatment: 31, Sessions: 11, First: 19, Latest: 19, Batches: 20 }, rows);
+}
+
+// prettier-ignore
+export function renderSessionTable(sessions: readonly Session[], context: TableContext): Html {
+  const { formatter, includesNotes } = context;
+  const rows = sessions.map((session) => {
+    const { durationMinutes, needleDepthMm, route, sideEffects = [], clinic, points } = session;
+    const technique = joinCaption(
+      route && ROUTE_LABELS[route],
+      needleDepthMm !== undefined && `${formatter.formatNumber(needleDepthMm)} mm deep`,
+      durationMinutes !== undefined && formatter.formatMinutes(durationMinutes),
+    );
+    const remarks = joinCaption(
+      clinic && `Clinic: ${clinic}`,
+      sideEffects.length > 0 && `Side effects: ${sideEffects.join(', ')}`,
+      includesNotes && session.notes,
+    );
+    return html`<tbody><tr>
+      <td>${describeDate(session, formatter)}<div class="secondary">${formatter.formatTime(session.occurredAt, session.utcOffsetMinutes)}</div></td>
+      <td>${renderName(session, context)}</td>
+      <td><div class="strong">${describeSessionDose(session, formatter)}</div><div class="secondary">${technique}</div></td>
+      <td>${session.batch}</td>
+      <td>${describeSites(points) || AREA_LABELS[session.area]}</td>
+    </tr>${remarks && html`<tr><td></td><td colspan="4" class="notes">${remarks}</td></tr>`}</tbody>`;
+  });
+  return renderTable({ Date: 14, Treatment: 28, Dose: 22, Batch: 14, Site: 22 }, rows);
+}

@@ -37,6 +37,8 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@dev/(.*)$': '<rootDir>/dev/$1',
       '^@tests/(.*)$': '<rootDir>/tests/$1',
+      // Jest 29 cannot resolve this package's wildcard exports.
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
       // The package's CommonJS build throws on import under Jest.
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },

@@ -25,7 +25,7 @@ function buildPastSession(daysAgo: number, overrides: Partial<SessionInput> = {}
 }
 
 function getChart(name: RegExp) {
-  return screen.getByRole('slider', { name });
+  return screen.getByRole('adjustable', { name });
 }
 
 test('without photos, Progress shows the specified sentence', async () => {

@@ -85,7 +85,7 @@ export function TimeChart(props: TimeChartProps) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={1}
       aria-valuemax={points.length}

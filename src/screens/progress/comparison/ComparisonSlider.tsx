@@ -85,7 +85,7 @@ export function ComparisonSlider({
       <GestureDetector gesture={createDragGesture()}>
         <Animated.View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Share of the earlier photo"
           aria-valuemin={0}
           aria-valuemax={100}

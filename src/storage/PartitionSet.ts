@@ -20,14 +20,18 @@ export interface PartitionWrite {
 /** The partitions of one collection. They fill in creation order and a record never moves. */
 class CollectionPartitions {
   readonly partitions: Partition[] = [];
-  private readonly partitionIndexById = new Map<string, number>();
+  /** Built by the first change that needs it, so that a load does not visit every record. */
+  private partitionIndexById: Map<string, number> | undefined;
 
   constructor(private readonly collection: CollectionName) {}
 
   setPartition(partition: Partition): void {
-    for (const { id } of this.partitions[partition.index]?.records ?? [])
-      this.partitionIndexById.delete(id);
-    for (const { id } of partition.records) this.partitionIndexById.set(id, partition.index);
+    const { partitionIndexById } = this;
+    if (partitionIndexById) {
+      for (const { id } of this.partitions[partition.index]?.records ?? [])
+        partitionIndexById.delete(id);
+      for (const { id } of partition.records) partitionIndexById.set(id, partition.index);
+    }
     this.partitions[partition.index] = partition;
   }
 
@@ -43,12 +47,12 @@ class CollectionPartitions {
 
     const removedIds = new Set(remove);
     for (const id of removedIds) {
-      const index = this.partitionIndexById.get(id);
+      const index = this.findPartitionIndex(id);
       if (index !== undefined) getDraft(index).delete(id);
     }
     const newRecords = new Map<string, IdentifiedRecord>();
     for (const record of put.filter(({ id }) => !removedIds.has(id))) {
-      const index = this.partitionIndexById.get(record.id);
+      const index = this.findPartitionIndex(record.id);
       (index === undefined ? newRecords : getDraft(index)).set(record.id, record);
     }
 
@@ -77,6 +81,11 @@ class CollectionPartitions {
     return this.createWrite(index, this.partitions[index]?.records ?? []);
   }
 
+  private findPartitionIndex(id: string): number | undefined {
+    this.partitionIndexById ??= indexPartitions(this.partitions);
+    return this.partitionIndexById.get(id);
+  }
+
   private createWrite(index: number, records: readonly IdentifiedRecord[]): PartitionWrite {
     const value = JSON.stringify(records);
     return {
@@ -84,6 +93,15 @@ class CollectionPartitions {
       value,
     };
   }
+}
+
+function indexPartitions(partitions: readonly Partition[]): Map<string, number> {
+  const partitionIndexById = new Map<string, number>();
+  // Unlike `for...of`, `forEach` skips the gaps that a recovery leaves.
+  partitions.forEach(({ index, records }) => {
+    for (const { id } of records) partitionIndexById.set(id, index);
+  });
+  return partitionIndexById;
 }
 
 /** The in-memory image of one generation. It knows which keys a change rewrites. */

@@ -61,8 +61,9 @@ export function createNotificationReconciler(): Reconciler {
       // Android still lists alarms that a force stop erased, and keeps them inexact after exact
       // alarms are allowed. Both happen outside the app, so returning to it renews every request.
       const renewsAll = triggers.has('launch') || triggers.has('foreground');
+      const pendingById = new Map(pending.map((notification) => [notification.id, notification]));
       const unscheduled = planned.filter(
-        (notification) => renewsAll || !pending.some((other) => areEqual(notification, other)),
+        (notification) => renewsAll || !areEqual(notification, pendingById.get(notification.id)),
       );
       const obsoletePending = pending.filter(({ id }) => !keptIds.has(id));
       const obsoleteDelivered = delivered.filter((notification) => !isRelevant(notification));
@@ -152,10 +153,9 @@ function isNotificationRelevant(
   }
 }
 
-function areEqual(first: LocalNotification, second: LocalNotification): boolean {
+function areEqual(first: LocalNotification, second: LocalNotification | undefined): boolean {
   return (
-    first.id === second.id &&
-    first.dueAt === second.dueAt &&
+    first.dueAt === second?.dueAt &&
     first.title === second.title &&
     first.body === second.body &&
     JSON.stringify(first.target) === JSON.stringify(second.target)

@@ -2,12 +2,13 @@ import { Image } from 'expo-image';
 import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Camera, CameraPermission, CameraPreviewProps } from '@/services/camera/Camera';
+import type { PermissionState } from '@/domain/records/deviceState';
+import type { Camera, CameraPreviewProps } from '@/services/camera/Camera';
 
 import { drawSampleImageUri } from '../sampleData/drawSampleImage';
 
 export interface FakeCamera extends Camera {
-  setPermission(permission: CameraPermission): void;
+  setPermission(permission: PermissionState): void;
   /** The user's answer to the system dialog. */
   setRequestResult(permission: 'granted' | 'denied'): void;
   /** While true, a preview reports an error when it mounts. */
@@ -16,8 +17,8 @@ export interface FakeCamera extends Camera {
 
 /** Shows and captures a drawn face with the front camera, and a drawn torso with the back one. */
 export function createFakeCamera(): FakeCamera {
-  let permission: CameraPermission = 'undetermined';
-  let requestResult: CameraPermission = 'granted';
+  let permission: PermissionState = 'undetermined';
+  let requestResult: PermissionState = 'granted';
   let isCameraUnavailable = false;
 
   function FakeCameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps) {

@@ -1,8 +1,7 @@
 import type { Session } from '@/domain/records/session';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { selectIsHealthSyncOn } from '@/store/healthActions';
-import { selectHealthSynced } from '@/store/healthSelectors';
+import { selectHealthSynced, selectIsHealthSyncOn } from '@/store/healthSelectors';
 
 import { ListRow } from './ui/ListRow';
 import { RowGroup } from './ui/RowGroup';

@@ -40,6 +40,10 @@ export function toSubstanceKey(substance: string): string {
   return substance.trim().toLowerCase();
 }
 
+export function isSameSubstance(first: string, second: string): boolean {
+  return toSubstanceKey(first) === toSubstanceKey(second);
+}
+
 export function isBlend(contents: VialContents | undefined): boolean {
   return (contents?.components?.length ?? 0) > 0;
 }

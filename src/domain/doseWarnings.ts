@@ -4,13 +4,13 @@ import {
   calculateDeduction,
   getBasisAmount,
   isBlend,
-  toDose,
   type Amount,
   type Dose,
 } from './dose';
 import type { LocalDate } from './records/fields';
 import type { Session } from './records/session';
 import type { DoseBasis, VialContents } from './records/vial';
+import { getSessionDose } from './session';
 import { convertAmount } from './units';
 import { sumBalance, type VialState } from './vial';
 
@@ -86,7 +86,7 @@ function calculateRatio(current: Amount, previous: Amount): number | undefined {
 
 /** What the session delivered on `basis`. A session without a blend has only its dose. */
 function getDeliveredDose(session: Session, basis: DoseBasis): Dose | undefined {
-  const dose = toDose(session.dose, session.doseUnit, session.doseBasis);
+  const dose = getSessionDose(session);
   return dose && convertBasis(dose, session.vialContents, basis);
 }
 

@@ -1,3 +1,4 @@
+import { BUILTIN_TYPES } from './builtinTreatmentTypes';
 import { calculateDeduction, calculateDraw, toDose, type Dose } from './dose';
 import { DAY_MS, getUtcOffsetMinutes } from './localDate';
 import type { Timestamp } from './records/fields';
@@ -121,4 +122,13 @@ function calculateAmounts(
     deductedAmount,
     drawVolumeMl: calculateDraw(vialContents, dose)?.volumeMl,
   };
+}
+
+/** False for a photo check-in. */
+export function isTreatment(session: Session): boolean {
+  return session.treatmentTypeId !== BUILTIN_TYPES.checkIn.id;
+}
+
+export function listPhotoFileNames(sessions: readonly Session[]): Set<string> {
+  return new Set(sessions.flatMap((session) => session.photos.map((photo) => photo.filePath)));
 }

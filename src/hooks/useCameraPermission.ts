@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import type { CameraPermission } from '@/services/camera/Camera';
-
+import type { PermissionState } from '@/domain/records/deviceState';
 import { useServices } from './useServices';
 
 /** `permission` is `undefined` until it has been read, and is read again on return from Settings. */
 export function useCameraPermission() {
   const { camera, appLifecycle } = useServices();
-  const [permission, setPermission] = useState<CameraPermission>();
+  const [permission, setPermission] = useState<PermissionState>();
   const [wasRequested, setWasRequested] = useState(false);
 
   useEffect(() => {

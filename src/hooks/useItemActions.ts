@@ -29,7 +29,7 @@ export function useItemActions() {
   const context = useAppContext();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const showToast = useToast();
   const { run, isPending } = useAction((task: () => Promise<void>) => task());
   const { clock } = context.services;
@@ -71,8 +71,8 @@ export function useItemActions() {
   return {
     isPending,
     openForm: (item: ScheduleItem) =>
-      guard(() => navigation.navigate('SessionEditor', { scheduleItemId: item.id })),
-    log: (items: Items) => guard(() => run(() => log(items))),
+      guardEntitlement(() => navigation.navigate('SessionEditor', { scheduleItemId: item.id })),
+    log: (items: Items) => guardEntitlement(() => run(() => log(items))),
     skip: (items: Items) => run(() => skip(items)),
     unskip: (items: Items) => run(() => unskipItems(context, getIds(items))),
     snooze: (items: Items, durationMs: number) => run(() => snooze(items, durationMs)),

@@ -17,7 +17,7 @@ export function useReminderNavigation(): void {
   const { services, store } = useAppContext();
   const navigation = use(NavigationContainerRefContext);
   if (!navigation) throw new Error('useReminderNavigation requires a NavigationContainer');
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const showToast = useToast();
   const { snooze } = useItemActions();
 
@@ -55,7 +55,7 @@ export function useReminderNavigation(): void {
     } else if (action === 'snooze') {
       void snooze(items, HOUR_MS);
     } else if (items.length === 1) {
-      guard(() => pushScreen('SessionEditor', { scheduleItemId: item.id }));
+      guardEntitlement(() => pushScreen('SessionEditor', { scheduleItemId: item.id }));
     } else {
       pushScreen('RoutineChecklist', { routineId: item.routineId, date: item.date });
     }

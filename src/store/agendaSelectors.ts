@@ -1,3 +1,4 @@
+import { groupByKey } from '@/domain/groupByKey';
 import {
   addLocalDays,
   DAY_MS,
@@ -121,16 +122,11 @@ function getChecklistKey({ routineId, date }: ScheduleItem): string {
 
 /** In the order of each checklist's first entry. */
 function groupEntries(entries: readonly AgendaEntry[]): Checklist[] {
-  const checklistsByKey = new Map<string, Checklist>();
-  for (const entry of entries) {
-    const { routineId, date } = entry.item;
-    const key = getChecklistKey(entry.item);
-    const title = entry.details.routine?.name ?? 'Deleted routine';
-    const checklist = checklistsByKey.get(key);
-    if (checklist) checklist.entries.push(entry);
-    else checklistsByKey.set(key, { key, routineId, date, title, entries: [entry] });
-  }
-  return [...checklistsByKey.values()];
+  return [...groupByKey(entries, ({ item }) => getChecklistKey(item))].map(([key, group]) => {
+    const [{ item, details }] = group;
+    const title = details.routine?.name ?? 'Deleted routine';
+    return { key, routineId: item.routineId, date: item.date, title, entries: group };
+  });
 }
 
 /**

@@ -10,16 +10,11 @@ import type { Measurement } from '@/domain/records/measurement';
 import type { ExternalWeight, HealthAccess } from '@/services/health/Health';
 
 import type { AppContext, RecordStore } from './AppContext';
-import { selectHealthSyncEntries } from './healthSelectors';
+import { selectHealthSyncEntries, selectIsHealthSyncOn } from './healthSelectors';
 import { selectDeviceState, updateDeviceState } from './settings';
-import type { Tables } from './tables';
 
 /** The write in progress, which `removeAllHealthSamples` has to outlast. */
 const pendingWrites = new WeakMap<RecordStore, Promise<void>>();
-
-export function selectIsHealthSyncOn(tables: Tables): boolean {
-  return selectDeviceState(tables).healthSync === true;
-}
 
 /** Turns sync on when `access` is granted, and otherwise off with the reason. */
 export function applyHealthAccess(context: AppContext, { status }: HealthAccess): Promise<void> {

@@ -16,6 +16,7 @@ import type { Session } from '@/domain/records/session';
 
 import type { RecordIndex } from './RecordTable';
 import { SESSIONS_BY_PRODUCT } from './sessionIndexes';
+import { selectDeviceState } from './settings';
 import type { Tables } from './tables';
 
 const MINDFUL_SESSIONS: RecordIndex<Session> = (session) =>
@@ -89,4 +90,8 @@ function selectNutrientSessionGroups(tables: Tables, nutrient: Nutrient): (reado
   return tables.products.records
     .filter((product) => product.nutrient === nutrient)
     .map((product) => tables.sessions.getGroup(SESSIONS_BY_PRODUCT, product.id));
+}
+
+export function selectIsHealthSyncOn(tables: Tables): boolean {
+  return selectDeviceState(tables).healthSync === true;
 }

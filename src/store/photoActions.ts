@@ -4,6 +4,7 @@ import type { TemporaryImage } from '@/services/photoLibrary/PhotoLibrary';
 import type { Services } from '@/services/Services';
 
 import type { AppContext } from './AppContext';
+import { updateSession } from './sessionActions';
 
 export type PhotoDetails = Pick<Photo, 'kind' | 'area' | 'takenAt'>;
 
@@ -39,7 +40,7 @@ export async function importPhotos(
 }
 
 export function addSessionPhotos(context: AppContext, sessionId: string, added: readonly Photo[]) {
-  return changeSessionPhotos(context, sessionId, (photos) => [...photos, ...added]);
+  return updateSession(context, sessionId, ({ photos }) => ({ photos: [...photos, ...added] }));
 }
 
 export function updateSessionPhoto(
@@ -48,27 +49,16 @@ export function updateSessionPhoto(
   photoId: string,
   { kind, area, takenAt }: PhotoDetails,
 ) {
-  return changeSessionPhotos(context, sessionId, (photos) =>
-    photos.map((photo) => (photo.id === photoId ? { ...photo, kind, area, takenAt } : photo)),
-  );
+  return updateSession(context, sessionId, ({ photos }) => ({
+    photos: photos.map((photo) =>
+      photo.id === photoId ? { ...photo, kind, area, takenAt } : photo,
+    ),
+  }));
 }
 
 /** The photo file reconciler deletes the files once this has been stored. */
 export function deleteSessionPhoto(context: AppContext, sessionId: string, photoId: string) {
-  return changeSessionPhotos(context, sessionId, (photos) =>
-    photos.filter((photo) => photo.id !== photoId),
-  );
-}
-
-function changeSessionPhotos(
-  { services, store }: AppContext,
-  sessionId: string,
-  changePhotos: (photos: readonly Photo[]) => Photo[],
-): Promise<void> {
-  return store.commit((tables) => {
-    const session = tables.sessions.getById(sessionId);
-    if (!session) throw new Error(`sessionId ${sessionId} does not exist`);
-    const photos = changePhotos(session.photos);
-    return { sessions: { put: [{ ...session, photos, updatedAt: services.clock.getNow() }] } };
-  });
+  return updateSession(context, sessionId, ({ photos }) => ({
+    photos: photos.filter((photo) => photo.id !== photoId),
+  }));
 }

@@ -1,5 +1,4 @@
-import type { Session } from '@/domain/records/session';
-
+import { listPhotoFileNames } from '@/domain/session';
 import type { AppContext, RecordStore } from './AppContext';
 import { selectPhotoSessions } from './photoSelectors';
 import { selectDeviceState } from './settings';
@@ -46,7 +45,7 @@ export async function cleanUpPhotoFiles(context: AppContext): Promise<void> {
   const { store, services } = context;
   const state = getCleanupState(store);
   const sessions = selectPhotoSessions(store.getState());
-  const referencedFileNames = new Set(listReferencedFileNames(sessions));
+  const referencedFileNames = listPhotoFileNames(sessions);
   for (const fileName of referencedFileNames) state.seenFileNames.add(fileName);
 
   // A pause or a commit can start during any await. Both lead to another cleanup.
@@ -62,10 +61,6 @@ export async function cleanUpPhotoFiles(context: AppContext): Promise<void> {
     if (isDeletable) await services.photoFiles.deletePhoto(fileName);
   }
   if (!isInterrupted()) await services.photoFiles.deleteTemporaryImages();
-}
-
-function listReferencedFileNames(sessions: readonly Session[]): string[] {
-  return sessions.flatMap((session) => session.photos.map((photo) => photo.filePath));
 }
 
 /** Recovery opens older or partial records, so such a file may be the only trace of a session. */

@@ -4,7 +4,7 @@ import type { LocalDate, Timestamp } from '@/domain/records/fields';
 import type { Vial } from '@/domain/records/vial';
 import { calculateRunway, type Runway } from '@/domain/schedule/runway';
 import { areUnitsCompatible } from '@/domain/units';
-import { getVialContents } from '@/domain/vial';
+import { getVialContents, isVialAvailable } from '@/domain/vial';
 
 import { isOccurrenceOpen } from './occurrenceSelectors';
 import { selectStepSchedule, selectVialSteps } from './stepSelectors';
@@ -51,8 +51,8 @@ export function selectSpareVials(tables: Tables, vial: Vial, today: LocalDate): 
   return tables.vials.records
     .filter((spare) => {
       if (spare.id === vial.id || !areVialsInterchangeable(vial, spare)) return false;
-      const { status, isExpired } = selectVialState(tables, spare, today);
-      return (status === 'sealed' || status === 'active') && !isExpired;
+      const state = selectVialState(tables, spare, today);
+      return isVialAvailable(state) && !state.isExpired;
     })
     .sort((first, second) => getExpiry(first).localeCompare(getExpiry(second)));
 }

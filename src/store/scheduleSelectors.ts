@@ -1,4 +1,4 @@
-import { type Dose, toDose, toSubstanceKey } from '@/domain/dose';
+import { isSameSubstance, toDose, toSubstanceKey, type Dose } from '@/domain/dose';
 import { DAY_MS, toLocalDate } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
@@ -14,9 +14,10 @@ import {
   getCyclePosition,
   getStepDose,
   getTitrationPhase,
-  type Position,
+  type SequencePosition,
 } from '@/domain/schedule/stepProgress';
 import { dateToEpochDay } from '@/domain/schedule/wallClock';
+import { getSessionDose } from '@/domain/session';
 import { convertAmount } from '@/domain/units';
 
 import { SESSIONS_BY_SCHEDULE_ITEM } from './sessionIndexes';
@@ -47,8 +48,8 @@ export interface ItemDetails {
   /** The dose that was scheduled for the item. For display only: log `sessionDefaults`. */
   dose?: Dose;
   /** "Day 2 of 5" of a cycle's on days, or of a rotation such as skin cycling. */
-  cyclePosition?: Position;
-  titrationPhase?: Position;
+  cyclePosition?: SequencePosition;
+  titrationPhase?: SequencePosition;
   /** From the step as it is now, so that a late log never brings back a replaced dose or vial. */
   sessionDefaults: SessionDefaults;
 }
@@ -125,15 +126,14 @@ export function selectDoseChange(
   tables: Tables,
   item: ScheduleItem,
 ): { lastDose: Dose; scheduledDose: Dose } | undefined {
-  const { dose, doseUnit, doseBasis } = selectItemDetails(tables, item).sessionDefaults;
-  const scheduledDose = toDose(dose, doseUnit, doseBasis);
+  const scheduledDose = getSessionDose(selectItemDetails(tables, item).sessionDefaults);
   if (!scheduledDose) return undefined;
 
   const lastItem = selectStepItems(tables, item.stepId).findLast(
     ({ id }) => id !== item.id && selectItemSession(tables, id)?.dose !== undefined,
   );
   const session = lastItem && selectItemSession(tables, lastItem.id);
-  const lastDose = session && toDose(session.dose, session.doseUnit, session.doseBasis);
+  const lastDose = session && getSessionDose(session);
   if (!lastDose) return undefined;
 
   const getBasisKey = ({ basis }: Dose) =>
@@ -169,9 +169,7 @@ export function selectMatchingOpenItem(
 
   // Steps of one treatment type can differ by name only, as the steps of a starter layout do.
   const name = tables.products.getById(session.productId)?.name ?? session.productName ?? '';
-  const namedCandidates = candidates.filter(
-    (item) => toSubstanceKey(item.title) === toSubstanceKey(name),
-  );
+  const namedCandidates = candidates.filter((item) => isSameSubstance(item.title, name));
 
   const visitedStepIds = new Set<string>();
   return (namedCandidates.length > 0 ? namedCandidates : candidates).find((item) => {
@@ -205,5 +203,5 @@ function hasSameSupply(tables: Tables, step: SessionDefaults, session: UnlinkedS
   const stepVial = tables.vials.getById(step.vialId);
   if (!stepVial) return true;
   const sessionSubstance = tables.vials.getById(session.vialId)?.substance ?? '';
-  return toSubstanceKey(sessionSubstance) === toSubstanceKey(stepVial.substance);
+  return isSameSubstance(sessionSubstance, stepVial.substance);
 }

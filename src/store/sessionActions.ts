@@ -34,18 +34,27 @@ export async function saveSessions(
   return sessions;
 }
 
-/** Makes a stored session count as the schedule item `scheduleItemId`. */
-export function linkSession(
+/** Changes fields that neither the dose nor the vial's balance depends on. */
+export function updateSession(
   { services, store }: AppContext,
   sessionId: string,
-  scheduleItemId: string,
+  getUpdate: (session: Session) => Partial<Pick<Session, 'photos' | 'scheduleItemId'>>,
 ): Promise<void> {
   return store.commit((tables) => {
     const session = tables.sessions.getById(sessionId);
     if (!session) throw new Error(`sessionId ${sessionId} does not exist`);
     const updatedAt = services.clock.getNow();
-    return { sessions: { put: [{ ...session, scheduleItemId, updatedAt }] } };
+    return { sessions: { put: [{ ...session, ...getUpdate(session), updatedAt }] } };
   });
+}
+
+/** Makes a stored session count as the schedule item `scheduleItemId`. */
+export function linkSession(
+  context: AppContext,
+  sessionId: string,
+  scheduleItemId: string,
+): Promise<void> {
+  return updateSession(context, sessionId, () => ({ scheduleItemId }));
 }
 
 /** Vial balances, item statuses and photo files follow from the remaining sessions. */

@@ -17,3 +17,8 @@ export function createFormatter(preferences: LocalePreferences) {
 export function joinCaption(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the parts of an accessible name with commas, leaving out the empty ones. */
+export function joinLabel(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}

@@ -8,10 +8,13 @@ import {
   applyHealthAccess,
   deleteHealthSamples,
   importHealthWeights,
-  selectIsHealthSyncOn,
   writeHealthSamples,
 } from '@/store/healthActions';
-import { selectHealthSamplePlan, selectHealthSampleSources } from '@/store/healthSelectors';
+import {
+  selectHealthSamplePlan,
+  selectHealthSampleSources,
+  selectIsHealthSyncOn,
+} from '@/store/healthSelectors';
 
 import type { Reconciler } from './Reconciler';
 

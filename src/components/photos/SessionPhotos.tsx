@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { isTreatment } from '@/domain/progress/photoComparison';
 import { listSessionPhotos } from '@/domain/progress/photoTimeline';
 import type { Session } from '@/domain/records/session';
+import { isTreatment } from '@/domain/session';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useNow } from '@/hooks/useNow';
 import { addSessionPhotos } from '@/store/photoActions';

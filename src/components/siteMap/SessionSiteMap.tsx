@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
+import { groupByKey } from '@/domain/groupByKey';
 import { getOverviewFrame, listUsedViews, toViewBox } from '@/domain/map/framing';
 import { getPointLabel } from '@/domain/map/sites';
 import type { Session } from '@/domain/records/session';
@@ -22,15 +23,6 @@ import { SideLabels } from './SideLabels';
 const DIAGRAM_HEIGHT = 300;
 /** The drawing is wider than its square frame, so that shoulders and hands are not cut off. */
 const DIAGRAM_ASPECT_RATIO = 1.6;
-
-function groupPointsByLabel(points: readonly SitePoint[]): [string, SitePoint[]][] {
-  const groups = new Map<string, SitePoint[]>();
-  for (const point of points) {
-    const label = getPointLabel(point);
-    groups.set(label, [...(groups.get(label) ?? []), point]);
-  }
-  return [...groups];
-}
 
 function SessionDiagram({ view, points }: { view: SiteView; points: readonly SitePoint[] }) {
   const styles = useStyles();
@@ -77,7 +69,7 @@ export function SessionSiteMap({ session: { points, doseUnit } }: { session: Ses
           </Fragment>
         ))}
         <View style={styles.sites}>
-          {groupPointsByLabel(points).map(([label, sitePoints]) => (
+          {[...groupByKey(points, getPointLabel)].map(([label, sitePoints]) => (
             <View key={label} accessible style={styles.site}>
               <Text variant="rowTitle">{label}</Text>
               <Text variant="caption" tabular>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { toSearchText } from '@/domain/searchText';
 
+import { joinLabel } from '@/strings/createFormatter';
 import { SearchField } from '../form/SearchField';
 import { playHaptic } from './haptics';
 import { Icon } from './Icon';
@@ -42,7 +43,7 @@ export function OptionSheet<Value extends string | number | undefined>({
         key={String(option.value)}
         flush
         role="radio"
-        aria-label={[option.label, option.caption, option.status?.label].filter(Boolean).join(', ')}
+        aria-label={joinLabel(option.label, option.caption, option.status?.label)}
         aria-checked={isSelected}
         title={option.label}
         caption={option.caption}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/domain/zoomTransform';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { RADIUS } from '@/theme/tokens';
@@ -21,7 +22,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, tone = 'accent' }: ProgressBarProps) {
   const { colors } = useTheme();
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  const percent = clamp(fraction, 0, 1) * 100;
   return (
     <View
       accessible

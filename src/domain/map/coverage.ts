@@ -1,5 +1,6 @@
 import { removeStorageError } from '../decimal';
 import { toSubstanceKey } from '../dose';
+import { groupByKey } from '../groupByKey';
 import type { AmountUnit } from '../records/fields';
 import type { Session } from '../records/session';
 import { convertAmount } from '../units';
@@ -23,20 +24,6 @@ export interface SiteCoverage {
   doseTotals: DoseTotal[];
   /** Some points have no known dose, so `doseTotals` is a lower bound. */
   hasUnknownDoses: boolean;
-}
-
-function groupPoints<Key>(
-  treatedPoints: readonly TreatedPoint[],
-  getKey: (treatedPoint: TreatedPoint) => Key,
-): Map<Key, [TreatedPoint, ...TreatedPoint[]]> {
-  const groups = new Map<Key, [TreatedPoint, ...TreatedPoint[]]>();
-  for (const treatedPoint of treatedPoints) {
-    const key = getKey(treatedPoint);
-    const group = groups.get(key);
-    if (group) group.push(treatedPoint);
-    else groups.set(key, [treatedPoint]);
-  }
-  return groups;
 }
 
 function getSubstanceKey(session: Session): string {
@@ -77,9 +64,9 @@ export function calculateCoverage(
   treatedPoints: readonly TreatedPoint[],
 ): Map<string, SiteCoverage> {
   const coverageBySite = new Map<string, SiteCoverage>();
-  const pointsBySite = groupPoints(treatedPoints, ({ point }) => getSiteKey(getSite(point)));
+  const pointsBySite = groupByKey(treatedPoints, ({ point }) => getSiteKey(getSite(point)));
   for (const [siteKey, sitePoints] of pointsBySite) {
-    const pointsBySession = groupPoints(sitePoints, ({ session }) => session);
+    const pointsBySession = groupByKey(sitePoints, ({ session }) => session);
     const doseTotals: DoseTotal[] = [];
     let hasUnknownDoses = false;
     for (const [session, sessionPoints] of pointsBySession) {

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../capitalizeText';
 import type { Area } from '../records/fields';
 import type { SitePoint, SitePosition, SiteView } from '../records/sitePoint';
 import type { Position } from '../zoomTransform';
@@ -126,8 +127,7 @@ export function getAnchorPosition(view: SiteView, { anchor }: ZoneShape, side: S
 }
 
 export function getZoneLabel(zoneId: ZoneId): string {
-  const name = ZONE_NAMES[zoneId];
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(ZONE_NAMES[zoneId]);
 }
 
 /** "Left thigh", "Centre forehead", "Chin". */
@@ -155,6 +155,5 @@ export function describeSites(points: readonly SitePoint[], maxZoneCount = Infin
   const names = [...namesByZone.values()];
   const list = names.slice(0, maxZoneCount).join(', ');
   const omittedCount = names.length - maxZoneCount;
-  const text = omittedCount > 0 ? `${list} and ${omittedCount} more` : list;
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(omittedCount > 0 ? `${list} and ${omittedCount} more` : list);
 }

@@ -1,4 +1,5 @@
 import { getBasisAmount, toSubstanceKey } from '../dose';
+import { groupByKey } from '../groupByKey';
 import { AMOUNT_UNITS, type AmountUnit } from '../records/fields';
 import type { Session } from '../records/session';
 import { areUnitsCompatible, convertAmount } from '../units';
@@ -27,17 +28,8 @@ export function createDoseSeries(
   sessions: readonly Session[],
   getFallbackName: (session: Session) => string,
 ): DoseSeries[] {
-  const dosesByKey = new Map<string, SubstanceDose[]>();
-  for (const session of sessions) {
-    for (const dose of getSubstanceDoses(session, getFallbackName)) {
-      const unitFamily = AMOUNT_UNITS.find((unit) => areUnitsCompatible(unit, dose.unit));
-      const key = `${toSubstanceKey(dose.substance)}:${unitFamily}`;
-      const doses = dosesByKey.get(key) ?? [];
-      doses.push(dose);
-      dosesByKey.set(key, doses);
-    }
-  }
-  return [...dosesByKey]
+  const allDoses = sessions.flatMap((session) => getSubstanceDoses(session, getFallbackName));
+  return [...groupByKey(allDoses, getSeriesKey)]
     .flatMap(([key, doses]) => toSeries(key, doses) ?? [])
     .sort((first, second) => (second.points.at(-1)?.day ?? 0) - (first.points.at(-1)?.day ?? 0));
 }
@@ -67,6 +59,11 @@ function getSubstanceDoses(
     }));
   }
   return [{ substance: session.substance ?? getFallbackName(session), amount: dose, unit, day }];
+}
+
+function getSeriesKey({ substance, unit }: SubstanceDose): string {
+  const unitFamily = AMOUNT_UNITS.find((otherUnit) => areUnitsCompatible(otherUnit, unit));
+  return `${toSubstanceKey(substance)}:${unitFamily}`;
 }
 
 function toSeries(key: string, doses: SubstanceDose[]): DoseSeries | undefined {
@@ -100,11 +97,8 @@ export function createSideEffectMarkers(sessions: readonly Session[]): SideEffec
 
 /** Each side effect with the number of sessions that record it, the most frequent first. */
 export function countSideEffects(markers: readonly SideEffectMarker[]) {
-  const counts = new Map<string, number>();
-  for (const name of markers.flatMap((marker) => marker.names)) {
-    counts.set(name, (counts.get(name) ?? 0) + 1);
-  }
-  return [...counts]
-    .map(([name, sessionCount]) => ({ name, sessionCount }))
+  const names = markers.flatMap((marker) => marker.names);
+  return [...groupByKey(names, (name) => name)]
+    .map(([name, occurrences]) => ({ name, sessionCount: occurrences.length }))
     .sort((first, second) => second.sessionCount - first.sessionCount);
 }

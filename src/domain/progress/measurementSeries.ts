@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import type { Measurement, WeightUnit } from '../records/measurement';
 import { convertWeight } from '../weight';
 import { toFractionalDay, type ChartPoint } from './chartRange';
@@ -24,21 +25,16 @@ export function createMeasurementSeries(
   measurements: readonly Measurement[],
   weightUnit: WeightUnit,
 ): MeasurementSeries[] {
-  const seriesByKey = new Map<string, MeasurementSeries>();
-  for (const measurement of measurements) {
-    const key = getMeasurementSeriesKey(measurement);
-    const series: MeasurementSeries =
-      seriesByKey.get(key) ??
-      (measurement.kind === 'weight'
-        ? { key, unit: weightUnit, measurements: [] }
-        : { key, name: measurement.name, unit: measurement.unit, measurements: [] });
-    series.measurements.push(measurement);
-    seriesByKey.set(key, series);
-  }
-  const getSortKey = (series: MeasurementSeries) => series.name?.toLowerCase() ?? '';
-  return [...seriesByKey.values()].sort((first, second) =>
-    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  const allSeries = [...groupByKey(measurements, getMeasurementSeriesKey)].map(
+    ([key, group]): MeasurementSeries => {
+      const [oldest] = group;
+      return oldest.kind === 'weight'
+        ? { key, unit: weightUnit, measurements: group }
+        : { key, name: oldest.name, unit: oldest.unit, measurements: group };
+    },
   );
+  const getSortKey = (series: MeasurementSeries) => series.name?.toLowerCase() ?? '';
+  return allSeries.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
 /** The value in its series' unit. A converted or health app weight is rounded to 0.1. */

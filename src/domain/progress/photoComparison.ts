@@ -1,6 +1,6 @@
-import { BUILTIN_TYPES } from '../builtinTreatmentTypes';
 import { toEpochDay } from '../localDate';
 import type { Session } from '../records/session';
+import { isTreatment } from '../session';
 import { comparePhotos, type SessionPhoto } from './photoTimeline';
 
 export interface PhotoPair {
@@ -16,10 +16,6 @@ export function createPhotoPair(first: SessionPhoto, second: SessionPhoto): Phot
 
 export function countDaysApart({ earlier, later }: PhotoPair): number {
   return toEpochDay(later.takenAt) - toEpochDay(earlier.takenAt);
-}
-
-export function isTreatment(session: Session): boolean {
-  return session.treatmentTypeId !== BUILTIN_TYPES.checkIn.id;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import { toEpochDay, toLocalDate } from '../localDate';
 import type { Area, LocalDate, Timestamp } from '../records/fields';
 import type { Photo, PhotoKind } from '../records/photo';
@@ -64,16 +65,11 @@ export function createTimelineRows(
   photos: readonly SessionPhoto[],
   { period, firstWeekday, columnCount }: TimelineOptions,
 ): TimelineRow[] {
-  const photosByStartDate = new Map<LocalDate, SessionPhoto[]>();
-  for (const photo of [...photos].reverse()) {
-    const startDate =
-      period === 'month'
-        ? `${toLocalDate(photo.takenAt).slice(0, 7)}-01`
-        : epochDayToDate(getWeekStartDay(toEpochDay(photo.takenAt), firstWeekday));
-    const periodPhotos = photosByStartDate.get(startDate) ?? [];
-    periodPhotos.push(photo);
-    photosByStartDate.set(startDate, periodPhotos);
-  }
+  const photosByStartDate = groupByKey([...photos].reverse(), ({ takenAt }) =>
+    period === 'month'
+      ? `${toLocalDate(takenAt).slice(0, 7)}-01`
+      : epochDayToDate(getWeekStartDay(toEpochDay(takenAt), firstWeekday)),
+  );
 
   const rows: TimelineRow[] = [];
   for (const [startDate, periodPhotos] of photosByStartDate) {

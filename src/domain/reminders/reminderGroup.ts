@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import type { Timestamp } from '../records/fields';
 import type { ScheduleItem } from '../records/scheduleItem';
 
@@ -22,13 +23,7 @@ export function groupReminders(
   items: readonly ScheduleItem[],
   getTime: (item: ScheduleItem) => Timestamp,
 ): ReminderGroup[] {
-  const groupsByKey = new Map<string, ReminderGroup>();
-  for (const item of items) {
-    const time = getTime(item);
-    const key = `${item.routineId} ${time}`;
-    const group = groupsByKey.get(key);
-    if (group) group.items.push(item);
-    else groupsByKey.set(key, { id: item.id, time, items: [item] });
-  }
-  return [...groupsByKey.values()].sort((first, second) => first.time - second.time);
+  return [...groupByKey(items, (item) => `${item.routineId} ${getTime(item)}`).values()]
+    .map((group) => ({ id: group[0].id, time: getTime(group[0]), items: group }))
+    .sort((first, second) => first.time - second.time);
 }

@@ -3,7 +3,7 @@ import type { StepSchedule } from './stepSchedule';
 import { type EpochDay, getWallDay } from './wallClock';
 
 /** A one-based position: `index` of `count`. */
-export interface Position {
+export interface SequencePosition {
   index: number;
   count: number;
 }
@@ -18,7 +18,10 @@ function countActiveDays({ startDay, pauses }: StepSchedule, day: EpochDay): num
   return activeDayCount;
 }
 
-export function getTitrationPhase(schedule: StepSchedule, day: EpochDay): Position | undefined {
+export function getTitrationPhase(
+  schedule: StepSchedule,
+  day: EpochDay,
+): SequencePosition | undefined {
   const { titration } = schedule.step;
   if (!titration) return undefined;
   let remainingDays = countActiveDays(schedule, day);
@@ -49,7 +52,7 @@ export function getStepDose(schedule: StepSchedule, day: EpochDay): Dose | undef
 export function getCyclePosition(
   { routine, step, startDay }: StepSchedule,
   day: EpochDay,
-): Position | undefined {
+): SequencePosition | undefined {
   const { cycle, everyN, startOffsetDays = 0 } = step;
   if (cycle) {
     const index = ((day - startDay) % (cycle.onDays + cycle.offDays)) + 1;

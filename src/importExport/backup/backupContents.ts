@@ -1,6 +1,6 @@
 import type { Dataset } from '@/domain/records/collections';
 import { RECORD_SCHEMAS, type PortableCollectionName } from '@/domain/records/recordSchemas';
-import type { Session } from '@/domain/records/session';
+import { listPhotoFileNames } from '@/domain/session';
 import type { FileType } from '@/services/fileExchange/FileExchange';
 import type { PhotoVariant } from '@/services/photoFiles/PhotoFiles';
 
@@ -21,10 +21,6 @@ export function getRecordsEntryName(collection: PortableCollectionName): string 
 
 export function getPhotoEntryName(fileName: string, variant: PhotoVariant): string {
   return `photos/${variant}/${fileName}`;
-}
-
-export function listPhotoFileNames(sessions: readonly Session[]): Set<string> {
-  return new Set(sessions.flatMap((session) => session.photos.map((photo) => photo.filePath)));
 }
 
 /** What the user recognises in a set of records. */

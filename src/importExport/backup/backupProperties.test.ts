@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import type { IdentifiedRecord } from '@/domain/records/collections';
 import { RECORD_SCHEMAS } from '@/domain/records/recordSchemas';
+import { listPhotoFileNames } from '@/domain/session';
 import { PHOTO_VARIANTS } from '@/services/photoFiles/PhotoFiles';
 import {
   createBackupBytes,
@@ -13,7 +14,7 @@ import { createSchemaArbitrary } from '@tests/support/createSchemaArbitrary';
 import { createTestContext, loadContext } from '@tests/support/createTestContext';
 import { NOW } from '@tests/support/records';
 
-import { BACKUP_COLLECTION_NAMES, listPhotoFileNames, type BackupRecords } from './backupContents';
+import { BACKUP_COLLECTION_NAMES, type BackupRecords } from './backupContents';
 import { BackupError } from './BackupError';
 
 const recordsArbitrary = fc.record(

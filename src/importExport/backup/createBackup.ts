@@ -3,6 +3,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { toLocalDate, toTimeOfDay } from '@/domain/localDate';
 import type { IdentifiedRecord } from '@/domain/records/collections';
 import type { Timestamp } from '@/domain/records/fields';
+import { listPhotoFileNames } from '@/domain/session';
 import type { FileWriter, TemporaryFile } from '@/services/fileExchange/FileExchange';
 import { PHOTO_VARIANTS, type PhotoVariant } from '@/services/photoFiles/PhotoFiles';
 import type { Services } from '@/services/Services';
@@ -16,7 +17,6 @@ import {
   countContents,
   getPhotoEntryName,
   getRecordsEntryName,
-  listPhotoFileNames,
   MANIFEST_ENTRY_NAME,
   type BackupRecords,
   type ContentCounts,

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import type { IdentifiedRecord } from '@/domain/records/collections';
 import { timestampSchema, type Timestamp } from '@/domain/records/fields';
 import { RECORD_SCHEMAS, type PortableCollectionName } from '@/domain/records/recordSchemas';
+import { listPhotoFileNames } from '@/domain/session';
 import type { TemporaryFile } from '@/services/fileExchange/FileExchange';
 import { PHOTO_VARIANTS, type PhotoVariant } from '@/services/photoFiles/PhotoFiles';
 import type { Services } from '@/services/Services';
@@ -12,7 +13,6 @@ import {
   BACKUP_COLLECTION_NAMES,
   getPhotoEntryName,
   getRecordsEntryName,
-  listPhotoFileNames,
   MANIFEST_ENTRY_NAME,
   type BackupRecords,
 } from './backupContents';

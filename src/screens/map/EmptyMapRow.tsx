@@ -15,7 +15,7 @@ interface EmptyMapRowProps {
 
 export function EmptyMapRow({ filters, otherView, onViewChange }: EmptyMapRowProps) {
   const navigation = useNavigation();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   if (otherView) {
     return (
       <ListRow
@@ -32,7 +32,9 @@ export function EmptyMapRow({ filters, otherView, onViewChange }: EmptyMapRowPro
       icon="locate-outline"
       title={`No points in the last ${windowDays} days`}
       caption="Log a session and mark its sites"
-      onPress={() => guard(() => navigation.navigate('SessionEditor', { treatmentTypeId }))}
+      onPress={() =>
+        guardEntitlement(() => navigation.navigate('SessionEditor', { treatmentTypeId }))
+      }
     />
   );
 }

@@ -56,7 +56,7 @@ export function AreaPhotosCard({ area }: { area: Area }) {
 
 function FirstPhotoCard({ photo, area }: { photo: SessionPhoto; area: Area }) {
   const navigation = useNavigation();
-  const runIfEntitled = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   return (
     <ProgressCard title="Your starting point">
       <View style={styles.row}>
@@ -75,7 +75,7 @@ function FirstPhotoCard({ photo, area }: { photo: SessionPhoto; area: Area }) {
         label="Add a check-in"
         variant="secondary"
         size="small"
-        onPress={() => runIfEntitled(() => navigation.navigate('CheckIn', { area }))}
+        onPress={() => guardEntitlement(() => navigation.navigate('CheckIn', { area }))}
       />
     </ProgressCard>
   );

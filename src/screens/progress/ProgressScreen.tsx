@@ -22,7 +22,7 @@ import { NoPhotosState } from './timeline/NoPhotosState';
 
 export function ProgressScreen() {
   const navigation = useNavigation();
-  const runIfEntitled = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const formatter = useFormatter();
   const today = useToday();
   const firstRecordDay = useRecords(selectFirstRecordDay);
@@ -35,7 +35,7 @@ export function ProgressScreen() {
 
   function addCheckIn() {
     setIsAddSheetOpen(false);
-    runIfEntitled(() => navigation.navigate('CheckIn', { area }));
+    guardEntitlement(() => navigation.navigate('CheckIn', { area }));
   }
 
   function addMeasurement() {

@@ -27,12 +27,12 @@ const STARTER_ROWS: { id: StarterLayoutId; icon: IconName; caption: string }[] =
 
 export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
   const routines = useRecords((tables) => tables.routines.records);
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const actions = useRoutineActions();
   const [menuRoutine, setMenuRoutine] = useState<Routine>();
 
   const openNewRoutine = (params?: RootStackParams['RoutineEditor']) =>
-    guard(() => navigation.navigate('RoutineEditor', params));
+    guardEntitlement(() => navigation.navigate('RoutineEditor', params));
 
   function closeMenuAndRun(action: (routine: Routine) => unknown) {
     setMenuRoutine(undefined);

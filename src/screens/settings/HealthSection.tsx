@@ -8,7 +8,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAction } from '@/components/ui/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useRecords } from '@/hooks/useRecords';
-import { selectIsHealthSyncOn, setHealthSync } from '@/store/healthActions';
+import { setHealthSync } from '@/store/healthActions';
+import { selectIsHealthSyncOn } from '@/store/healthSelectors';
 import { selectDeviceState } from '@/store/settings';
 
 import { useOpenHealthSettings } from './useOpenHealthSettings';

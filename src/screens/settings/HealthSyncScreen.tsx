@@ -12,8 +12,8 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords, useTables } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { removeAllHealthSamples, selectIsHealthSyncOn } from '@/store/healthActions';
-import { selectUnsyncedCount } from '@/store/healthSelectors';
+import { removeAllHealthSamples } from '@/store/healthActions';
+import { selectIsHealthSyncOn, selectUnsyncedCount } from '@/store/healthSelectors';
 
 import { useOpenHealthSettings } from './useOpenHealthSettings';
 

@@ -27,7 +27,7 @@ import { ReorderSection } from './ReorderSection';
 export function TodayAgenda({ onShowTomorrow }: { onShowTomorrow: () => void }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const tables = useTables();
   const now = useNow();
   const today = toLocalDate(now);
@@ -61,7 +61,7 @@ export function TodayAgenda({ onShowTomorrow }: { onShowTomorrow: () => void }) 
         message="Nothing scheduled. Add a routine or log a session."
         action={{
           label: 'Add a routine',
-          onPress: () => guard(() => navigation.navigate('RoutineEditor')),
+          onPress: () => guardEntitlement(() => navigation.navigate('RoutineEditor')),
         }}
       />
     );

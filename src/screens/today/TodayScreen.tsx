@@ -20,7 +20,7 @@ import { WeekStrip } from './WeekStrip';
 export function TodayScreen() {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const now = useNow();
   const today = toLocalDate(now);
 
@@ -45,7 +45,7 @@ export function TodayScreen() {
       {...header}
       addAction={{
         label: 'New session',
-        onPress: () => guard(() => navigation.navigate('SessionEditor')),
+        onPress: () => guardEntitlement(() => navigation.navigate('SessionEditor')),
       }}
     >
       <WeekStrip selectedDate={date} today={today} onSelect={selectDate} />

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/records/fields';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
-import { joinCaption, type Formatter } from '@/strings/createFormatter';
+import { joinCaption, joinLabel, type Formatter } from '@/strings/createFormatter';
 import { describeVialStrength, describeVialSupply } from '@/strings/vialDescriptions';
 import { SPACING } from '@/theme/tokens';
 
@@ -52,9 +52,14 @@ export function VialCard({ spareCount, ...entry }: InventoryEntry & { spareCount
 
   return (
     <Card
-      aria-label={[vial.productName, caption, supply, days, ...describeStatuses(entry), shortfall]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinLabel(
+        vial.productName,
+        caption,
+        supply,
+        days,
+        ...describeStatuses(entry),
+        shortfall,
+      )}
       onPress={() => navigation.navigate('VialDetail', { vialId: vial.id })}
       style={styles.card}
     >

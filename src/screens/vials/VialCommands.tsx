@@ -31,7 +31,7 @@ export function VialCommands({ vial }: { vial: Vial }) {
   const navigation = useNavigation();
   const context = useAppContext();
   const formatter = useFormatter();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const confirm = useConfirm();
   const showToast = useToast();
 
@@ -59,7 +59,9 @@ export function VialCommands({ vial }: { vial: Vial }) {
       <ListRow
         icon="copy-outline"
         title="Add another like this"
-        onPress={() => guard(() => navigation.navigate('VialEditor', { copyOfVialId: vial.id }))}
+        onPress={() =>
+          guardEntitlement(() => navigation.navigate('VialEditor', { copyOfVialId: vial.id }))
+        }
       />
       {vial.discardedAt === undefined ? (
         <ListRow

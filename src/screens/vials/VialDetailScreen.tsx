@@ -25,7 +25,7 @@ import { VialSessions } from './VialSessions';
 export function VialDetailScreen({ navigation, route }: ScreenProps<'VialDetail'>) {
   const { vialId } = route.params;
   const formatter = useFormatter();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const tables = useTables();
   const now = useNow();
   const entry = useMemo(() => {
@@ -49,7 +49,7 @@ export function VialDetailScreen({ navigation, route }: ScreenProps<'VialDetail'
   const contents = getVialContents(vial);
   const isAvailable = isVialAvailable(state);
   const openEditor = () => navigation.navigate('VialEditor', { vialId });
-  const logDose = () => guard(() => navigation.navigate('SessionEditor', { vialId }));
+  const logDose = () => guardEntitlement(() => navigation.navigate('SessionEditor', { vialId }));
 
   return (
     <Screen

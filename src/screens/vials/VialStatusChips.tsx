@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { StatusChip } from '@/components/ui/StatusChip';
+import { isVialAvailable } from '@/domain/vial';
 import { VIAL_STATUS_LABELS } from '@/strings/vialDescriptions';
 import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
@@ -9,7 +10,7 @@ import type { InventoryEntry } from './inventory';
 
 export function listVialStatuses({ state, runway }: InventoryEntry) {
   const statuses: { label: string; tone: Tone }[] = [];
-  if (state.status === 'empty' || state.status === 'discarded') {
+  if (!isVialAvailable(state)) {
     statuses.push({ label: VIAL_STATUS_LABELS[state.status], tone: 'neutral' });
   } else if (state.isExpired) {
     statuses.push({ label: 'Expired', tone: 'error' });

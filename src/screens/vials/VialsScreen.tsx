@@ -27,7 +27,7 @@ function describeInventory({ inUse, sealed }: Inventory): string {
 export function VialsScreen() {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const tables = useTables();
   const now = useNow();
   const [listName, setListName] = useState<'vials' | 'products'>('vials');
@@ -35,7 +35,7 @@ export function VialsScreen() {
   const products = tables.products.records;
   const showsVials = listName === 'vials';
 
-  const addVial = () => guard(() => navigation.navigate('VialEditor'));
+  const addVial = () => guardEntitlement(() => navigation.navigate('VialEditor'));
   const addProduct = () => navigation.navigate('ProductEditor');
 
   return (

@@ -2,9 +2,10 @@
 import * as ExpoCalendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import type { PermissionState } from '@/domain/records/deviceState';
 import type { CalendarEvent, CalendarEventDetails } from '@/domain/reminders/calendarEvent';
 
+import { getErrorCode } from '../getErrorCode';
+import { toPermissionState } from '../toPermissionState';
 import type { Calendar } from './Calendar';
 
 export function createDeviceCalendar(): Calendar {
@@ -61,16 +62,8 @@ export function createDeviceCalendar(): Calendar {
 function isEventMissing(eventId: string): Promise<boolean> {
   return ExpoCalendar.getEventAsync(eventId).then(
     () => false,
-    (error: { code?: string }) => error.code === 'E_EVENT_NOT_FOUND',
+    (error) => getErrorCode(error) === 'E_EVENT_NOT_FOUND',
   );
-}
-
-function toPermissionState({
-  granted,
-  canAskAgain,
-}: ExpoCalendar.PermissionResponse): PermissionState {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 async function getDefaultCalendarId(

@@ -1,7 +1,6 @@
 import type { ComponentType, Ref } from 'react';
+import type { PermissionState } from '@/domain/records/deviceState';
 
-/** `denied` means that only the system settings can grant access. */
-export type CameraPermission = 'granted' | 'undetermined' | 'denied';
 export type CameraFacing = 'front' | 'back';
 
 export interface CameraPreviewHandle {
@@ -18,9 +17,9 @@ export interface CameraPreviewProps {
 }
 
 export interface Camera {
-  getPermission(): Promise<CameraPermission>;
+  getPermission(): Promise<PermissionState>;
   /** Shows the system dialog. A refusal resolves to `denied`. */
-  requestPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<PermissionState>;
   /** The live image. It fills its parent, which must have a 3:4 aspect ratio. */
   Preview: ComponentType<CameraPreviewProps>;
 }

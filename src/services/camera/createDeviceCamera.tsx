@@ -2,15 +2,12 @@ import { CameraView, Camera as ExpoCamera } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { toPermissionState } from '../toPermissionState';
 import type { Camera, CameraPreviewProps } from './Camera';
 
 export function createDeviceCamera(): Camera {
   return {
-    async getPermission() {
-      const { granted, canAskAgain } = await ExpoCamera.getCameraPermissionsAsync();
-      if (granted) return 'granted';
-      return canAskAgain ? 'undetermined' : 'denied';
-    },
+    getPermission: async () => toPermissionState(await ExpoCamera.getCameraPermissionsAsync()),
     async requestPermission() {
       const { granted } = await ExpoCamera.requestCameraPermissionsAsync();
       return granted ? 'granted' : 'denied';

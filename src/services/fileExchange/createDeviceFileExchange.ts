@@ -3,6 +3,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteIfPresent } from '../deleteIfPresent';
+import { getErrorCode } from '../getErrorCode';
 import type { FileExchange } from './FileExchange';
 
 const OUTPUT_DIRECTORY_NAME = 'exchange';
@@ -70,18 +72,12 @@ export function createDeviceFileExchange(): FileExchange {
   };
 }
 
-function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
-
 /** The library reports a cancelled picker as an error, with a different code on each platform. */
 async function pickDirectory(): Promise<Directory | undefined> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (error instanceof Error && 'code' in error && String(error.code).endsWith('_CANCELLED')) {
-      return undefined;
-    }
+    if (getErrorCode(error).endsWith('_CANCELLED')) return undefined;
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { deleteIfPresent } from '../deleteIfPresent';
 import type { KeyValueStorage } from './KeyValueStorage';
 
 const TEMPORARY_FILE_NAME = 'pending.tmp';
@@ -23,10 +24,7 @@ export function createDeviceSnapshotStorage(): KeyValueStorage {
       await file.move(new File(directory, key), { overwrite: true });
     },
     async removeValues(keys) {
-      for (const key of keys) {
-        const file = new File(directory, key);
-        if (file.exists) file.delete();
-      }
+      for (const key of keys) deleteIfPresent(new File(directory, key));
     },
   };
 }

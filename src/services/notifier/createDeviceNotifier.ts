@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import type { PermissionState } from '@/domain/records/deviceState';
 import { notificationPayloadSchema, type LocalNotification } from '@/domain/reminders/notification';
 
+import { toPermissionState } from '../toPermissionState';
 import type { NotificationResponse, Notifier } from './Notifier';
 
 const CHANNEL_ID = 'reminders';
@@ -114,9 +115,7 @@ async function registerChannelAndActions(): Promise<void> {
 }
 
 async function getPermissionState(): Promise<PermissionState> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return toPermissionState(await Notifications.getPermissionsAsync());
 }
 
 /** A request with an unreadable payload gets `dueAt` 0, so the reconciler replaces or cancels it. */

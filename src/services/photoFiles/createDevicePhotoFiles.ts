@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
+import { deleteIfPresent } from '../deleteIfPresent';
 import { PHOTO_VARIANTS, StorageFullError, type PhotoFiles, type PhotoVariant } from './PhotoFiles';
 
 const VARIANT_SETTINGS = {
@@ -70,8 +71,7 @@ export function createDevicePhotoFiles(): PhotoFiles {
 
     async deleteTemporaryImages() {
       for (const directoryName of TEMPORARY_DIRECTORIES) {
-        const directory = new Directory(Paths.cache, directoryName);
-        if (directory.exists) directory.delete();
+        deleteIfPresent(new Directory(Paths.cache, directoryName));
       }
     },
   };
@@ -96,9 +96,7 @@ function deleteVariants(fileName: string): void {
 
 /** A URI outside the cache directory may be the user's original, which must stay. */
 function deleteCacheCopy(uri: string): void {
-  if (!uri.startsWith(Paths.cache.uri)) return;
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
 }
 
 async function moveToPhotoDirectory(source: File, fileName: string, variant: PhotoVariant) {

@@ -4,6 +4,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
+import { getErrorCode } from '../getErrorCode';
 import { parseExifDate } from './parseExifDate';
 import { PhotoLibraryDeniedError, type PhotoLibrary, type TemporaryImage } from './PhotoLibrary';
 
@@ -21,7 +22,7 @@ export function createDevicePhotoLibrary(): PhotoLibrary {
         // Some Android pickers ignore selectionLimit.
         return toTemporaryImages(result).slice(0, maxImageCount);
       } catch (error) {
-        if (!isPermissionError(error)) throw error;
+        if (!getErrorCode(error).includes('PERMISSION')) throw error;
         throw new PhotoLibraryDeniedError('launchImageLibraryAsync was refused', { cause: error });
       }
     },
@@ -34,8 +35,4 @@ export function createDevicePhotoLibrary(): PhotoLibrary {
 
 function toTemporaryImages({ assets }: ImagePickerResult): TemporaryImage[] {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, takenAt: parseExifDate(exif ?? {}) }));
-}
-
-function isPermissionError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && /PERMISSION/.test(String(error.code));
 }

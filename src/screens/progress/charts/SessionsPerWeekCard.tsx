@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { getValueExtent, type DayRange } from '@/domain/progress/chartRange';
-import { isTreatment } from '@/domain/progress/photoComparison';
 import { countPerWeek } from '@/domain/progress/weeklySeries';
+import { isTreatment } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useRecords';
 import { getSessionDay, selectSessionsInRange } from '@/store/progressSelectors';

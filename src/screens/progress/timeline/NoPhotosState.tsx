@@ -8,7 +8,7 @@ import { AREA_LABELS } from '@/strings/labels';
 /** Without `area`, there is no photo of any area. */
 export function NoPhotosState({ area }: { area?: Area }) {
   const navigation = useNavigation();
-  const runIfEntitled = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   return (
     <EmptyState
       icon="camera-outline"
@@ -16,7 +16,7 @@ export function NoPhotosState({ area }: { area?: Area }) {
       message="Add photos to sessions to see progress."
       action={{
         label: 'Add a check-in',
-        onPress: () => runIfEntitled(() => navigation.navigate('CheckIn', { area })),
+        onPress: () => guardEntitlement(() => navigation.navigate('CheckIn', { area })),
       }}
     />
   );

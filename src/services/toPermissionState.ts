@@ -1,0 +1,7 @@
+import type { PermissionResponse } from 'expo';
+import type { PermissionState } from '@/domain/records/deviceState';
+
+export function toPermissionState({ granted, canAskAgain }: PermissionResponse): PermissionState {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}

@@ -93,7 +93,7 @@ describe('loadRecords', () => {
   test('writes nothing after a failed load', async () => {
     const { services } = await createSnapshotContext();
     await services.storage.setValue(await findKey(services, 'sessions.1'), 'corrupt');
-    const onOperation = jest.fn((_operation: string) => false);
+    const onOperation = jest.fn<boolean, [operation: string]>(() => false);
     services.storage.failWhen(onOperation);
     services.snapshotStorage.failWhen(onOperation);
 
@@ -196,6 +196,19 @@ describe('recovery', () => {
     expect((await loadContext(services)).store.getState().sessions.records).toHaveLength(
       SESSION_COUNT,
     );
+  });
+
+  test('offers a new plan once the snapshot is readable again', async () => {
+    const { services } = await createSnapshotContext();
+    await services.storage.clear();
+    services.snapshotStorage.setFailure('read');
+    const emptyPlan = await getRecoveryPlan(services);
+    services.snapshotStorage.setFailure();
+
+    expect(await recoverRecords(services, emptyPlan)).toMatchObject({
+      status: 'failed',
+      recoveryPlan: { dataset: { vials: [buildVial()] } },
+    });
   });
 
   test('keeps the app lock and the entitlement', async () => {

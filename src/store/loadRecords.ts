@@ -1,4 +1,4 @@
-import type { Dataset } from '@/domain/records/collections';
+import { COLLECTION_NAMES, type Dataset } from '@/domain/records/collections';
 import { DEFAULT_DEVICE_STATE, type DeviceState } from '@/domain/records/deviceState';
 import type { Timestamp } from '@/domain/records/fields';
 import { repairReferences } from '@/domain/repairReferences';
@@ -31,19 +31,26 @@ export async function loadRecords(services: Services): Promise<LoadResult> {
   }
 }
 
-/** Replaces the storage with the records of `plan`, if it is still unreadable. Removes no photo. */
+/**
+ * Replaces the storage with the records of the plan and removes no photo. If more has become
+ * readable since the plan was made, returns that result instead and replaces nothing.
+ */
 export async function recoverRecords(
   services: Services,
   { dataset }: RecoveryPlan,
 ): Promise<LoadResult> {
-  // After a temporary read failure, the storage holds records that `plan` lacks.
   const result = await loadRecords(services);
   if (result.status !== 'failed') return result;
+  if (countRecords(result.recoveryPlan.dataset) > countRecords(dataset)) return result;
 
   const deviceState = createRecoveredDeviceState(dataset, services.clock.getNow());
   const repository = new Repository(services.storage, services.idGenerator);
   await repository.replaceAll({ ...repairReferences(dataset), deviceState: [deviceState] });
   return createLoadedResult(services, repository);
+}
+
+function countRecords(dataset: Dataset): number {
+  return COLLECTION_NAMES.reduce((count, name) => count + dataset[name].length, 0);
 }
 
 function createRecoveredDeviceState(dataset: Dataset, recoveredAt: Timestamp): DeviceState {

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '@tests/support/interactions';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
+import { createBackupBytes, createPhotoContext, RECOVERY_CODE } from '@tests/support/backups';
+import { press, typeText } from '@tests/support/interactions';
 import { buildSession } from '@tests/support/records';
-import { flushAsyncWork, renderApp } from '@tests/support/renderApp';
+import { flushAsyncWork, renderApp, waitForTabTransition } from '@tests/support/renderApp';
 
 const records = { sessions: [buildSession({ productName: 'Tirzepatide' })] };
 
@@ -14,6 +16,7 @@ test('a failed read shows the recovery screen, and a retry opens the records', a
 
   app.services.storage.setFailure();
   await press('Try again');
+  await waitForTabTransition();
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
 });
@@ -27,8 +30,29 @@ test('records come back from the snapshot after the storage is emptied', async (
 
   await press('Recover records');
   await press('Continue');
+  await waitForTabTransition();
 
   expect((await app.readStoredTables()).sessions.records).toEqual(records.sessions);
+});
+
+test('a backup can be restored offline when nothing on the phone is readable', async () => {
+  const bytes = await createBackupBytes(await createPhotoContext({ restored: [1] }));
+  const services = createFakeServices();
+  await services.storage.setValue('manifest', 'corrupt');
+  services.entitlement.setBehavior('unreachable');
+  services.fileExchange.setPickedFile({ name: 'backup.stipple', bytes });
+  const app = await renderApp({ services, shouldSeed: false });
+
+  await press('Start without records');
+  await press('Continue');
+  await press('Restore a backup');
+  await press('Choose backup file');
+  await typeText('Recovery code', RECOVERY_CODE);
+  await press('Open backup');
+  await press('Restore this backup');
+  await screen.findByText('Backup restored');
+
+  expect((await app.readStoredTables()).sessions.records).toMatchObject([{ id: 'restored' }]);
 });
 
 test('records of a newer version are refused untouched', async () => {

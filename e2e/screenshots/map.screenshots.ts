@@ -54,6 +54,11 @@ test('pick mode on the body', async ({ app, page, capture }) => {
   await openPickMode(app, 'Peptide');
   await new MapCanvas(page).tapPosition({ x: 0.47, y: 0.45 });
   await capture('pick-body');
+  await app.press('Rename point');
+  await capture('pick-rename');
+  await app.press('Close');
+  await app.press(/^Total, 1 point/);
+  await capture('pick-point-list');
 });
 
 test('pick mode for whole zones', async ({ app, page, capture }) => {

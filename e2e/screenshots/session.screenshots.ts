@@ -48,3 +48,34 @@ test('session detail', async ({ app, page, capture }) => {
   await app.press('Delete session');
   await capture('session-delete');
 });
+
+test('session pickers', async ({ app, capture }) => {
+  await app.open({ records: {} });
+  await app.openTab('Log');
+  await app.press('New session');
+  await capture('session-choice-first');
+  await app.press('Topical', 'radio');
+  await app.press(/^Treatment,/);
+  await capture('session-treatment-picker');
+  await app.press('Close');
+  await app.press(/^Product,/);
+  await capture('session-product-picker-empty');
+  await app.press('Close');
+  await app.press(/^Area,/);
+  await capture('session-area-picker');
+  await app.press('Close');
+  await app.press(/^Date and time/);
+  await capture('session-date-picker');
+  await app.press('Close');
+  await app.press('Photos, clinic and notes');
+  await app.press('Add another side effect');
+  await capture('session-side-effect');
+});
+
+test('failed save', async ({ app, page, capture }) => {
+  await openTreatmentChoice(app);
+  await app.press(/^Tirzepatide/);
+  await page.evaluate(() => stipple.fakes.storage.setFailure('write'));
+  await app.press('Save session');
+  await capture('session-save-failed');
+});

@@ -74,7 +74,7 @@ export const SessionRow = memo(function SessionRow({
       aria-label={[title, amount, time, location, showsStatus && 'Logged']
         .filter(Boolean)
         .join(', ')}
-      leading={(isNarrow && miniMap) || <TreatmentIcon category={type?.category} />}
+      leading={(isNarrow && miniMap) || <TreatmentIcon type={type} />}
       title={title}
       caption={joinCaption(time, isAmountInCaption && amount, !(showsStatus && amount) && location)}
       trailing={showsStatus ? <StatusChip label="Logged" tone="success" /> : !isNarrow && miniMap}

@@ -1,4 +1,5 @@
-import type { TreatmentCategory } from '@/domain/records/treatmentType';
+import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
+import type { TreatmentCategory, TreatmentType } from '@/domain/records/treatmentType';
 
 import type { IconName } from './ui/Icon';
 import { IconTile } from './ui/IconTile';
@@ -19,6 +20,11 @@ export const CATEGORY_ICONS: Record<TreatmentCategory, IconName> = {
   other: 'medkit-outline',
 };
 
-export function TreatmentIcon({ category = 'other' }: { category: TreatmentCategory | undefined }) {
-  return <IconTile name={CATEGORY_ICONS[category]} />;
+export function getTreatmentIcon(type: TreatmentType | undefined): IconName {
+  if (type?.id === BUILTIN_TYPES.checkIn.id) return 'camera-outline';
+  return CATEGORY_ICONS[type?.category ?? 'other'];
+}
+
+export function TreatmentIcon({ type }: { type: TreatmentType | undefined }) {
+  return <IconTile name={getTreatmentIcon(type)} />;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { CATEGORY_ICONS } from '@/components/TreatmentIcon';
+import { getTreatmentIcon } from '@/components/TreatmentIcon';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { TreatmentType } from '@/domain/records/treatmentType';
@@ -22,7 +22,7 @@ export function TreatmentTypePickerSheet(props: PickerSheetProps<string>) {
   const options = treatmentTypes.records
     .filter((type) => !type.archived || type.id === props.value)
     .sort((first, second) => getLastUse(second) - getLastUse(first))
-    .map((type) => ({ value: type.id, label: type.name, icon: CATEGORY_ICONS[type.category] }));
+    .map((type) => ({ value: type.id, label: type.name, icon: getTreatmentIcon(type) }));
 
   return (
     <OptionSheet

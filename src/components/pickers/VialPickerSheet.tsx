@@ -72,7 +72,7 @@ export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetPro
     if (state?.isExpired && state.useByDate && vialId !== props.value) {
       const isConfirmed = await confirm({
         title: 'Use an expired vial?',
-        message: describeDoseWarning({ kind: 'expired', useByDate: state.useByDate }, formatter),
+        warnings: [describeDoseWarning({ kind: 'expired', useByDate: state.useByDate }, formatter)],
         confirmLabel: 'Use this vial',
       });
       if (!isConfirmed) return;

@@ -39,11 +39,7 @@ export function MoveStepsCard({ vialId }: { vialId: string }) {
         {steps.map(({ routine, step }) => (
           <ListRow
             key={step.id}
-            leading={
-              <TreatmentIcon
-                category={tables.treatmentTypes.getById(step.treatmentTypeId)?.category}
-              />
-            }
+            leading={<TreatmentIcon type={tables.treatmentTypes.getById(step.treatmentTypeId)} />}
             title={routine.name}
             caption={joinCaption(
               describeDoseSequence(step, formatter),

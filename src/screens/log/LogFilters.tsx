@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CATEGORY_ICONS } from '@/components/TreatmentIcon';
+import { getTreatmentIcon } from '@/components/TreatmentIcon';
 import { Chip } from '@/components/ui/Chip';
 import { toOptions, type Option } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -31,7 +31,7 @@ function createTreatmentOptions(tables: Tables): Option<string>[] {
   return [
     ...types.filter((type) => sessionsByType.has(type.id)),
     ...types.filter((type) => !sessionsByType.has(type.id) && !type.archived),
-  ].map((type) => ({ value: type.id, label: type.name, icon: CATEGORY_ICONS[type.category] }));
+  ].map((type) => ({ value: type.id, label: type.name, icon: getTreatmentIcon(type) }));
 }
 
 /** Every name, then the single vials that share a name with another. */

@@ -22,7 +22,7 @@ export const MissedItemRow = memo(function MissedItemRow({ item, onPress }: Miss
   return (
     <ListRow
       aria-label={`${item.title}, Missed, ${time}, ${detail}`}
-      leading={<TreatmentIcon category={type?.category} />}
+      leading={<TreatmentIcon type={type} />}
       title={item.title}
       caption={joinCaption(time, detail)}
       trailing={<StatusChip label="Missed" tone="error" />}

@@ -17,9 +17,9 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 const SIDE_HEADINGS: Record<Side, string> = {
-  left: 'Your left',
+  left: 'Left',
   centre: 'Centre',
-  right: 'Your right',
+  right: 'Right',
 };
 
 interface CoverageCellProps {

@@ -45,7 +45,8 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
   const { idGenerator } = useServices();
   const formatter = useFormatter();
   const showToast = useToast();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
   const category = useRecords(
     (tables) => tables.treatmentTypes.getById(context.treatmentTypeId)?.category,
   );

@@ -32,7 +32,7 @@ export function TreatedPointRow({ treatedPoint, flush, list }: TreatedPointRowPr
   return (
     <ListRow
       flush={flush}
-      leading={list ? undefined : <TreatmentIcon category={type?.category} />}
+      leading={list ? undefined : <TreatmentIcon type={type} />}
       action={
         list && (
           <Chip

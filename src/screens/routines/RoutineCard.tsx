@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_ICONS } from '@/components/TreatmentIcon';
+import { getTreatmentIcon } from '@/components/TreatmentIcon';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
@@ -60,14 +60,14 @@ export function RoutineCard({ routine, onPress, onOpenMenu }: RoutineCardProps) 
         </View>
 
         {rows.slice(0, MAX_LISTED_STEP_COUNT).map(({ step, schedule, next }) => {
-          const category = tables.treatmentTypes.getById(step.treatmentTypeId)?.category;
+          const type = tables.treatmentTypes.getById(step.treatmentTypeId);
           const dose = next?.dose
             ? describeDose(next.dose, formatter)
             : describeDoseSequence(step, formatter);
           return (
             <View key={step.id} style={styles.step}>
               <Icon
-                name={CATEGORY_ICONS[category ?? 'other']}
+                name={getTreatmentIcon(type)}
                 size={18}
                 color={routine.active ? 'onAccentContainer' : 'secondaryText'}
               />

@@ -78,8 +78,8 @@ export function RoutineStepsField({ control, onOpenStep }: RoutineStepsFieldProp
         <RowGroup>
           {routine.steps.map((step, index) => {
             const title = selectStepTitle(tables, step);
-            const category = tables.treatmentTypes.getById(step.treatmentTypeId)?.category;
-            const icon = <TreatmentIcon category={category} />;
+            const type = tables.treatmentTypes.getById(step.treatmentTypeId);
+            const icon = <TreatmentIcon type={type} />;
             return isReordering ? (
               <ListRow
                 key={step.id}

@@ -64,15 +64,15 @@ export function StepTreatmentFields({
       <Field ref={ref} error={fieldState.error?.message}>
         <RowGroup>
           <ListRow
-            aria-label={`Treatment, ${type?.name ?? 'not chosen'}`}
+            aria-label={`Treatment, ${type?.name ?? 'Choose a treatment'}`}
             title={type?.name ?? 'Choose a treatment'}
             caption={type ? joinCaption('Treatment', AREA_LABELS[area]) : 'What this step logs'}
-            leading={<TreatmentIcon category={type?.category} />}
+            leading={<TreatmentIcon type={type} />}
             onPress={() => setOpenPicker('treatment')}
           />
           {(vial ?? (fields.includes('vial') && !product)) && (
             <ListRow
-              aria-label={`Vial, ${vial?.productName ?? 'none'}`}
+              aria-label={`Vial, ${vial?.productName ?? 'Choose a vial'}`}
               icon="vial"
               title={vial?.productName ?? 'Choose a vial'}
               caption={
@@ -85,7 +85,7 @@ export function StepTreatmentFields({
           )}
           {(product ?? (fields.includes('product') && !vial)) && (
             <ListRow
-              aria-label={`Product, ${product?.name ?? 'none'}`}
+              aria-label={`Product, ${product?.name ?? 'Choose a product'}`}
               icon="cube-outline"
               title={product?.name ?? 'Choose a product'}
               caption={product ? joinCaption('Product', product.brand) : 'Optional'}

@@ -146,7 +146,7 @@ function SessionSummary({ session }: { session: Session }) {
             {getSessionTitle(session, type)}
           </Text>
         </View>
-        <TreatmentIcon category={type?.category} />
+        <TreatmentIcon type={type} />
       </View>
       {dose && <Text variant="figure">{describeDose(dose, formatter)}</Text>}
     </HighlightCard>

@@ -77,7 +77,7 @@ export function SessionFormScreen({ initialInput }: { initialInput: SessionInput
     playHaptic('warning');
     return confirm({
       title: 'Check this dose',
-      message: warnings.map((warning) => describeDoseWarning(warning, formatter)).join('\n\n'),
+      warnings: warnings.map((warning) => describeDoseWarning(warning, formatter)),
       confirmLabel: 'Save anyway',
       cancelLabel: 'Go back',
     });

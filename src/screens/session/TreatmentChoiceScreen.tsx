@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
-import { CATEGORY_ICONS, TreatmentIcon } from '@/components/TreatmentIcon';
+import { TreatmentIcon } from '@/components/TreatmentIcon';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -16,6 +14,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords, useTables } from '@/hooks/useRecords';
 import { selectRecentTreatments, type SessionSource } from '@/store/sessionPrefill';
+
+import { TreatmentGrid } from './TreatmentGrid';
 
 interface TreatmentChoiceScreenProps {
   offersRecent: boolean;
@@ -46,19 +46,10 @@ export function TreatmentChoiceScreen({ offersRecent, onChoose }: TreatmentChoic
         </Section>
       )}
       <Section title={recentSessions.length > 0 ? 'All treatments' : 'What are you logging?'}>
-        <View role="radiogroup" aria-label="Treatment">
-          <ChipRow>
-            {types.map(({ id, name, category }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={name}
-                icon={CATEGORY_ICONS[category]}
-                onPress={() => onChoose({ treatmentTypeId: id })}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <TreatmentGrid
+          types={types}
+          onSelect={(treatmentTypeId) => onChoose({ treatmentTypeId })}
+        />
         <Button
           label="Add a treatment type"
           variant="text"
@@ -77,7 +68,7 @@ function RecentRow({ session, onPress }: { session: Session; onPress: () => void
   const date = toLocalDate(session.occurredAt, session.utcOffsetMinutes);
   return (
     <ListRow
-      leading={<TreatmentIcon category={type?.category} />}
+      leading={<TreatmentIcon type={type} />}
       title={getSessionTitle(session, type)}
       caption={`Last logged ${formatter.formatRelativeDay(date, today)}`}
       value={formatter.formatDose(session.dose, session.doseUnit)}

@@ -40,7 +40,7 @@ export function TreatmentSection({ form }: { form: SessionForm }) {
       <RowGroup>
         <ListRow
           aria-label={`Treatment, ${type.name}`}
-          leading={<TreatmentIcon category={type.category} />}
+          leading={<TreatmentIcon type={type} />}
           title={type.name}
           caption={joinCaption('Treatment', !values.vialId && !product && values.productName)}
           onPress={() => setOpenPicker('type')}
@@ -50,7 +50,7 @@ export function TreatmentSection({ form }: { form: SessionForm }) {
         )}
         {form.showsField('product', 'productId') && (
           <ListRow
-            aria-label={`Product, ${product?.name ?? 'none'}`}
+            aria-label={`Product, ${product?.name ?? 'Choose a product'}`}
             icon="cube-outline"
             title={product?.name ?? 'Choose a product'}
             caption={product ? joinCaption(product.brand, product.category) : 'Optional'}
@@ -95,10 +95,10 @@ function VialRow({
   if (!vial) {
     return (
       <ListRow
-        aria-label="Vial, none"
+        aria-label="Vial, Choose a vial"
         icon="vial"
         title="Choose a vial"
-        caption="Optional. Shows the draw and tracks supply"
+        caption="Optional. Adds the draw"
         onPress={onPress}
       />
     );

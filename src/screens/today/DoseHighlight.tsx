@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SitePreview } from '@/components/siteMap/SitePreview';
 import { Button } from '@/components/ui/Button';
 import { HighlightCard } from '@/components/ui/HighlightCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge, useScaledWidth } from '@/components/ui/useTextSize';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useItemActions } from '@/hooks/useItemActions';
 import { useLeastRecentSite } from '@/hooks/useLeastRecentSite';
@@ -29,7 +30,8 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
   const formatter = useFormatter();
   const actions = useItemActions();
   const site = useLeastRecentSite(item.treatmentTypeId);
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
+  const isTextLarge = useIsTextLarge();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const logLabel = details.sessionDefaults.dose === undefined ? 'Log session' : 'Log dose';
 
@@ -49,7 +51,7 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
             </Text>
             <ItemDose entry={entry} />
           </View>
-          {site && width / fontScale >= MIN_WIDTH_FOR_PREVIEW && (
+          {site && scaledWidth >= MIN_WIDTH_FOR_PREVIEW && (
             <View style={styles.preview}>
               <SitePreview point={site.point} width={PREVIEW_WIDTH} height={PREVIEW_HEIGHT} />
             </View>
@@ -62,7 +64,7 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
           <Button
             label={logLabel}
             aria-label={`${logLabel}, ${item.title}`}
-            style={styles.logButton}
+            style={[styles.logButton, isTextLarge && styles.fullWidth]}
             onPress={() => actions.openForm(item)}
           />
           <Button
@@ -94,9 +96,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     marginTop: SPACING.sm,
     marginRight: -SPACING.sm,
   },
   logButton: { flexGrow: 1, marginRight: SPACING.sm },
+  fullWidth: { flexBasis: '90%' },
   skipButton: { paddingHorizontal: SPACING.md },
 });

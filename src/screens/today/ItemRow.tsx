@@ -65,7 +65,7 @@ export function ItemRow({ entry, showsDate }: ItemRowProps) {
   return (
     <>
       <StatusRow
-        leading={<TreatmentIcon category={type?.category} />}
+        leading={<TreatmentIcon type={type} />}
         title={item.title}
         caption={describeEntry(entry, formatter, showsDate ? today : undefined)}
         status={status}

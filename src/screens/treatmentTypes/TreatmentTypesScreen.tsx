@@ -34,7 +34,7 @@ export function TreatmentTypesScreen({ navigation }: ScreenProps<'TreatmentTypes
           {sectionTypes.map((type) => (
             <ListRow
               key={type.id}
-              leading={<TreatmentIcon category={type.category} />}
+              leading={<TreatmentIcon type={type} />}
               title={type.name}
               caption={describeType(type)}
               onPress={() =>

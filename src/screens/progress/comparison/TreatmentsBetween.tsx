@@ -48,9 +48,7 @@ export function TreatmentsBetween({ pair }: { pair: PhotoPair }) {
           <ListRow
             key={title}
             leading={
-              <TreatmentIcon
-                category={tables.treatmentTypes.getById(latestSession.treatmentTypeId)?.category}
-              />
+              <TreatmentIcon type={tables.treatmentTypes.getById(latestSession.treatmentTypeId)} />
             }
             title={title}
             caption={describeLatest(latestSession, sessionCount)}

@@ -87,7 +87,7 @@ test('read-only today', async ({ app, page, capture }) => {
   await page.evaluate(() =>
     stipple.restartApp(async () => stipple.fakes.entitlement.setAccount('expired')),
   );
-  await page.getByText(/read-only/i).waitFor();
+  await page.getByText('Logging needs a subscription').waitFor();
   await capture('today-read-only');
   await app.press(/^Log dose/);
   await capture('paywall-from-read-only');

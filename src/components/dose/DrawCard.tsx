@@ -83,7 +83,7 @@ export function DrawCard(props: DrawCardProps) {
         />
       </FigureRow>
       <SyringeDiagram syringeUnits={draw.syringeUnits} capacityMl={capacityMl} />
-      <Text variant="caption" tabular>
+      <Text variant="caption">
         {joinCaption(
           isMarkedInMl(capacityMl) ? `${capacity} syringe, marked in mL` : 'U-100 syringe',
           describeCalculation(props, formatter),

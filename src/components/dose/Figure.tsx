@@ -45,11 +45,12 @@ export function Figure({ label, value, unit, note, align: preferredAlign = 'left
 }
 
 export function FigureRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
+  return <View style={useIsTextLarge() ? styles.column : styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  column: { gap: SPACING.sm },
   figure: { maxWidth: '100%' },
   rightFigure: { marginLeft: 'auto' },
   narrowValue: { fontSize: 26 },

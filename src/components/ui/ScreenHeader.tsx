@@ -10,6 +10,8 @@ import { useScaledWidth } from './useTextSize';
 
 /** Below this scaled width, a full-size title does not fit beside a control. */
 const MIN_WIDTH_FOR_FULL_TITLE = 350;
+/** A longer title, which is a name that the user typed, needs several lines. */
+const MAX_FULL_TITLE_LENGTH = 24;
 
 interface ScreenHeaderProps {
   title: string;
@@ -21,6 +23,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, leading, onBack, children }: ScreenHeaderProps) {
   const isCrowded = useScaledWidth() < MIN_WIDTH_FOR_FULL_TITLE && Boolean(children);
+  const isCompact = isCrowded || title.length > MAX_FULL_TITLE_LENGTH;
   return (
     <View style={styles.header}>
       {leading !== 'none' && (
@@ -33,7 +36,7 @@ export function ScreenHeader({ title, leading, onBack, children }: ScreenHeaderP
       <FixedBar>
         <Text
           role="heading"
-          variant={isCrowded ? 'sectionTitle' : 'cardTitle'}
+          variant={isCompact ? 'sectionTitle' : 'cardTitle'}
           style={styles.title}
         >
           {title}

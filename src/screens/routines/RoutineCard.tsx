@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/components/ui/useTextSize';
 import { toLocalDate } from '@/domain/localDate';
 import type { Routine } from '@/domain/records/routine';
 import { useCalendarSync } from '@/hooks/useCalendarSync';
@@ -31,6 +32,7 @@ interface RoutineCardProps {
 export function RoutineCard({ routine, onPress, onOpenMenu }: RoutineCardProps) {
   const tables = useTables();
   const formatter = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const now = useNow();
   const today = toLocalDate(now);
   const { name, startDate, steps } = routine;
@@ -74,8 +76,9 @@ export function RoutineCard({ routine, onPress, onOpenMenu }: RoutineCardProps) 
               <View style={styles.fill}>
                 <Text variant="rowTitle">{selectStepTitle(tables, step)}</Text>
                 {!hasOneSchedule && <Text variant="caption">{schedule}</Text>}
+                {isTextLarge && dose !== '' && <Text variant="bodyMedium">{dose}</Text>}
               </View>
-              {dose !== '' && (
+              {!isTextLarge && dose !== '' && (
                 <Text variant="rowTitle" align="right" tabular style={styles.dose}>
                   {dose}
                 </Text>

@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DrawCard } from '@/components/dose/DrawCard';
 import { HealthSyncRow } from '@/components/HealthSyncRow';
 import { SessionPhotos } from '@/components/photos/SessionPhotos';
 import { SessionSiteMap } from '@/components/siteMap/SessionSiteMap';
-import { TreatmentIcon } from '@/components/TreatmentIcon';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -29,7 +27,6 @@ import type { ScreenProps } from '@/navigation/routeParams';
 import { deleteSessions } from '@/store/sessionActions';
 import { joinCaption, type Formatter } from '@/strings/createFormatter';
 import { describeDose } from '@/strings/doseDescriptions';
-import { SPACING } from '@/theme/tokens';
 
 import { SessionFacts } from './SessionFacts';
 
@@ -134,26 +131,17 @@ function SessionSummary({ session }: { session: Session }) {
   const dose = getSessionDose(session);
   return (
     <HighlightCard>
-      <View style={styles.heading}>
-        <View style={styles.labels}>
-          <Text variant="overline" color="onAccentContainer">
-            {joinCaption(
-              formatter.formatDayHeading(toLocalDate(occurredAt, utcOffsetMinutes), today),
-              formatter.formatTime(occurredAt, utcOffsetMinutes),
-            )}
-          </Text>
-          <Text role="heading" variant="cardTitle">
-            {getSessionTitle(session, type)}
-          </Text>
-        </View>
-        <TreatmentIcon type={type} />
-      </View>
+      <Text variant="overline" color="onAccentContainer">
+        {joinCaption(
+          formatter.formatDayHeading(toLocalDate(occurredAt, utcOffsetMinutes), today),
+          formatter.formatTime(occurredAt, utcOffsetMinutes),
+        )}
+      </Text>
+      <Text role="heading" variant="cardTitle">
+        {getSessionTitle(session, type)}
+      </Text>
+
       {dose && <Text variant="figure">{describeDose(dose, formatter)}</Text>}
     </HighlightCard>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  labels: { flex: 1, gap: 6 },
-});

@@ -1,6 +1,6 @@
-import type { PermissionState } from '@/domain/records/deviceState';
 import type { CalendarEvent } from '@/domain/reminders/calendarEvent';
 import type { Calendar, WritableCalendar } from '@/services/calendar/Calendar';
+import { createFakePermission, type PermissionControls } from './createFakePermission';
 
 const DEFAULT_CALENDARS: WritableCalendar[] = [
   { id: 'personal', title: 'Personal', accountName: 'On this phone', isDefault: true },
@@ -9,16 +9,12 @@ const DEFAULT_CALENDARS: WritableCalendar[] = [
 
 type EventMethod = 'getEvents' | 'createEvent' | 'updateEvent' | 'deleteEvent';
 
-export interface FakeCalendar extends Calendar {
+export interface FakeCalendar extends Calendar, PermissionControls {
   /** The name of every event method called, oldest first. */
   calls: EventMethod[];
   /** The events of every calendar, soonest first. */
   getAllEvents(): CalendarEvent[];
   setCalendars(calendars: WritableCalendar[]): void;
-  getPermissionState(): PermissionState;
-  setPermission(permission: PermissionState): void;
-  /** The user's answer to the next permission dialog. */
-  setPermissionAnswer(answer: 'granted' | 'denied'): void;
   /** Makes every event method reject. */
   setFailing(isFailing: boolean): void;
   /** Gives every event a new ID, as an account sync may do. */
@@ -29,15 +25,15 @@ export function createFakeCalendar(): FakeCalendar {
   const calls: EventMethod[] = [];
   let calendars = DEFAULT_CALENDARS;
   let events: CalendarEvent[] = [];
-  let permission: PermissionState = 'undetermined';
-  let permissionAnswer: PermissionState = 'granted';
+  const permission = createFakePermission('undetermined');
   let isFailing = false;
   let lastEventSerial = 0;
 
   const createEventId = () => `event-${++lastEventSerial}`;
 
   function assertPermission(): void {
-    if (permission !== 'granted') throw new Error(`Calendar permission is ${permission}`);
+    const state = permission.getPermissionState();
+    if (state !== 'granted') throw new Error(`Calendar permission is ${state}`);
   }
 
   function recordCall(method: EventMethod): void {
@@ -47,11 +43,8 @@ export function createFakeCalendar(): FakeCalendar {
   }
 
   return {
-    getPermission: async () => permission,
-    async requestPermission() {
-      if (permission === 'undetermined') permission = permissionAnswer;
-      return permission;
-    },
+    ...permission,
+    getPermission: async () => permission.getPermissionState(),
     async getWritableCalendars() {
       assertPermission();
       return calendars;
@@ -85,13 +78,6 @@ export function createFakeCalendar(): FakeCalendar {
     getAllEvents: () => [...events].sort((first, second) => first.startAt - second.startAt),
     setCalendars(value) {
       calendars = value;
-    },
-    getPermissionState: () => permission,
-    setPermission(value) {
-      permission = value;
-    },
-    setPermissionAnswer(value) {
-      permissionAnswer = value;
     },
     setFailing(value) {
       isFailing = value;

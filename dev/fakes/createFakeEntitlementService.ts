@@ -3,6 +3,7 @@ import { DAY_MS } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Clock } from '@/services/clock/Clock';
 import { BillingError, type EntitlementService } from '@/services/entitlement/EntitlementService';
+import { createListenerSet } from './createListenerSet';
 
 const SLOW_RESPONSE_MS = 3000;
 const TRIAL_DAYS = 3;
@@ -32,7 +33,7 @@ export interface FakeEntitlementService extends EntitlementService {
 
 /** Starts subscribed, so that a reload of the development app does not end access. */
 export function createFakeEntitlementService(clock: Pick<Clock, 'getNow'>): FakeEntitlementService {
-  const listeners = new Set<() => void>();
+  const listeners = createListenerSet();
   let behavior: BillingBehavior = 'succeed';
   let account: StoreAccount = 'subscribed';
   let trialEndsAt: Timestamp = 0;
@@ -88,10 +89,7 @@ export function createFakeEntitlementService(clock: Pick<Clock, 'getNow'>): Fake
     purchase: () => completePurchase('subscribed'),
     restore: getEntitlement,
     getManagementUrl: () => 'https://apps.apple.com/account/subscriptions',
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     getBehavior: () => behavior,
     setBehavior(value) {
       behavior = value;
@@ -99,7 +97,7 @@ export function createFakeEntitlementService(clock: Pick<Clock, 'getNow'>): Fake
     getAccount: () => account,
     setAccount(value) {
       setAccount(value);
-      listeners.forEach((listener) => listener());
+      listeners.emit();
     },
   };
 }

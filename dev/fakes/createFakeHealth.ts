@@ -4,6 +4,7 @@ import {
   type HealthSampleType,
 } from '@/domain/healthSample';
 import type { ExternalWeight, Health, HealthAccess } from '@/services/health/Health';
+import { createListenerSet } from './createListenerSet';
 
 /** `fail` grants access, then rejects every read, write and delete. */
 export const HEALTH_BEHAVIORS = ['allow', 'deny', 'fail', 'unavailable'] as const;
@@ -24,7 +25,7 @@ export function createFakeHealth(): FakeHealth {
   const storedSamples = new Map<string, { sample: HealthSample; version: number }>();
   /** A string is the ID of a deleted weight. The cursor is an index into this log. */
   const weightLog: (ExternalWeight | string)[] = [];
-  const privacyPolicyListeners = new Set<() => void>();
+  const privacyPolicyListeners = createListenerSet();
   let behavior: HealthBehavior = 'allow';
   let writableTypes: readonly HealthSampleType[] = HEALTH_SAMPLE_TYPES;
 
@@ -66,10 +67,7 @@ export function createFakeHealth(): FakeHealth {
       };
     },
     openAccessSettings: async () => undefined,
-    subscribeToPrivacyPolicyRequests(listener) {
-      privacyPolicyListeners.add(listener);
-      return () => privacyPolicyListeners.delete(listener);
-    },
+    subscribeToPrivacyPolicyRequests: privacyPolicyListeners.subscribe,
     getBehavior: () => behavior,
     setBehavior(value) {
       behavior = value;
@@ -80,6 +78,6 @@ export function createFakeHealth(): FakeHealth {
     getSamples: () => [...storedSamples.values()].map(({ sample }) => sample),
     addExternalWeight: (weight) => void weightLog.push(weight),
     deleteExternalWeight: (sampleId) => void weightLog.push(sampleId),
-    requestPrivacyPolicy: () => privacyPolicyListeners.forEach((listener) => listener()),
+    requestPrivacyPolicy: () => privacyPolicyListeners.emit(),
   };
 }

@@ -1,17 +1,13 @@
 import type { Timestamp } from '@/domain/records/fields';
-import type { PermissionState } from '@/domain/records/deviceState';
 import type { LocalNotification } from '@/domain/reminders/notification';
 import type { NotificationResponse, Notifier } from '@/services/notifier/Notifier';
+import { createFakePermission, type PermissionControls } from './createFakePermission';
 
 const IOS_PENDING_LIMIT = 64;
 
-export interface FakeNotifier extends Notifier {
+export interface FakeNotifier extends Notifier, PermissionControls {
   /** Every `schedule` and `cancel` call, oldest first. */
   calls: { method: 'schedule' | 'cancel'; id: string }[];
-  getPermissionState(): PermissionState;
-  setPermission(permission: PermissionState): void;
-  /** The user's answer to the next permission dialog. */
-  setPermissionAnswer(answer: 'granted' | 'denied'): void;
   /** Makes `schedule` and `cancel` reject. */
   setFailing(isFailing: boolean): void;
   /** Empties the queue, as the system may do. */
@@ -27,8 +23,7 @@ export function createFakeNotifier(): FakeNotifier {
   const pendingById = new Map<string, LocalNotification>();
   const deliveredById = new Map<string, LocalNotification>();
   const listeners = new Set<(response: NotificationResponse) => void>();
-  let permission: PermissionState = 'granted';
-  let permissionAnswer: PermissionState = 'granted';
+  const permission = createFakePermission('granted');
   let isFailing = false;
   let unreportedResponse: NotificationResponse | undefined;
 
@@ -41,14 +36,11 @@ export function createFakeNotifier(): FakeNotifier {
   }
 
   return {
-    permission: async () => permission,
-    async requestPermission() {
-      if (permission === 'undetermined') permission = permissionAnswer;
-      return permission;
-    },
+    ...permission,
+    permission: async () => permission.getPermissionState(),
     async schedule(id, dueAt, { title, body, target }) {
       recordCall('schedule', id);
-      if (permission !== 'granted') return null;
+      if (permission.getPermissionState() !== 'granted') return null;
       if (!pendingById.has(id) && pendingById.size >= IOS_PENDING_LIMIT) {
         throw new Error(`Notification ${id} exceeds the limit of ${IOS_PENDING_LIMIT} pending`);
       }
@@ -73,13 +65,6 @@ export function createFakeNotifier(): FakeNotifier {
     },
 
     calls,
-    getPermissionState: () => permission,
-    setPermission(value) {
-      permission = value;
-    },
-    setPermissionAnswer(value) {
-      permissionAnswer = value;
-    },
     setFailing(value) {
       isFailing = value;
     },

@@ -7,7 +7,7 @@ import { getSessionDose, getSessionTitle } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
-import { joinCaption, type Formatter } from '@/strings/createFormatter';
+import { joinCaption, joinLabel, type Formatter } from '@/strings/createFormatter';
 import { describeDose } from '@/strings/doseDescriptions';
 import { AREA_LABELS } from '@/strings/labels';
 
@@ -71,9 +71,7 @@ export const SessionRow = memo(function SessionRow({
 
   return (
     <ListRow
-      aria-label={[title, amount, time, location, showsStatus && 'Logged']
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinLabel(title, amount, time, location, showsStatus && 'Logged')}
       leading={(isNarrow && miniMap) || <TreatmentIcon type={type} />}
       title={title}
       caption={joinCaption(time, isAmountInCaption && amount, !(showsStatus && amount) && location)}

@@ -7,6 +7,12 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY = 4;
+
+/** Calendar days since 1970-01-01. */
+export type EpochDay = number;
+
 /** Minutes east of UTC in the device's time zone at `timestamp`. */
 export function getUtcOffsetMinutes(timestamp: Timestamp): number {
   return 0 - new Date(timestamp).getTimezoneOffset();
@@ -42,16 +48,29 @@ export function toTimestamp(date: LocalDate, timeOfDay: TimeOfDay = '00:00'): Ti
   return parseISO(`${date}T${timeOfDay}`).getTime();
 }
 
+export function dateToEpochDay(date: LocalDate): EpochDay {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function epochDayToDate(day: EpochDay): LocalDate {
+  return toLocalDate(day * DAY_MS, 0);
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(Date.parse(date) + dayCount * DAY_MS, 0);
+  return epochDayToDate(dateToEpochDay(date) + dayCount);
 }
 
 /** Positive when `endDate` is after `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  return dateToEpochDay(endDate) - dateToEpochDay(startDate);
 }
 
 /** 0 is Sunday and 6 is Saturday. */
 export function getWeekday(date: LocalDate): number {
   return getDay(parseISO(date));
+}
+
+/** `getWeekday` without parsing, for loops over days. */
+export function getEpochWeekday(day: EpochDay): number {
+  return (((day + EPOCH_WEEKDAY) % 7) + 7) % 7;
 }

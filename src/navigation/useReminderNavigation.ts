@@ -7,8 +7,8 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useItemActions } from '@/hooks/useItemActions';
 import type { NotificationResponse } from '@/services/notifier/Notifier';
-import { selectOpenItems } from '@/store/scheduleItemActions';
 
+import { selectOpenItems } from '@/store/scheduleSelectors';
 import type { RootStackParams } from './routeParams';
 import { useTimeZoneReload } from './useTimeZoneReload';
 

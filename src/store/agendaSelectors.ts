@@ -12,8 +12,9 @@ import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
 import { MISSED_AFTER_MS, RECENT_DAY_COUNT, type ItemStatus } from '@/domain/schedule/itemStatus';
 
-import { isItemOpen, requiresSessionForm } from './scheduleItemActions';
 import {
+  isItemOpen,
+  requiresSessionForm,
   selectItemDetails,
   selectItemSession,
   selectItemStatus,

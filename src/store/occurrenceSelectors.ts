@@ -1,16 +1,11 @@
 import type { Dose } from '@/domain/dose';
-import { toEpochDay } from '@/domain/localDate';
+import { epochDayToDate, toEpochDay } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
 import { iterateOccurrences } from '@/domain/schedule/occurrences';
 import { getItemId } from '@/domain/schedule/planStepItems';
 import { getStepDose } from '@/domain/schedule/stepProgress';
-import {
-  epochDayToDate,
-  getWallDay,
-  resolveWallMinute,
-  type WallMinute,
-} from '@/domain/schedule/wallClock';
+import { getWallDay, resolveWallMinute, type WallMinute } from '@/domain/schedule/wallClock';
 
 import { selectItemStatus } from './scheduleSelectors';
 import { selectStepSchedule } from './stepSelectors';

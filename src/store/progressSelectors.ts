@@ -1,9 +1,8 @@
-import { DAY_MS, toEpochDay } from '@/domain/localDate';
+import { dateToEpochDay, DAY_MS, toEpochDay } from '@/domain/localDate';
 import { isInRange, type DayRange } from '@/domain/progress/chartRange';
 import type { ItemOutcome } from '@/domain/progress/weeklySeries';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
-import { dateToEpochDay } from '@/domain/schedule/wallClock';
 
 import { selectItemStatus } from './scheduleSelectors';
 import type { Tables } from './tables';

@@ -5,7 +5,8 @@ import { createReminderContext } from '@tests/support/createReminderContext';
 import { buildVial, NOW } from '@tests/support/records';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 
-import { logItems, selectOpenItems, skipItems, unskipItems } from './scheduleItemActions';
+import { logItems, skipItems, unskipItems } from './scheduleItemActions';
+import { selectOpenItems } from './scheduleSelectors';
 
 const ITEM_ID = 'step-1:2027-01-11';
 

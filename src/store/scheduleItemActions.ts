@@ -1,36 +1,11 @@
 import { toLocalDate } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
-import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
 
 import type { AppContext } from './AppContext';
 import { createItemSessionInput } from './itemSessionInput';
-import { selectDoseChange, selectItemDetails, selectItemSession } from './scheduleSelectors';
+import { requiresSessionForm, selectOpenItems } from './scheduleSelectors';
 import { prepareSession } from './sessionActions';
-import type { Tables } from './tables';
-
-/** Open items are due or missed. */
-export function isItemOpen(tables: Tables, item: ScheduleItem): boolean {
-  return !item.skipped && !selectItemSession(tables, item.id);
-}
-
-/** The items among `itemIds` that still exist and are open. */
-export function selectOpenItems(tables: Tables, itemIds: readonly string[]): ScheduleItem[] {
-  return itemIds
-    .map((itemId) => tables.scheduleItems.getById(itemId))
-    .filter((item) => item !== undefined)
-    .filter((item) => isItemOpen(tables, item));
-}
-
-/** A vial, a site or a dose that differs from the last logged one must be reviewed in the form. */
-export function requiresSessionForm(tables: Tables, item: ScheduleItem): boolean {
-  const { vialId, treatmentTypeId } = selectItemDetails(tables, item).sessionDefaults;
-  return (
-    vialId !== undefined ||
-    tables.treatmentTypes.getById(treatmentTypeId)?.usesSiteMap === true ||
-    selectDoseChange(tables, item) !== undefined
-  );
-}
 
 /**
  * Logs the open items that need no form and returns their sessions. The check runs inside the

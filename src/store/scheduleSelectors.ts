@@ -1,5 +1,5 @@
 import { isSameSubstance, toDose, toSubstanceKey, type Dose } from '@/domain/dose';
-import { DAY_MS, toLocalDate } from '@/domain/localDate';
+import { dateToEpochDay, DAY_MS, toLocalDate } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
@@ -16,7 +16,6 @@ import {
   getTitrationPhase,
   type SequencePosition,
 } from '@/domain/schedule/stepProgress';
-import { dateToEpochDay } from '@/domain/schedule/wallClock';
 import { getSessionDose } from '@/domain/session';
 import { convertAmount } from '@/domain/units';
 
@@ -175,9 +174,10 @@ export function selectMatchingOpenItem(
   return (namedCandidates.length > 0 ? namedCandidates : candidates).find((item) => {
     if (visitedStepIds.has(item.stepId)) return false;
     visitedStepIds.add(item.stepId);
-    const isOpen = !item.skipped && !selectItemSession(tables, item.id);
+
     return (
-      isOpen && hasSameSupply(tables, selectItemDetails(tables, item).sessionDefaults, session)
+      isItemOpen(tables, item) &&
+      hasSameSupply(tables, selectItemDetails(tables, item).sessionDefaults, session)
     );
   });
 }
@@ -204,4 +204,27 @@ function hasSameSupply(tables: Tables, step: SessionDefaults, session: UnlinkedS
   if (!stepVial) return true;
   const sessionSubstance = tables.vials.getById(session.vialId)?.substance ?? '';
   return isSameSubstance(sessionSubstance, stepVial.substance);
+}
+
+/** Open items are due or missed. */
+export function isItemOpen(tables: Tables, item: ScheduleItem): boolean {
+  return !item.skipped && !selectItemSession(tables, item.id);
+}
+
+/** The items among `itemIds` that still exist and are open. */
+export function selectOpenItems(tables: Tables, itemIds: readonly string[]): ScheduleItem[] {
+  return itemIds
+    .map((itemId) => tables.scheduleItems.getById(itemId))
+    .filter((item) => item !== undefined)
+    .filter((item) => isItemOpen(tables, item));
+}
+
+/** A vial, a site or a dose that differs from the last logged one must be reviewed in the form. */
+export function requiresSessionForm(tables: Tables, item: ScheduleItem): boolean {
+  const { vialId, treatmentTypeId } = selectItemDetails(tables, item).sessionDefaults;
+  return (
+    vialId !== undefined ||
+    tables.treatmentTypes.getById(treatmentTypeId)?.usesSiteMap === true ||
+    selectDoseChange(tables, item) !== undefined
+  );
 }

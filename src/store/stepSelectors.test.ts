@@ -1,8 +1,7 @@
 import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
-import { toTimestamp } from '@/domain/localDate';
+import { epochDayToDate, toTimestamp } from '@/domain/localDate';
 import { EMPTY_DATASET } from '@/domain/records/collections';
 import type { RoutineStep } from '@/domain/records/routine';
-import { epochDayToDate } from '@/domain/schedule/wallClock';
 import type { SessionInput } from '@/domain/session';
 import { buildSession, buildVial } from '@tests/support/records';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';

@@ -15,7 +15,7 @@ import type { Notifier } from '@/services/notifier/Notifier';
 import type { AppContext } from '@/store/AppContext';
 import { saveNotificationPermission } from '@/store/reminderSettings';
 import { selectLowVials } from '@/store/lowVials';
-import { isItemOpen, selectOpenItems } from '@/store/scheduleItemActions';
+import { isItemOpen, selectOpenItems } from '@/store/scheduleSelectors';
 import { selectDeviceState, selectSettings, updateDeviceState } from '@/store/settings';
 import { selectVialSteps } from '@/store/stepSelectors';
 import type { Tables } from '@/store/tables';

@@ -53,7 +53,7 @@ describe('a check-in', () => {
 describe('the camera', () => {
   test('shows the settings prompt after the permission request is refused', async () => {
     const { services } = await renderApp();
-    services.camera.setRequestResult('denied');
+    services.camera.setPermissionAnswer('denied');
     await openCheckIn();
     await openCamera();
     await press('Continue');

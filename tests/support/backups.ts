@@ -2,10 +2,9 @@ import { createBackup } from '@/importExport/backup/createBackup';
 import { previewRestore } from '@/importExport/backup/previewRestore';
 import { restoreBackup } from '@/importExport/backup/restoreBackup';
 import type { Session } from '@/domain/records/session';
-import { PHOTO_VARIANTS, type PhotoFiles } from '@/services/photoFiles/PhotoFiles';
 
 import { createTestContext, type TestContext } from './createTestContext';
-import { buildPhoto } from './photoFixtures';
+import { buildPhoto, writePhotoFiles } from './photoFixtures';
 import { buildSession } from './records';
 
 export const RECOVERY_KEY = Uint8Array.from({ length: 16 }, (_, index) => index);
@@ -17,16 +16,12 @@ export function buildPhotoSession(id: string): Session {
   return buildSession({ id, photos: [buildPhoto(id)] });
 }
 
-async function writePhoto(photoFiles: PhotoFiles, fileName: string, bytes: Uint8Array) {
-  for (const variant of PHOTO_VARIANTS) await photoFiles.writeBytes(fileName, variant, bytes);
-}
-
 /** One session for each entry, with a photo file of that content. */
 export async function createPhotoContext(bytesById: Record<string, ArrayLike<number>>) {
   const sessions = Object.keys(bytesById).map(buildPhotoSession);
   const context = await createTestContext({ sessions });
   for (const [id, bytes] of Object.entries(bytesById)) {
-    await writePhoto(context.services.photoFiles, `${id}.jpg`, Uint8Array.from(bytes));
+    await writePhotoFiles(context.services.photoFiles, [`${id}.jpg`], Uint8Array.from(bytes));
   }
   return context;
 }

@@ -4,13 +4,13 @@ import type { LocalDate, TimeOfDay } from '@/domain/records/fields';
 import type { RoutineStep } from '@/domain/records/routine';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { SessionInput } from '@/domain/session';
-import { saveRoutine } from '@/store/routineActions';
 import { selectItemDetails, selectItemStatus } from '@/store/scheduleSelectors';
 import { saveSessions } from '@/store/sessionActions';
 import { createScheduleItemReconciler } from '@/sync/createScheduleItemReconciler';
 import type { SyncTrigger } from '@/sync/Reconciler';
 
 import { createTestContext } from './createTestContext';
+import { updateRoutineSteps } from './updateRoutineSteps';
 
 /** A store and the schedule item reconciler, without React. Each method ends with a reconciler run. */
 export async function createScheduleDriver(records: Partial<Dataset>) {
@@ -69,12 +69,8 @@ export async function createScheduleDriver(records: Partial<Dataset>) {
       await reconcile();
     },
 
-    /** Applies `update` to every step of the first routine. */
     async changeSteps(update: Partial<RoutineStep>) {
-      const [routine] = store.getState().routines.records;
-      if (!routine) throw new Error('changeSteps requires a routine');
-      const steps = routine.steps.map((step) => ({ ...step, ...update }));
-      await saveRoutine(context, { ...routine, steps });
+      await updateRoutineSteps(context, update);
       await reconcile();
     },
   };

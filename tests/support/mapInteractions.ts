@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openTab, press } from './interactions';
+import { press } from './interactions';
 import { flushAsyncWork } from './renderApp';
+import { openNewSession } from './sessionForm';
 
 /** Taps the unzoomed face diagram at normalized canvas coordinates. */
 export async function tapFace(x: number, y: number): Promise<void> {
@@ -19,8 +20,6 @@ export async function tapFace(x: number, y: number): Promise<void> {
 
 /** Starts a new session of the named treatment type and opens its pick mode. */
 export async function openPickMode(treatmentName: string): Promise<void> {
-  await openTab('Log');
-  await press('New session');
-  await press(treatmentName, 'radio');
+  await openNewSession(treatmentName);
   await press(/^Sites/);
 }

@@ -8,10 +8,14 @@ export function buildPhoto(id: string, overrides: Partial<Photo> = {}): Photo {
   return { id, kind: 'before', filePath: `${id}.jpg`, takenAt: NOW, area: 'face', ...overrides };
 }
 
-export async function writePhotoFiles(photoFiles: PhotoFiles, fileNames: readonly string[]) {
+export async function writePhotoFiles(
+  photoFiles: PhotoFiles,
+  fileNames: readonly string[],
+  bytes = Uint8Array.of(0xff, 0xd8),
+) {
   for (const fileName of fileNames) {
     for (const variant of PHOTO_VARIANTS) {
-      await photoFiles.writeBytes(fileName, variant, Uint8Array.of(0xff, 0xd8));
+      await photoFiles.writeBytes(fileName, variant, bytes);
     }
   }
 }

@@ -63,7 +63,7 @@ export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetPro
   const tables = useTables();
   const today = useToday();
   const confirm = useConfirm();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const getState = (vial: Vial) => selectVialState(tables, vial, date ?? today);
 
   async function selectVial(vialId: string | undefined) {
@@ -110,7 +110,7 @@ export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetPro
           label="Add a vial"
           variant="secondary"
           icon="add"
-          onPress={() => guard(() => navigation.navigate('VialEditor'))}
+          onPress={() => guardEntitlement(() => navigation.navigate('VialEditor'))}
         />
       }
     />

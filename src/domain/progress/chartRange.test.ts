@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { epochDayToDate } from '../schedule/wallClock';
+import { epochDayToDate } from '../localDate';
 import {
   downsamplePoints,
   findNearestPointIndex,

@@ -1,12 +1,9 @@
-import { DAY_MS, MINUTE_MS } from '../localDate';
+import { DAY_MS, getEpochWeekday, MINUTE_MS } from '../localDate';
 import type { Timestamp } from '../records/fields';
 
 export type RangePreset = 'month' | 'quarter' | 'halfYear' | 'year' | 'all';
 
 const PRESET_DAY_COUNTS = { month: 30, quarter: 91, halfYear: 182, year: 365 };
-
-/** 1970-01-01 was a Thursday. */
-const EPOCH_WEEKDAY = 4;
 
 /** Whole epoch days. `endDay` is exclusive. */
 export interface DayRange {
@@ -26,7 +23,7 @@ export function toFractionalDay(timestamp: Timestamp, utcOffsetMinutes: number):
 
 export function getWeekStartDay(day: number, firstWeekday: number): number {
   const wholeDay = Math.floor(day);
-  const daysIntoWeek = (((wholeDay + EPOCH_WEEKDAY - firstWeekday) % 7) + 7) % 7;
+  const daysIntoWeek = (getEpochWeekday(wholeDay) - firstWeekday + 7) % 7;
   return wholeDay - daysIntoWeek;
 }
 

@@ -1,9 +1,8 @@
 import { buildSession, buildVial, NOW } from '@tests/support/records';
 
-import { DAY_MS } from '../localDate';
+import { DAY_MS, epochDayToDate } from '../localDate';
 import type { Session } from '../records/session';
 import type { SessionInput } from '../session';
-import { epochDayToDate } from '../schedule/wallClock';
 import {
   chooseDefaultSeries,
   countSideEffects,

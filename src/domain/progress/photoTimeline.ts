@@ -1,9 +1,8 @@
 import { groupByKey } from '../groupByKey';
-import { toEpochDay, toLocalDate } from '../localDate';
+import { epochDayToDate, toEpochDay, toLocalDate } from '../localDate';
 import type { Area, LocalDate, Timestamp } from '../records/fields';
 import type { Photo, PhotoKind } from '../records/photo';
 import type { Session } from '../records/session';
-import { epochDayToDate } from '../schedule/wallClock';
 import { getWeekStartDay } from './chartRange';
 
 export interface SessionPhoto extends Photo {

@@ -18,6 +18,7 @@ export const ROUTES = ['subcutaneous', 'intramuscular', 'intradermal'] as const;
 export type Route = (typeof ROUTES)[number];
 
 export const MAX_SIDE_EFFECT_COUNT = 30;
+export const MAX_DURATION_MINUTES = 1440;
 
 export const sessionSchema = z.object({
   id: idSchema,

@@ -1,9 +1,10 @@
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 
+import { dateToEpochDay, epochDayToDate } from '../localDate';
 import type { Routine, RoutineStep } from '../records/routine';
 import { iterateOccurrences } from './occurrences';
 import { createStepSchedule } from './stepSchedule';
-import { dateToEpochDay, epochDayToDate, getWallDay, getWallTimeOfDay } from './wallClock';
+import { getWallDay, getWallTimeOfDay } from './wallClock';
 import { toWeekdayMask } from './weekdays';
 
 interface Options {

@@ -1,17 +1,11 @@
+import { getEpochWeekday, type EpochDay } from '../localDate';
 import type { RoutineStep } from '../records/routine';
 import { findPause, isOnDay, type StepSchedule } from './stepSchedule';
-import {
-  type EpochDay,
-  getWallDay,
-  MINUTES_PER_DAY,
-  parseMinuteOfDay,
-  type WallMinute,
-} from './wallClock';
+import { getWallDay, MINUTES_PER_DAY, parseMinuteOfDay, type WallMinute } from './wallClock';
 import { hasWeekday } from './weekdays';
 
 /** Ends the search for a step whose weekdays never fall on an on day of its cycle. */
 const MAX_GAP_DAYS = 3660;
-const EPOCH_WEEKDAY = 4;
 
 /** The days between two candidate occurrences, before weekdays, cycle and pauses are applied. */
 export function getIntervalDays({ recurrence, everyN = 1 }: RoutineStep): number {
@@ -64,5 +58,5 @@ function advanceTo(origin: WallMinute, interval: number, target: WallMinute): Wa
 }
 
 function isChosenWeekday({ recurrence, weekdays }: RoutineStep, day: EpochDay): boolean {
-  return recurrence !== 'weekdays' || hasWeekday(weekdays, (day + EPOCH_WEEKDAY) % 7);
+  return recurrence !== 'weekdays' || hasWeekday(weekdays, getEpochWeekday(day));
 }

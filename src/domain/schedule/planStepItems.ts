@@ -1,18 +1,11 @@
-import { toEpochDay } from '../localDate';
+import { dateToEpochDay, epochDayToDate, toEpochDay, type EpochDay } from '../localDate';
 import type { LocalDate, Timestamp } from '../records/fields';
 import type { ScheduleItem } from '../records/scheduleItem';
 import { type ItemStatus, isPastMissedThreshold, RECENT_DAY_COUNT } from './itemStatus';
 import { iterateOccurrences } from './occurrences';
 import { getScheduledDose } from './stepProgress';
 import { isPausedAllDay, type StepSchedule } from './stepSchedule';
-import {
-  dateToEpochDay,
-  type EpochDay,
-  epochDayToDate,
-  getWallDay,
-  resolveWallMinute,
-  type WallMinute,
-} from './wallClock';
+import { getWallDay, resolveWallMinute, type WallMinute } from './wallClock';
 
 export const HORIZON_DAYS = 30;
 const GENERATED_FIELDS = [

@@ -1,18 +1,12 @@
 import { calculateDeduction, type Dose, toDose } from '../dose';
-import { toEpochDay } from '../localDate';
+import { epochDayToDate, toEpochDay, type EpochDay } from '../localDate';
 import type { LocalDate, Timestamp } from '../records/fields';
 import type { RoutineStep } from '../records/routine';
 import type { VialContents } from '../records/vial';
 import { getIntervalDays, iterateOccurrences } from './occurrences';
 import { getScheduledDose, getStepDose } from './stepProgress';
 import { isOnDay, type StepSchedule } from './stepSchedule';
-import {
-  type EpochDay,
-  epochDayToDate,
-  getWallDay,
-  resolveWallMinute,
-  type WallMinute,
-} from './wallClock';
+import { getWallDay, resolveWallMinute, type WallMinute } from './wallClock';
 import { listWeekdays } from './weekdays';
 
 /** A forecast stops here. */

@@ -1,9 +1,9 @@
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 
+import { dateToEpochDay } from '../localDate';
 import type { Routine } from '../records/routine';
 import { getCyclePosition, getScheduledDose } from './stepProgress';
 import { createStepSchedule } from './stepSchedule';
-import { dateToEpochDay } from './wallClock';
 
 describe('getScheduledDose', () => {
   const titration = [{ dose: 2.5, lengthDays: 28 }, { dose: 5, lengthDays: 28 }, { dose: 7.5 }];

@@ -1,6 +1,7 @@
 import { type Dose, toDose } from '../dose';
+import type { EpochDay } from '../localDate';
 import type { StepSchedule } from './stepSchedule';
-import { type EpochDay, getWallDay } from './wallClock';
+import { getWallDay } from './wallClock';
 
 /** A one-based position: `index` of `count`. */
 export interface SequencePosition {

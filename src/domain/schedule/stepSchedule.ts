@@ -1,12 +1,6 @@
+import { dateToEpochDay, type EpochDay } from '../localDate';
 import type { Routine, RoutineStep } from '../records/routine';
-import {
-  dateToEpochDay,
-  type EpochDay,
-  MINUTES_PER_DAY,
-  parseWallMinute,
-  toLocalDateTime,
-  type WallMinute,
-} from './wallClock';
+import { MINUTES_PER_DAY, parseWallMinute, toLocalDateTime, type WallMinute } from './wallClock';
 
 /** `start` is inclusive. `end` is exclusive, and `Infinity` while the routine is paused. */
 interface Pause {

@@ -1,21 +1,18 @@
-import { DAY_MS, MINUTE_MS, toLocalDate, toTimeOfDay, toTimestamp } from '../localDate';
-import type { LocalDate, TimeOfDay, Timestamp } from '../records/fields';
+import {
+  epochDayToDate,
+  MINUTE_MS,
+  toLocalDate,
+  toTimeOfDay,
+  toTimestamp,
+  type EpochDay,
+} from '../localDate';
+import type { TimeOfDay, Timestamp } from '../records/fields';
 import type { LocalDateTime } from '../records/routine';
 
 export const MINUTES_PER_DAY = 1440;
 
-/** Calendar days since 1970-01-01. */
-export type EpochDay = number;
 /** Minutes since 1970-01-01 00:00 on a clock without time zone or daylight saving. */
 export type WallMinute = number;
-
-export function dateToEpochDay(date: LocalDate): EpochDay {
-  return Date.parse(date) / DAY_MS;
-}
-
-export function epochDayToDate(day: EpochDay): LocalDate {
-  return toLocalDate(day * DAY_MS, 0);
-}
 
 export function parseWallMinute(dateTime: LocalDateTime): WallMinute {
   return Date.parse(`${dateTime}:00Z`) / MINUTE_MS;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AgeSwatch } from '@/components/siteMap/AgeMarkers';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { capitalizeText } from '@/domain/capitalizeText';
 import type { SiteCoverage } from '@/domain/map/coverage';
 import { getSiteLabel, type Side, type Site } from '@/domain/map/sites';
 import { getAgeBand } from '@/domain/map/treatedPoints';
@@ -11,7 +12,7 @@ import { isPairedZone } from '@/domain/map/zones';
 import type { Session } from '@/domain/records/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useRecords';
-import { joinCaption } from '@/strings/createFormatter';
+import { joinCaption, joinLabel } from '@/strings/createFormatter';
 import { describeAge } from '@/strings/siteDescriptions';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -61,15 +62,13 @@ export function CoverageCell({ site, coverage }: CoverageCellProps) {
     name: getSubstanceName(session),
   }));
   const note = hasUnknownDoses && 'Some points have no dose';
-  const accessibleName = [
+  const accessibleName = joinLabel(
     getSiteLabel(site),
     age,
     counts,
     ...totals.map(({ dose, name }) => joinCaption(dose, name)),
     note,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
   return (
     <PressableScale
       feedback="card"
@@ -81,7 +80,7 @@ export function CoverageCell({ site, coverage }: CoverageCellProps) {
       <View style={styles.age}>
         <AgeSwatch band={getAgeBand(latest.ageDays)} />
         <Text variant="rowTitle" style={styles.ageText}>
-          {age.charAt(0).toUpperCase() + age.slice(1)}
+          {capitalizeText(age)}
         </Text>
       </View>
       <Text variant="caption">{counts}</Text>

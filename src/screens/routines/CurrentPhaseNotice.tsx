@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui/Banner';
+import { dateToEpochDay, epochDayToDate } from '@/domain/localDate';
 import { getStepDose, getTitrationPhase } from '@/domain/schedule/stepProgress';
-import { dateToEpochDay, epochDayToDate } from '@/domain/schedule/wallClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';

@@ -5,14 +5,13 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { CATEGORY_FIELDS } from '@/domain/categoryFields';
 import type { AmountUnit } from '@/domain/records/fields';
 import type { RoutineStep } from '@/domain/records/routine';
 import { getVialContents } from '@/domain/vial';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/routeParams';
-import { selectSettings } from '@/store/settings';
+import { selectDefaultUnit } from '@/store/settings';
 import type { Tables } from '@/store/tables';
 
 import { createStepFormSchema } from './createStepFormSchema';
@@ -32,8 +31,7 @@ function getNewStepDefaults(previousStep: RoutineStep | undefined): Partial<Rout
 }
 
 function getDefaultUnit(tables: Tables, { treatmentTypeId }: Partial<RoutineStep>): AmountUnit {
-  const type = tables.treatmentTypes.getById(treatmentTypeId);
-  return (type && CATEGORY_FIELDS[type.category].defaultUnit) ?? selectSettings(tables).defaultUnit;
+  return selectDefaultUnit(tables, tables.treatmentTypes.getById(treatmentTypeId)?.category);
 }
 
 /** Stores nothing: it hands the step back to the routine editor, which saves the routine. */

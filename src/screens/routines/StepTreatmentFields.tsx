@@ -14,7 +14,7 @@ import { createDoseEntry, isDoseEntryEmpty } from '@/domain/doseEntry';
 import { MAX_NAME_LENGTH } from '@/domain/records/fields';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useRecords';
-import { selectSettings } from '@/store/settings';
+import { selectDefaultUnit } from '@/store/settings';
 import { joinCaption } from '@/strings/createFormatter';
 import { AREA_LABELS } from '@/strings/labels';
 import { describeVialStrength } from '@/strings/vialDescriptions';
@@ -45,10 +45,9 @@ export function StepTreatmentFields({
     const category = tables.treatmentTypes.getById(id)?.category;
     onChange(id);
     if (!category || category === type?.category) return;
-    const { defaultArea, defaultUnit } = CATEGORY_FIELDS[category];
-    setValue('area', defaultArea, DIRTY);
+    setValue('area', CATEGORY_FIELDS[category].defaultArea, DIRTY);
     if (isDoseEntryEmpty(getValues('phases.0.dose'))) {
-      const unit = defaultUnit ?? selectSettings(tables).defaultUnit;
+      const unit = selectDefaultUnit(tables, category);
       setValue('phases.0.dose', createDoseEntry(undefined, unit));
     }
   }

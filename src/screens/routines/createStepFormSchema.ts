@@ -7,6 +7,7 @@ import { isDoseEntryEmpty, resolveDose } from '@/domain/doseEntry';
 import { addLocalDays } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/records/fields';
 import { MAX_DAY_COUNT, type RoutineStep } from '@/domain/records/routine';
+import { MAX_DURATION_MINUTES } from '@/domain/records/session';
 import type { VialContents } from '@/domain/records/vial';
 import { convertAmount } from '@/domain/units';
 import { describeDoseEntryError } from '@/strings/doseDescriptions';
@@ -14,7 +15,6 @@ import { describeDoseEntryError } from '@/strings/doseDescriptions';
 import type { StepFormValues } from './stepFormValues';
 
 const DAY_COUNT_RULES: DecimalRules = { min: 1, max: MAX_DAY_COUNT, isInteger: true };
-const MAX_DURATION_MINUTES = 1440;
 
 interface StepFormOptions {
   stepId: string;

@@ -52,7 +52,7 @@ export function SessionDetailScreen({ route, navigation }: ScreenProps<'SessionD
   const formatter = useFormatter();
   const confirm = useConfirm();
   const showToast = useToast();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   // Keeps the content on screen while it slides away after a deletion.
   const [deletedSession, setDeletedSession] = useState<Session>();
   const session = useRecords((tables) => tables.sessions.getById(sessionId)) ?? deletedSession;
@@ -100,7 +100,7 @@ export function SessionDetailScreen({ route, navigation }: ScreenProps<'SessionD
         <Button
           label="Log again"
           onPress={() =>
-            guard(() => navigation.push('SessionEditor', { repeatSessionId: sessionId }))
+            guardEntitlement(() => navigation.push('SessionEditor', { repeatSessionId: sessionId }))
           }
         />
       }

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import { createOptionalDecimalSchema } from '@/components/form/decimalSchemas';
 import type { DecimalSeparator } from '@/domain/decimalInput';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, type Timestamp } from '@/domain/records/fields';
+import { MAX_DURATION_MINUTES } from '@/domain/records/session';
 import { isTooFarInFuture, type SessionInput } from '@/domain/session';
 import { describeDoseEntryError } from '@/strings/doseDescriptions';
 
@@ -11,7 +12,6 @@ import { resolveSessionPoints } from './resolveSessionPoints';
 import type { SessionFormValues } from './sessionFormValues';
 
 const MAX_WASTE_ML = 10;
-const MAX_DURATION_MINUTES = 1440;
 const MAX_NEEDLE_DEPTH_MM = 50;
 
 const optionalNameSchema = z

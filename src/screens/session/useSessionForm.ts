@@ -9,7 +9,7 @@ import type { SessionInput } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { selectSettings } from '@/store/settings';
+import { selectDefaultUnit } from '@/store/settings';
 import { selectDoseWarnings } from '@/store/vialSelectors';
 
 import { createSessionSchema } from './createSessionSchema';
@@ -28,12 +28,8 @@ export function useSessionForm(initialInput: SessionInput) {
 
   const [previous] = useState(() => tables.sessions.getById(initialInput.id));
   const [initialValues] = useState(() => {
-    const { defaultUnit } = CATEGORY_FIELDS[getType(initialInput.treatmentTypeId).category];
-    return toFormValues(
-      initialInput,
-      defaultUnit ?? selectSettings(tables).defaultUnit,
-      decimalSeparator,
-    );
+    const { category } = getType(initialInput.treatmentTypeId);
+    return toFormValues(initialInput, selectDefaultUnit(tables, category), decimalSeparator);
   });
 
   const resolver: Resolver<SessionFormValues, unknown, SessionInput> = (values, ...options) => {

@@ -1,9 +1,9 @@
 import { memo, useId } from 'react';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 
+import { epochDayToDate } from '@/domain/localDate';
 import type { ChartPoint } from '@/domain/progress/chartRange';
 import type { SideEffectMarker } from '@/domain/progress/doseSeries';
-import { epochDayToDate } from '@/domain/schedule/wallClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTheme } from '@/theme/ThemeProvider';

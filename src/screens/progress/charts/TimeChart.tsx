@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
+import { epochDayToDate } from '@/domain/localDate';
 import {
   findNearestPointIndex,
   type ChartPoint,
@@ -10,7 +11,6 @@ import {
 } from '@/domain/progress/chartRange';
 import type { SideEffectMarker } from '@/domain/progress/doseSeries';
 import { getWeekPointStartDay } from '@/domain/progress/weeklySeries';
-import { epochDayToDate } from '@/domain/schedule/wallClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useToday } from '@/hooks/useNow';

@@ -1,5 +1,5 @@
+import { epochDayToDate } from '@/domain/localDate';
 import { getValueExtent, type ChartPoint } from '@/domain/progress/chartRange';
-import { epochDayToDate } from '@/domain/schedule/wallClock';
 import type { Formatter } from '@/strings/createFormatter';
 
 /** The text alternative of a line or step chart: its first, latest, lowest and highest value. */

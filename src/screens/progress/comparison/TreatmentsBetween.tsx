@@ -33,8 +33,7 @@ export function TreatmentsBetween({ pair }: { pair: PhotoPair }) {
     const date = toLocalDate(session.occurredAt, session.utcOffsetMinutes);
     return joinCaption(
       `${sessionCount > 1 ? 'Last on ' : ''}${formatter.formatDate(date, today)}`,
-      // No-break spaces keep the amount and its unit on one line.
-      formatter.formatDose(session.dose, session.doseUnit).replaceAll(' ', '\u00a0'),
+      formatter.formatDose(session.dose, session.doseUnit),
     );
   }
 

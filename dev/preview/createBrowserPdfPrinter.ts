@@ -6,7 +6,9 @@ export function createBrowserPdfPrinter(fake: FakePdfPrinter): FakePdfPrinter {
     ...fake,
     async printPdf(html, paperSize) {
       const bytes = await fake.printPdf(html, paperSize);
-      open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+      // Sample photos are SVG, which needs its own media type. `PHN2` is `<sv` in base64.
+      const previewHtml = html.replaceAll('image/jpeg;base64,PHN2', 'image/svg+xml;base64,PHN2');
+      open(URL.createObjectURL(new Blob([previewHtml], { type: 'text/html' })));
       return bytes;
     },
   };

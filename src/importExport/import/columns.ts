@@ -43,6 +43,7 @@ const FIELDS_BY_HEADER_KEY = new Map(
 
 /** The unit in a header such as `Dose (mg)` or `weight_kg`. Brackets may hold an unknown unit. */
 export function getHeaderUnitText(header: string): string | undefined {
+  if (parseUnit(header)) return header;
   const [, bracketedText, lastWord = ''] = HEADER_SUFFIX.exec(header.normalize('NFKC')) ?? [];
   return bracketedText?.trim() || (parseUnit(lastWord) && lastWord);
 }

@@ -5,8 +5,9 @@ import { findQuantities, isDoseUnit, splitQuantity } from './quantityText';
 import type { ImportField, RowFields, SourceRow } from './SourceRow';
 
 const FIELDS_WITH_UNIT: readonly ImportField[] = ['dose', 'weight', 'duration', 'needleDepth'];
-/** What spreadsheets and people write for "nothing". In notes it is kept. */
+/** What spreadsheets and people write for "nothing". In `VERBATIM_FIELDS` it is kept. */
 const PLACEHOLDER = /^(?:[-–—]+|n\/a|null)$/i;
+const VERBATIM_FIELDS: readonly ImportField[] = ['substance', 'product', 'batch', 'clinic'];
 
 /** Shotsy joins the doses of one day with this, in each of these fields. */
 const LIST_SEPARATOR = /\s*\|\s*/;
@@ -29,7 +30,7 @@ function createFieldReader({ headers }: CsvTable, mapping: ColumnMapping) {
       if (!cell) continue;
       if (field === 'notes') {
         fields.notes = (fields.notes ? `${fields.notes}\n` : '') + notePrefix + cell;
-      } else if (!PLACEHOLDER.test(cell)) {
+      } else if (!PLACEHOLDER.test(cell) || VERBATIM_FIELDS.includes(field)) {
         fields[field] = unitText && !splitQuantity(cell).unitText ? `${cell} ${unitText}` : cell;
       }
     }

@@ -36,22 +36,24 @@ function isInParentheses(text: string, { index }: FoundQuantity): boolean {
 }
 
 /** `botox forehead` has the name `botox`, and `forehead` starts the site. */
-function splitNameAndSite(text: string): RowFields {
+function splitNameAndSite(text: string, isSite: (word: string) => boolean): RowFields {
   const names: string[] = [];
   let site: string | undefined;
   for (const clause of text.split(CLAUSE_BREAK)) {
     const words = clause.trim().split(/\s+/);
-    const siteIndex = words.findIndex(isSiteWord);
+    const siteFlags = words.map(isSite);
+    const siteIndex = siteFlags.indexOf(true);
     const name = words.slice(0, siteIndex < 0 ? undefined : siteIndex).join(' ');
     names.push(name.replace(FILLER_WORDS, ''));
-    if (siteIndex >= 0) site ??= words.slice(siteIndex).join(' ');
+    // One more word completes a name such as `crow's feet`.
+    if (siteIndex >= 0) site ??= words.slice(siteIndex, siteFlags.lastIndexOf(true) + 2).join(' ');
   }
   return { substance: names.find((name) => /[^\d\s.,-]/.test(name)), site };
 }
 
 function createLineParser() {
   const findDateInCandidate = memoize((text) => findNamedDates(text.replace(/\./g, ' '))[0]);
-  const getNameAndSite = memoize(splitNameAndSite);
+  const isSite = memoize((word) => /[a-z]/i.test(word) && isSiteWord(word));
 
   function findDate(text: string): string | undefined {
     const numericDate = NUMERIC_DATE.exec(text);
@@ -77,7 +79,7 @@ function createLineParser() {
     const mainDoses = allDoses.filter((dose) => !isInParentheses(text, dose));
     const doses = mainDoses.length > 0 ? mainDoses : allDoses;
     const [dose] = doses;
-    const { substance, site } = getNameAndSite(rest);
+    const { substance, site } = splitNameAndSite(rest, isSite);
     const fields: RowFields = {
       substance,
       site,

@@ -6,6 +6,7 @@ import { unescapeFormulas } from '../formulaEscape';
 import { assignColumn, detectField, type ColumnMapping } from './columns';
 import { listValidOrders, parseDateReadings } from './dateText';
 import { assertRowCountAllowed, ImportError, MAX_IMPORT_ROW_COUNT } from './ImportError';
+import { isDoseUnit, parseUnit } from './quantityText';
 import { splitDateAndTime } from './timeText';
 
 export interface CsvRow {
@@ -111,12 +112,17 @@ export function parseCsv(fileText: string): CsvTable {
 }
 
 export function detectColumns({ headers, rows }: CsvTable): ColumnMapping {
-  const fields = headers.map(detectField);
+  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
+  // A column of numbers under a header such as "Units" or "mg" holds the dose.
+  const holdsDoses = (header: string, index: number) =>
+    isDoseUnit(parseUnit(header)) && sample.some(({ cells }) => /\d/.test(cells[index] ?? ''));
+  const fields = headers.map((header, index) =>
+    holdsDoses(header, index) ? 'dose' : detectField(header),
+  );
   const mapping = fields.map((field, index) =>
     field === 'notes' || fields.indexOf(field) === index ? field : undefined,
   );
   // The contents outrank the header: a column named "Day" may hold weekdays.
-  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
   const holdsDates = (index: number) => sample.some(({ cells }) => isDateCell(cells[index]));
   if (holdsDates(mapping.indexOf('date'))) return mapping;
   const dateIndex = mapping.findIndex(

@@ -46,7 +46,7 @@ function renderMap(view: SiteView, points: readonly SitePoint[], formatter: Form
 export function renderMaps(points: readonly SitePoint[], formatter: Formatter): Html | false {
   const maps = listUsedViews(points).map((view) =>
     renderMap(view, points.filter((point) => point.view === view), formatter));
-  return maps.length > 0 && html`<section class="maps">
+  return maps.length > 0 && html`<section>
     <h2>Treated sites</h2>
     <p class="secondary">Mirror views: the patient’s left is on the left of the page. A shaded zone was treated as a whole.</p>
     ${maps}

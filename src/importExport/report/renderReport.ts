@@ -35,9 +35,11 @@ function renderPhotos({ photos, sessions }: Report, formatter: Formatter): Html 
     const date = formatter.formatDate(toLocalDate(photo.takenAt));
     return html`<figure><img src="data:image/jpeg;base64,${jpegBase64}" alt=""><figcaption>${joinCaption(date, PHOTO_KIND_LABELS[photo.kind], AREA_LABELS[photo.area])}</figcaption></figure>`;
   });
-  return photos.length > 0 && html`<h2>Photos</h2>
+  return photos.length > 0 && html`<section>
+    <h2>Photos</h2>
     ${photos.length < totalCount && html`<p class="secondary">${photos.length} of the ${totalCount} photos in this period.</p>`}
-    ${figures}`;
+    ${figures}
+  </section>`;
 }
 
 /** A self-contained document. Its content security policy forbids scripts and requests. */

@@ -53,11 +53,13 @@ function groupByTreatment(sessions: readonly Session[]): [Session, ...Session[]]
   return [...groups.values()];
 }
 
-/** One row per treatment. `sessions` are oldest first. */
+/** One row per treatment, in the order of the types, which puts injectables first. */
 // prettier-ignore
 export function renderSummaryTable(sessions: readonly Session[], context: TableContext): Html {
   const { formatter } = context;
-  const rows = groupByTreatment(sessions).map((group) => {
+  const sessionsByType = context.treatmentTypes.records.flatMap(({ id }) =>
+    sessions.filter(({ treatmentTypeId }) => treatmentTypeId === id));
+  const rows = groupByTreatment(sessionsByType).map((group) => {
     const [first] = group;
     const last = group.at(-1) ?? first;
     const batches = new Set(group.flatMap(({ batch }) => batch ?? []));
@@ -72,10 +74,20 @@ export function renderSummaryTable(sessions: readonly Session[], context: TableC
   return renderTable({ Treatment: 31, Sessions: 11, First: 19, Latest: 19, Batches: 20 }, rows);
 }
 
+/** Daily skincare would fill dozens of pages with rows that say no more than the summary does. */
+function isRoutineSkincare(session: Session, { treatmentTypes, includesNotes }: TableContext) {
+  const { treatmentTypeId, dose, batch, clinic, notes, points, sideEffects } = session;
+  const hasDetails =
+    dose || batch || clinic || points.length || sideEffects?.length || (includesNotes && notes);
+  return treatmentTypes.getById(treatmentTypeId)?.category === 'topical' && !hasDetails;
+}
+
 // prettier-ignore
 export function renderSessionTable(sessions: readonly Session[], context: TableContext): Html {
   const { formatter, includesNotes } = context;
-  const rows = sessions.map((session) => {
+  const listedSessions = sessions.filter((session) => !isRoutineSkincare(session, context));
+  const unlistedCount = sessions.length - listedSessions.length;
+  const rows = listedSessions.map((session) => {
     const { durationMinutes, needleDepthMm, route, sideEffects = [], clinic, points } = session;
     const technique = joinCaption(
       route && ROUTE_LABELS[route],
@@ -95,5 +107,7 @@ export function renderSessionTable(sessions: readonly Session[], context: TableC
       <td>${describeSites(points) || AREA_LABELS[session.area]}</td>
     </tr>${remarks && html`<tr><td></td><td colspan="4" class="notes">${remarks}</td></tr>`}</tbody>`;
   });
-  return renderTable({ Date: 14, Treatment: 28, Dose: 22, Batch: 14, Site: 22 }, rows);
+  return html`
+    ${unlistedCount > 0 && html`<p class="secondary">Counted under Treatments but not listed: ${formatter.formatCount(unlistedCount, 'topical session')} with no further details.</p>`}
+    ${rows.length > 0 && renderTable({ Date: 14, Treatment: 28, Dose: 22, Batch: 14, Site: 22 }, rows)}`;
 }

@@ -26,6 +26,6 @@ export const REPORT_STYLES = html`<style>
   figure svg, figure img { display: block; width: 100%; border-radius: 8pt; background: ${COLORS.surfaceVariant}; }
   figure img { height: 200pt; object-fit: contain; }
   figcaption { margin-top: 3pt; }
-  .sides { display: flex; justify-content: space-between; margin-bottom: 2pt; }
-  .maps { break-inside: avoid; }
+  .sides { display: flex; justify-content: space-between; margin: 4pt 12pt 2pt; }
+  section { break-inside: avoid; }
 </style>`;

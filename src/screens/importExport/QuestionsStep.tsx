@@ -103,7 +103,7 @@ export function QuestionsStep(props: QuestionsStepProps) {
               : undefined
           }
         >
-          <Text variant="caption">Check the treatment type of each. You’re only asked once.</Text>
+          <Text variant="caption">Check the treatment type of each.</Text>
         </Section>
       )}
     </View>

@@ -113,9 +113,12 @@ export function parseCsv(fileText: string): CsvTable {
 
 export function detectColumns({ headers, rows }: CsvTable): ColumnMapping {
   const sample = rows.slice(0, SAMPLE_ROW_COUNT);
-  // A column of numbers under a header such as "Units" or "mg" holds the dose.
+  const hasDoseColumn = headers.some((header) => detectField(header) === 'dose');
+  // Otherwise, a column of numbers under a header such as "Units" or "mg" holds the dose.
   const holdsDoses = (header: string, index: number) =>
-    isDoseUnit(parseUnit(header)) && sample.some(({ cells }) => /\d/.test(cells[index] ?? ''));
+    !hasDoseColumn &&
+    isDoseUnit(parseUnit(header)) &&
+    sample.some(({ cells }) => /^[\d.,]+$/.test(cells[index] ?? ''));
   const fields = headers.map((header, index) =>
     holdsDoses(header, index) ? 'dose' : detectField(header),
   );

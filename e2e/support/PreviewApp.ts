@@ -47,6 +47,11 @@ export class PreviewApp {
     return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }
 
+  /** Moves the app's clock to the ISO 8601 instant `now`. */
+  async setNow(now: string): Promise<void> {
+    await this.page.evaluate((timestamp) => stipple.fakes.clock.setNow(timestamp), Date.parse(now));
+  }
+
   /** What a reload would load. */
   readStoredRecords(): Promise<Dataset> {
     return this.page.evaluate(() => stipple.readStoredRecords());

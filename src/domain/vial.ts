@@ -1,4 +1,5 @@
 import { sumDecimals } from './decimal';
+import { toSubstanceKey } from './dose';
 import { addLocalDays, toLocalDate } from './localDate';
 import type { AmountUnit, LocalDate } from './records/fields';
 import type { Session } from './records/session';
@@ -93,6 +94,10 @@ export function getVialState(
 /** Neither empty nor discarded. An expired vial is available after a confirmation. */
 export function isVialAvailable({ status }: VialState): boolean {
   return status === 'sealed' || status === 'active';
+}
+
+export function haveSameSubstance(first: Vial | undefined, second: Vial | undefined): boolean {
+  return toSubstanceKey(first?.substance ?? '') === toSubstanceKey(second?.substance ?? '');
 }
 
 /** A sealed vial of the same product, without the batch, dates and history of `vial`. */

@@ -75,13 +75,17 @@ describe('choosing a treatment type', () => {
   });
 });
 
-test('a schedule item repeats the route, clinic and substance of its last session', () => {
+test('a clinic step repeats the route, clinic and substance of the last visit', () => {
   const { id: treatmentTypeId } = BUILTIN_TYPES.peptide;
   const details = { route: 'intradermal', clinic: 'Skin clinic', substance: 'GHK-Cu' } as const;
   const tables = toTables({
-    routines: [buildRoutine({ steps: [buildStep({ treatmentTypeId })] })],
-    scheduleItems: [buildScheduleItem(), buildScheduleItem({ date: '2027-01-12' })],
-    sessions: [buildSession({ ...details, scheduleItemId: 'step-1:2027-01-11' })],
+    routines: [
+      buildRoutine({
+        steps: [buildStep({ treatmentTypeId, recurrence: 'after_last_session', everyN: 90 })],
+      }),
+    ],
+    scheduleItems: [buildScheduleItem({ date: '2027-01-12' })],
+    sessions: [buildSession(details)],
   });
 
   expect(selectInitialInput(tables, { scheduleItemId: 'step-1:2027-01-12' }, NOW)).toMatchObject(
@@ -102,4 +106,44 @@ test('recent treatments list the latest session of each, newest first', () => {
     'session-2',
     'session-1',
   ]);
+});
+
+test('recent treatments keep a rare treatment among many routine sessions', () => {
+  const visit = buildSession({ id: 'visit', treatmentTypeId: BUILTIN_TYPES.filler.id });
+  const routineSessions = Array.from({ length: 300 }, (_, index) =>
+    buildSession({ id: `daily-${index}`, occurredAt: NOW + 1 + index, scheduleItemId: 'item' }),
+  );
+
+  expect(selectRecentTreatments(toTables({ sessions: [visit, ...routineSessions] }))[0]).toBe(
+    visit,
+  );
+});
+
+test('an unused vial takes the treatment type of its step', () => {
+  const step = buildStep({ treatmentTypeId: BUILTIN_TYPES.trt.id, vialId: vial.id });
+  const tables = toTables({ vials: [vial], routines: [buildRoutine({ steps: [step] })] });
+
+  expect(selectInitialInput(tables, { vialId: vial.id }, NOW)?.treatmentTypeId).toBe(
+    BUILTIN_TYPES.trt.id,
+  );
+});
+
+test.each([
+  [[0.05, 0.05], 0.05],
+  [[0.05, 0.3], undefined],
+  [[0.3], undefined],
+])('after the wastes %p, a schedule item starts with the waste %p', (wastesMl, expectedWasteMl) => {
+  const step = buildStep({ treatmentTypeId: BUILTIN_TYPES.peptide.id, vialId: vial.id });
+  const tables = toTables({
+    vials: [vial],
+    routines: [buildRoutine({ steps: [step] })],
+    scheduleItems: [buildScheduleItem()],
+    sessions: wastesMl.map((wasteMl, index) =>
+      buildSession({ id: `session-${index}`, dose: 0.25, wasteMl }, vial),
+    ),
+  });
+
+  expect(selectInitialInput(tables, { scheduleItemId: 'step-1:2027-01-11' }, NOW)?.wasteMl).toBe(
+    expectedWasteMl,
+  );
 });

@@ -9,7 +9,9 @@ import type { Vial } from '@/domain/records/vial';
 import type { SessionInput } from '@/domain/session';
 
 import { createItemSessionInput } from './itemSessionInput';
+import type { RecordIndex } from './RecordTable';
 import { SESSIONS_BY_TREATMENT_TYPE } from './sessionIndexes';
+import { selectVialSteps } from './stepSelectors';
 import type { Tables } from './tables';
 import { selectVialSessions, selectVialState } from './vialSelectors';
 
@@ -17,6 +19,9 @@ const MAX_RECENT_COUNT = 5;
 /** Bounds the search for recent treatments, so that its cost does not grow with history. */
 const RECENT_SEARCH_DEPTH = 200;
 const VIAL_SUGGESTION_DEPTH = 10;
+const MAX_CLINIC_COUNT = 3;
+
+const SESSIONS_BY_CLINIC: RecordIndex<Session> = (session) => session.clinic;
 
 /** Where a session form takes its first values from. At most one ID is set. */
 export interface SessionSource {
@@ -45,8 +50,9 @@ export function selectInitialInput(
   const lastVialSession = source.vialId
     ? selectVialSessions(tables, source.vialId).at(-1)
     : undefined;
+  const vialStep = source.vialId ? selectVialSteps(tables, source.vialId)[0]?.step : undefined;
   const type = tables.treatmentTypes.getById(
-    source.treatmentTypeId ?? lastVialSession?.treatmentTypeId,
+    source.treatmentTypeId ?? (lastVialSession ?? vialStep)?.treatmentTypeId,
   );
   if (!type) return undefined;
 
@@ -117,20 +123,37 @@ function selectRepeatVial(tables: Tables, session: Session, now: Timestamp): Via
 }
 
 /**
- * The latest session of each recently logged treatment, newest first. Those that use a vial or
+ * The latest session of each recently logged treatment, newest first. Those that have a dose or
  * were logged outside a routine come first, because Today already offers the routine steps.
  */
 export function selectRecentTreatments(tables: Tables): Session[] {
+  // Daily steps soon push a quarterly visit beyond the search depth.
+  const lastSessionsOfTypes = [
+    ...tables.sessions.getGroups(SESSIONS_BY_TREATMENT_TYPE).values(),
+  ].flatMap((sessions) => sessions.slice(-1));
+  const candidates = [
+    ...lastSessionsOfTypes,
+    ...tables.sessions.records.slice(-RECENT_SEARCH_DEPTH),
+  ];
   const sessionsByTreatment = new Map<string, Session>();
-  for (const session of tables.sessions.records.slice(-RECENT_SEARCH_DEPTH).reverse()) {
+  for (const session of candidates.reverse()) {
     const key = `${session.treatmentTypeId}:${session.productName ?? session.substance ?? ''}`;
     const isCheckIn = session.treatmentTypeId === BUILTIN_TYPES.checkIn.id;
     if (!isCheckIn && !sessionsByTreatment.has(key)) sessionsByTreatment.set(key, session);
   }
-  const getRank = (session: Session) => Number(Boolean(session.scheduleItemId && !session.vialId));
+  const getRank = ({ scheduleItemId, dose }: Session) => Number(Boolean(scheduleItemId && !dose));
   return [...sessionsByTreatment.values()]
     .sort(
       (first, second) => getRank(first) - getRank(second) || second.occurredAt - first.occurredAt,
     )
     .slice(0, MAX_RECENT_COUNT);
+}
+
+/** The names of the clinics last visited, newest first. */
+export function selectRecentClinics(tables: Tables): string[] {
+  const getLastVisit = (sessions: readonly Session[]) => sessions.at(-1)?.occurredAt ?? 0;
+  return [...tables.sessions.getGroups(SESSIONS_BY_CLINIC)]
+    .sort(([, first], [, second]) => getLastVisit(second) - getLastVisit(first))
+    .slice(0, MAX_CLINIC_COUNT)
+    .map(([clinic]) => clinic);
 }

@@ -48,7 +48,7 @@ function isLinkedToOtherTreatment(tables: Tables, session: Session, step: Routin
 }
 
 /** The latest session of the step's treatment type and of its product or substance, if it has one. */
-function selectLastSession(tables: Tables, step: RoutineStep): Session | undefined {
+export function selectLastSession(tables: Tables, step: RoutineStep): Session | undefined {
   const sessions =
     step.productId === undefined
       ? tables.sessions.getGroup(SESSIONS_BY_TREATMENT_TYPE, step.treatmentTypeId)

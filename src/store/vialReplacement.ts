@@ -3,7 +3,7 @@ import { toLocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/records/session';
 import type { Vial } from '@/domain/records/vial';
 import { getSessionDose } from '@/domain/session';
-import { getVialContents, sumBalance } from '@/domain/vial';
+import { getVialContents, haveSameSubstance, sumBalance } from '@/domain/vial';
 
 import { selectItemDetails } from './scheduleSelectors';
 import { selectVialSteps } from './stepSelectors';
@@ -12,7 +12,7 @@ import { selectVialState } from './vialSelectors';
 
 /**
  * The vial whose steps need another vial after the new `session`: its own, if that cannot supply
- * the same dose again, or its step's, if the user drew from a different one.
+ * the same dose again, or its step's, if the user drew that substance from a different one.
  */
 export function selectVialToReplace(tables: Tables, session: Session): Vial | undefined {
   const vial = tables.vials.getById(session.vialId);
@@ -26,5 +26,6 @@ export function selectVialToReplace(tables: Tables, session: Session): Vial | un
   }
   const item = tables.scheduleItems.getById(session.scheduleItemId);
   const stepVialId = item && selectItemDetails(tables, item).sessionDefaults.vialId;
-  return stepVialId === vial.id ? undefined : tables.vials.getById(stepVialId);
+  const stepVial = tables.vials.getById(stepVialId);
+  return stepVial !== vial && haveSameSubstance(stepVial, vial) ? stepVial : undefined;
 }

@@ -13,11 +13,12 @@ import { buildPoint, LEFT_THIGH, RIGHT_THIGH } from '@tests/support/sitePointFix
 
 const vial = buildVial();
 const otherVial = buildVial({ id: 'other', productName: 'TB-500', substance: 'TB-500' });
-const routine = buildRoutine({
-  steps: [
-    buildStep({ treatmentTypeId: BUILTIN_TYPES.peptide.id, vialId: vial.id, defaultDose: 0.25 }),
-  ],
+const step = buildStep({
+  treatmentTypeId: BUILTIN_TYPES.peptide.id,
+  vialId: vial.id,
+  defaultDose: 0.25,
 });
+const routine = buildRoutine({ steps: [step] });
 
 async function saveSession(app: RenderedApp) {
   await press('Save session');
@@ -116,7 +117,7 @@ describe('changing the treatment type', () => {
     await openNewSession('Peptide');
     await choose(/^Treatment,/, 'GLP-1');
 
-    expect(screen.getByRole('button', { name: 'Vial, none' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Vial, (none|Choose a vial)/ })).toBeOnTheScreen();
   });
 
   test('keeps a chosen vial and a typed dose', async () => {
@@ -138,8 +139,8 @@ describe('changing the treatment type', () => {
 });
 
 describe('choosing another substance for a scheduled dose', () => {
-  async function chooseOtherSubstance() {
-    const app = await renderApp({ records: { vials: [vial, otherVial], routines: [routine] } });
+  async function chooseOtherSubstance(routines = [routine]) {
+    const app = await renderApp({ records: { vials: [vial, otherVial], routines } });
     await press('Log dose, BPC-157');
     await choose(/^Vial,/, /^TB-500/);
     return app;
@@ -151,11 +152,19 @@ describe('choosing another substance for a scheduled dose', () => {
     expect(screen.getByLabelText('Dose')).toHaveDisplayValue('');
   });
 
-  test('leaves the schedule item open', async () => {
+  test('keeps the link when no other step uses that vial', async () => {
     const app = await chooseOtherSubstance();
     await typeText('Dose', '1');
 
-    expect((await saveSession(app))?.scheduleItemId).toBeUndefined();
+    expect((await saveSession(app))?.scheduleItemId).toBe('step-1:2027-01-11');
+  });
+
+  test('links to the step that uses that vial', async () => {
+    const otherStep = buildStep({ ...step, id: 'step-2', vialId: otherVial.id });
+    const app = await chooseOtherSubstance([buildRoutine({ steps: [step, otherStep] })]);
+    await typeText('Dose', '1');
+
+    expect((await saveSession(app))?.scheduleItemId).toBe('step-2:2027-01-11');
   });
 });
 

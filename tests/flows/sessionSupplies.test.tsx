@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, typeText } from '@tests/support/interactions';
+import { openTab, press, typeText } from '@tests/support/interactions';
 import { buildVial } from '@tests/support/records';
 import { renderApp } from '@tests/support/renderApp';
 import { openNewSession } from '@tests/support/sessionForm';
@@ -51,4 +51,19 @@ test('a sealed vial can be mixed without leaving the session', async () => {
   await press('Save vial');
 
   expect(screen.getByText('10 syringe units')).toBeOnTheScreen();
+});
+
+test('a refill with another name can take the substance of an earlier vial', async () => {
+  const app = await renderApp({ records: { vials: [buildVial()] } });
+  await openTab('Vials');
+  await press('Add vial');
+  await typeText('Product name', 'Refill');
+  await press('BPC-157', 'radio');
+  await typeText('Amount', '10');
+  await press('Save vial');
+
+  expect((await app.readStoredTables()).vials.records.at(-1)).toMatchObject({
+    productName: 'Refill',
+    substance: 'BPC-157',
+  });
 });

@@ -10,7 +10,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { ROUTES } from '@/domain/records/session';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords, useTables } from '@/hooks/useRecords';
+import { selectRecentClinics } from '@/store/sessionPrefill';
 import { selectDeviceState } from '@/store/settings';
 import { joinCaption } from '@/strings/createFormatter';
 import { ROUTE_LABELS } from '@/strings/labels';
@@ -50,6 +51,7 @@ export function DetailsSection({ form }: { form: SessionForm }) {
 function DetailFields({ form }: { form: SessionForm }) {
   const { control, values, sessionDose, setValues } = form;
   const isHealthSyncOn = useRecords((tables) => Boolean(selectDeviceState(tables).healthSync));
+  const clinics = selectRecentClinics(useTables());
   const hasOwnName = !sessionDose.vial && !values.productId;
 
   return (
@@ -102,6 +104,19 @@ function DetailFields({ form }: { form: SessionForm }) {
         />
       )}
       <FormTextField control={control} name="clinic" label="Clinic" autoCapitalize="words" />
+      {clinics.length > 0 && (
+        <ChipRow>
+          {clinics.map((clinic) => (
+            <Chip
+              key={clinic}
+              role="radio"
+              label={clinic}
+              selected={values.clinic === clinic}
+              onPress={() => setValues({ clinic })}
+            />
+          ))}
+        </ChipRow>
+      )}
       <SideEffectsField
         value={values.sideEffects}
         onChange={(sideEffects) => setValues({ sideEffects })}

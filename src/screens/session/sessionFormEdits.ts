@@ -1,11 +1,11 @@
 import { CATEGORY_FIELDS } from '@/domain/categoryFields';
-import { toSubstanceKey } from '@/domain/dose';
 import { createDoseEntry, isDoseEntryEmpty, type DoseEntry } from '@/domain/doseEntry';
 import { sumPointDoses } from '@/domain/map/pointDoses';
 import { getPointArea } from '@/domain/map/sites';
 import type { SitePoint } from '@/domain/records/sitePoint';
 import type { TreatmentType } from '@/domain/records/treatmentType';
 import type { Vial } from '@/domain/records/vial';
+import { haveSameSubstance } from '@/domain/vial';
 import { selectTypeDefaults } from '@/store/sessionPrefill';
 import { selectSettings } from '@/store/settings';
 import type { Tables } from '@/store/tables';
@@ -22,8 +22,7 @@ export function getVialUpdate(form: SessionForm, vial: Vial | undefined): Update
   if (vial?.id === oldVial?.id) return {};
   if (!oldVial) return { vialId: vial?.id ?? '' };
 
-  const isOtherSubstance =
-    vial !== undefined && toSubstanceKey(vial.substance) !== toSubstanceKey(oldVial.substance);
+  const isOtherSubstance = vial !== undefined && !haveSameSubstance(vial, oldVial);
   const { prefilledAmount } = values.dose;
   const isSuggestedDose =
     !previous &&

@@ -1,12 +1,13 @@
-import { toSubstanceKey } from '@/domain/dose';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
+import { haveSameSubstance } from '@/domain/vial';
 import { useTables } from '@/hooks/useRecords';
 import {
   selectItemSession,
   selectMatchingOpenItem,
   selectUnlinkedSession,
 } from '@/store/scheduleSelectors';
+import { selectVialSteps } from '@/store/stepSelectors';
 
 import type { SessionForm } from './useSessionForm';
 
@@ -17,7 +18,10 @@ export interface ScheduleLink {
   existingSession?: Session;
 }
 
-/** `initialItemId` applies until the form changes to another treatment type or substance. */
+/**
+ * `initialItemId` applies until the form changes to another treatment type, or to another step's
+ * substance. A vial without steps keeps the link: it may be a refill under a different name.
+ */
 export function useScheduleLink(
   { values, initialValues, previous }: SessionForm,
   sessionId: string,
@@ -26,12 +30,12 @@ export function useScheduleLink(
   const tables = useTables();
   const { treatmentTypeId, occurredAt, vialId, productId, productName } = values;
   const initialItem = tables.scheduleItems.getById(initialItemId);
-  const initialVial = tables.vials.getById(initialValues.vialId);
-  const vial = tables.vials.getById(vialId);
-  const isOtherSubstance =
-    initialVial && vial && toSubstanceKey(initialVial.substance) !== toSubstanceKey(vial.substance);
+  const isVialOfOtherStep =
+    vialId !== initialValues.vialId &&
+    selectVialSteps(tables, vialId).length > 0 &&
+    !haveSameSubstance(tables.vials.getById(vialId), tables.vials.getById(initialValues.vialId));
 
-  if (initialItem && treatmentTypeId === initialValues.treatmentTypeId && !isOtherSubstance) {
+  if (initialItem && treatmentTypeId === initialValues.treatmentTypeId && !isVialOfOtherStep) {
     if (previous) return { item: initialItem };
     const unlinkedSession = selectUnlinkedSession(tables, initialItem);
     if (unlinkedSession) return { item: initialItem, existingSession: unlinkedSession };

@@ -20,7 +20,7 @@ import { SupplyBar } from './SupplyBar';
 import { VialHeading } from './VialHeading';
 
 function describeCoverage(runway: Runway | undefined, formatter: Formatter, today: LocalDate) {
-  if (!runway) return 'Use it in a routine to see how long it lasts.';
+  if (!runway) return 'Runway needs an active routine that draws a dose from this vial.';
   if (!runway.firstUncoveredDose) return 'It covers every scheduled dose.';
   const { dose, date } = runway.firstUncoveredDose;
   return `Not enough for ${describeDose(dose, formatter)} due ${formatter.formatRelativeDay(date, today)} (${formatter.formatDate(date, today)}).`;

@@ -29,6 +29,7 @@ import { ConcentrationCard } from './ConcentrationCard';
 import { ContentsFields } from './ContentsFields';
 import { DetailsFields } from './DetailsFields';
 import { DoseCalculator } from './DoseCalculator';
+import { SameSubstanceField } from './SameSubstanceField';
 import { SubstanceLookupSection } from './SubstanceLookupSection';
 import {
   createVialFormSchema,
@@ -109,6 +110,7 @@ export function VialEditorScreen({ route }: ScreenProps<'VialEditor'>) {
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}
       />
+      {!vial && !copiedVial && <SameSubstanceField control={control} />}
       <FormSegmentedField
         control={control}
         name="kind"

@@ -1,6 +1,9 @@
 import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { HOUR_MS } from '@/domain/localDate';
 import { deleteAllData } from '@/importExport/deleteAllData';
+import { commitImport, undoImport } from '@/importExport/import/importActions';
+import { listNoteRows } from '@/importExport/import/listNoteRows';
+import type { SourceRow } from '@/importExport/import/SourceRow';
 import { refreshEntitlement, sendBillingRequest } from '@/store/entitlementActions';
 import { importHealthWeights, setHealthSync } from '@/store/healthActions';
 import { deleteMeasurement, saveMeasurement } from '@/store/measurementActions';
@@ -34,12 +37,14 @@ import {
 } from '@tests/support/backups';
 import { createTestContext, type TestContext } from '@tests/support/createTestContext';
 import { ZINC_PRODUCT } from '@tests/support/healthFixtures';
+import { previewRows, readCsv } from '@tests/support/importFixtures';
 import { writePhotoFiles } from '@tests/support/photoFixtures';
 import { buildSession, buildVial, NOW } from '@tests/support/records';
 import { buildRoutine, buildScheduleItem, buildStep } from '@tests/support/routineFixtures';
 
 import { attachPhoto } from './attachPhoto';
 
+const IMPORT_ID = 'import-1';
 const VIAL = buildVial({
   adjustments: [{ id: 'waste-1', kind: 'waste', amount: -1, amountUnit: 'mg', createdAt: NOW }],
 });
@@ -52,7 +57,7 @@ const WEIGHT = { id: 'weight-1', kind: 'weight', measuredAt: NOW, value: 70, uni
 
 /** Five of these fill a partition, and 32 exceed the largest value. */
 function buildLargeSessions(idPrefix: string, count: number) {
-  const fields = { dose: 0.1, vialId: VIAL.id, productId: ZINC_PRODUCT.id };
+  const fields = { dose: 0.1, vialId: VIAL.id, productId: ZINC_PRODUCT.id, importId: IMPORT_ID };
   return Array.from({ length: count }, (_, index) =>
     buildSession({ ...fields, id: `${idPrefix}-${index}`, notes: 'x'.repeat(5000) }, VIAL),
   );
@@ -66,7 +71,7 @@ export async function createInitialContext(): Promise<TestContext> {
     routines: [ROUTINE],
     scheduleItems: [DUE_ITEM, SKIPPED_ITEM],
     sessions: [...buildLargeSessions('old', 7), ...['first', 'second'].map(buildPhotoSession)],
-    measurements: [{ ...WEIGHT, utcOffsetMinutes: 0, updatedAt: NOW }],
+    measurements: [{ ...WEIGHT, utcOffsetMinutes: 0, updatedAt: NOW, importId: IMPORT_ID }],
     deviceState: [{ id: 'deviceState', healthSync: true }],
   });
   await writePhotoFiles(context.services.photoFiles, ['first.jpg', 'second.jpg']);
@@ -79,6 +84,21 @@ export async function createInitialContext(): Promise<TestContext> {
 async function restoreOtherPhone(context: TestContext): Promise<void> {
   const otherPhone = await createPhotoContext({ first: [0xff, 0xd8], second: [2], third: [3] });
   await restoreBytes(context, await createBackupBytes(otherPhone));
+}
+
+async function importRows(context: TestContext, rows: SourceRow[]): Promise<void> {
+  const preview = await previewRows(rows, { context });
+  await commitImport(context, preview, preview.newRows);
+}
+
+function importCsv(context: TestContext, sessionCount: number): Promise<void> {
+  const sessionRows = Array.from(
+    { length: sessionCount },
+    (_, index) => `2026-12-01,08:${10 + index},Peptide,${index + 1},mg,,,${'x'.repeat(4500)}`,
+  );
+  const header = 'Date,Time,Treatment,Dose,Unit,Measurement,Value,Notes';
+  const weightRow = '2026-12-01,07:00,,,kg,Weight,70,';
+  return importRows(context, readCsv([header, ...sessionRows, weightRow].join('\n')));
 }
 
 export type Action = (context: TestContext) => Promise<unknown>;
@@ -138,6 +158,11 @@ export const ACTIONS: Record<string, Action> = {
   'turn health sync off': (context) => setHealthSync(context, false),
   'refresh the entitlement': refreshEntitlement,
   'start a trial': (context) => sendBillingRequest(context, 'startTrial'),
+
+  'import a CSV file': (context) => importCsv(context, 2),
+  'import more rows than a journal holds': (context) => importCsv(context, 40),
+  'import notes': (context) => importRows(context, listNoteRows('2026-12-01 Botox 20 units')),
+  'undo an import': (context) => undoImport(context, IMPORT_ID),
 
   'restore a backup': restoreOtherPhone,
   'delete all data': (context) => deleteAllData(context, { includesHealthSamples: false }),

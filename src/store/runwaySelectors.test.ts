@@ -49,6 +49,7 @@ describe('runway days', () => {
     ['1 mg, 5 days on and 2 off', 7, { defaultDose: 1, cycle: { onDays: 5, offDays: 2 } }, 9],
     ['1 mg for 2 days, then 2 mg', 10, { titration: [{ dose: 1, lengthDays: 2 }, { dose: 2 }] }, 6],
     ['1 mg daily from next week', 5, { defaultDose: 1, startOffsetDays: 7 }, 5],
+    ['1 mg in phases from next week', 5, { titration: [{ dose: 1 }], startOffsetDays: 7 }, 12],
     ['1 mg daily, beyond the forecast', 1000, { defaultDose: 1 }, 1000],
   ])('%s from %d mg', async (_name, amount, step, expectedDays) => {
     expect((await getRunway({ amount }, step))?.days).toBe(expectedDays);

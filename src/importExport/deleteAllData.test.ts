@@ -30,6 +30,15 @@ test('deletes the recovery code', async () => {
   expect(await loadConfirmedRecoveryKey(context.services)).toBeUndefined();
 });
 
+test('deletes no health sample unless asked to', async () => {
+  const entry = { id: 'sample', type: 'weight', version: 1 } as const;
+  await context.store.commit(() => ({ healthSyncEntries: { put: [entry] } }));
+  await context.services.health.requestAccess();
+  const deleteSamples = jest.spyOn(context.services.health, 'deleteSamples');
+  await deleteAll();
+  expect(deleteSamples).not.toHaveBeenCalled();
+});
+
 test('clears the caches', async () => {
   context.services.fileExchange.createFile('sessions.csv');
   await deleteAll();

@@ -1,5 +1,5 @@
 import { PHOTO_VARIANTS } from '@/services/photoFiles/PhotoFiles';
-import { cleanUpPhotoFiles } from '@/store/photoCleanup';
+import { cleanUpPhotoFiles, pausePhotoCleanup } from '@/store/photoCleanup';
 import { selectDeviceState, updateDeviceState } from '@/store/settings';
 import { toDataset } from '@/store/tables';
 import {
@@ -176,4 +176,12 @@ describe('an unsuccessful restore changes nothing', () => {
     await expect(restoreBytes(target, backupBytes)).rejects.toThrow();
     expect(await readStoredState(target)).toEqual(expectedState);
   });
+});
+
+test('a failed restore deletes its staged photos while an open form pauses the cleanup', async () => {
+  const target = await createTestContext();
+  pausePhotoCleanup(target);
+  target.services.storage.setFailure('write');
+  await expect(restoreBytes(target, backupBytes)).rejects.toThrow();
+  expect(await target.services.photoFiles.listFileNames()).toEqual([]);
 });

@@ -3,6 +3,8 @@ import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
+import axios from 'axios';
+
 import { createDeviceSubstanceLookup } from './createDeviceSubstanceLookup';
 
 // The React Native build of axios needs XMLHttpRequest, which Jest lacks. The Node build sends real requests.
@@ -100,4 +102,10 @@ test('maps a dropped connection to unavailable', async () => {
 test('maps a timeout to unavailable', async () => {
   const { lookup } = await startStandIn(() => undefined, 50);
   expect(await lookup.findByName('aspirin')).toEqual({ status: 'unavailable' });
+});
+
+test('the default timeout is 8 seconds', async () => {
+  const createClient = jest.spyOn(axios, 'create');
+  await startStandIn(() => undefined);
+  expect(createClient.mock.lastCall?.[0]?.timeout).toBe(8000);
 });

@@ -18,7 +18,7 @@ import { StatusChip } from './ui/StatusChip';
 import { useScaledWidth } from './ui/useTextSize';
 
 const MINI_MAP_SIZE = 40;
-/** In a narrower window, the map takes the place of the icon so that the title keeps its room. */
+/** In a narrower window, the map replaces the icon so that the title keeps its width. */
 const MIN_WIDTH_FOR_ICON_AND_MAP = 375;
 
 interface SessionRowProps {

@@ -1,7 +1,7 @@
 import { BUILTIN_TYPES } from './builtinTreatmentTypes';
 import { calculateDeduction, calculateDraw, toDose, type Dose } from './dose';
-import { DAY_MS, getUtcOffsetMinutes } from './localDate';
-import type { Timestamp } from './records/fields';
+import { DAY_MS, getUtcOffsetMinutes, toEpochDay, toLocalDate } from './localDate';
+import type { LocalDate, Timestamp } from './records/fields';
 import type { Product } from './records/product';
 import type { Session } from './records/session';
 import type { TreatmentType } from './records/treatmentType';
@@ -28,6 +28,16 @@ interface SessionSources {
 
 export function isTooFarInFuture(occurredAt: Timestamp, now: Timestamp): boolean {
   return occurredAt > now + DAY_MS;
+}
+
+/** The calendar day in the time zone in which the session happened. */
+export function getSessionDate({ occurredAt, utcOffsetMinutes }: Session): LocalDate {
+  return toLocalDate(occurredAt, utcOffsetMinutes);
+}
+
+/** `getSessionDate` as an epoch day. */
+export function getSessionDay({ occurredAt, utcOffsetMinutes }: Session): number {
+  return toEpochDay(occurredAt, utcOffsetMinutes);
 }
 
 export function getSessionDose(

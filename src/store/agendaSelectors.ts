@@ -12,6 +12,7 @@ import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
 import { MISSED_AFTER_MS, RECENT_DAY_COUNT, type ItemStatus } from '@/domain/schedule/itemStatus';
 
+import { getSessionDate } from '@/domain/session';
 import {
   isItemOpen,
   requiresSessionForm,
@@ -24,7 +25,7 @@ import {
 import type { Tables } from './tables';
 
 const OVERDUE_AFTER_MS = HOUR_MS;
-/** Separates the steps of one sitting from a routine's later ones, such as a second daily dose. */
+/** Separates steps that are done together from a routine's later ones, such as a second daily dose. */
 const MAX_BATCH_SPAN_MS = 3 * HOUR_MS;
 
 /** Refines the status `due` by the clock. `scheduled` is a later day. */
@@ -80,10 +81,6 @@ function selectDaySessions(tables: Tables, date: LocalDate): Session[] {
   return tables.sessions
     .getRange(...getPaddedRange(date))
     .filter((session) => getSessionDate(session) === date);
-}
-
-function getSessionDate(session: Session): LocalDate {
-  return toLocalDate(session.occurredAt, session.utcOffsetMinutes);
 }
 
 function selectAgendaStatus(tables: Tables, item: ScheduleItem, now: Timestamp): AgendaStatus {

@@ -13,7 +13,7 @@ import type { AppContext, RecordStore } from './AppContext';
 import { selectHealthSyncEntries, selectIsHealthSyncOn } from './healthSelectors';
 import { selectDeviceState, updateDeviceState } from './settings';
 
-/** The write in progress, which `removeAllHealthSamples` has to outlast. */
+/** The write in progress, which `removeAllHealthSamples` must await. */
 const pendingWrites = new WeakMap<RecordStore, Promise<void>>();
 
 /** Turns sync on when `access` is granted, and otherwise off with the reason. */

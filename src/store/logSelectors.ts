@@ -1,12 +1,13 @@
-import { toLocalDate } from '@/domain/localDate';
 import { getPointLabel } from '@/domain/map/sites';
 import type { Area, LocalDate, Timestamp } from '@/domain/records/fields';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
 import { toSearchText, toSearchWords } from '@/domain/searchText';
 
+import { getSessionDate } from '@/domain/session';
 import type { RecordIndex } from './RecordTable';
 import { selectMissedItems } from './scheduleSelectors';
+import { selectItemStep } from './stepSelectors';
 import type { Tables } from './tables';
 
 export interface LogFilter {
@@ -102,9 +103,8 @@ function findLastMatches<Item>(
 }
 
 function toSessionEntry(session: Session): LogEntry {
-  const { id, occurredAt, utcOffsetMinutes } = session;
-  const date = toLocalDate(occurredAt, utcOffsetMinutes);
-  return { kind: 'session', id, date, timestamp: occurredAt, session };
+  const { id, occurredAt } = session;
+  return { kind: 'session', id, date: getSessionDate(session), timestamp: occurredAt, session };
 }
 
 function toMissedEntry(item: ScheduleItem): LogEntry {
@@ -114,11 +114,6 @@ function toMissedEntry(item: ScheduleItem): LogEntry {
 function compareDatesDescending(first: LogEntry, second: LogEntry): number {
   if (first.date === second.date) return 0;
   return first.date < second.date ? 1 : -1;
-}
-
-function getStepVialId(tables: Tables, item: ScheduleItem): string | undefined {
-  const steps = tables.routines.getById(item.routineId)?.steps;
-  return steps?.find((step) => step.id === item.stepId)?.vialId;
 }
 
 /** The newest `limit` sessions and missed items that match every part of `filter`. */
@@ -151,7 +146,7 @@ export function selectLogPage(
         treatmentTypeId,
         productId,
         productName: title,
-        vialId: getStepVialId(tables, item),
+        vialId: selectItemStep(tables, item)?.vialId,
       };
       return (
         matchesFields(tables, filter, record) &&

@@ -7,6 +7,7 @@ import type { Timestamp } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
 import type { SitePosition } from '@/domain/records/sitePoint';
 
+import { getSessionDay } from '@/domain/session';
 import { SESSIONS_BY_TREATMENT_TYPE } from './sessionIndexes';
 import type { Tables } from './tables';
 
@@ -71,9 +72,7 @@ function selectTypeSessions(sessions: Tables['sessions'], treatmentTypeId: strin
 function createEarlierSessionFilter({ occurredAt, sessionId }: SiteContext) {
   const day = toEpochDay(occurredAt);
   return (session: Session) =>
-    session.points.length > 0 &&
-    session.id !== sessionId &&
-    toEpochDay(session.occurredAt, session.utcOffsetMinutes) <= day;
+    session.points.length > 0 && session.id !== sessionId && getSessionDay(session) <= day;
 }
 
 /** The latest earlier session of the same treatment that has points. */

@@ -4,6 +4,7 @@ import type { ItemOutcome } from '@/domain/progress/weeklySeries';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
 
+import { getSessionDay } from '@/domain/session';
 import { selectItemStatus } from './scheduleSelectors';
 import type { Tables } from './tables';
 
@@ -18,10 +19,6 @@ export function selectFirstRecordDay(tables: Tables): number | undefined {
     item && toEpochDay(item.dueAt),
   ].filter((day) => day !== undefined);
   return days.length > 0 ? Math.min(...days) : undefined;
-}
-
-export function getSessionDay(session: Session): number {
-  return toEpochDay(session.occurredAt, session.utcOffsetMinutes);
 }
 
 /** Covers `range` at every UTC offset. */

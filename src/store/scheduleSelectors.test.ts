@@ -5,13 +5,9 @@ import { createScheduleDriver } from '@tests/support/createScheduleDriver';
 import { buildVial } from '@tests/support/records';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 
+import { selectMatchingOpenItem } from './itemMatching';
 import { deleteRoutine } from './routineActions';
-import {
-  selectDoseChange,
-  selectItemDetails,
-  selectMatchingOpenItem,
-  selectMissedItems,
-} from './scheduleSelectors';
+import { selectDoseChange, selectItemDetails, selectMissedItems } from './scheduleSelectors';
 
 const { peptide, topical } = BUILTIN_TYPES;
 

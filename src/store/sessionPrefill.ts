@@ -1,4 +1,3 @@
-import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { CATEGORY_FIELDS } from '@/domain/categoryFields';
 import { toSubstanceKey } from '@/domain/dose';
 import { toLocalDate } from '@/domain/localDate';
@@ -6,7 +5,7 @@ import type { Timestamp } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
 import type { TreatmentType } from '@/domain/records/treatmentType';
 import type { Vial } from '@/domain/records/vial';
-import type { SessionInput } from '@/domain/session';
+import { isTreatment, type SessionInput } from '@/domain/session';
 
 import { createItemSessionInput } from './itemSessionInput';
 import type { RecordIndex } from './RecordTable';
@@ -138,8 +137,9 @@ export function selectRecentTreatments(tables: Tables): Session[] {
   const sessionsByTreatment = new Map<string, Session>();
   for (const session of candidates.reverse()) {
     const key = `${session.treatmentTypeId}:${session.productName ?? session.substance ?? ''}`;
-    const isCheckIn = session.treatmentTypeId === BUILTIN_TYPES.checkIn.id;
-    if (!isCheckIn && !sessionsByTreatment.has(key)) sessionsByTreatment.set(key, session);
+
+    if (isTreatment(session) && !sessionsByTreatment.has(key))
+      sessionsByTreatment.set(key, session);
   }
   const getRank = ({ scheduleItemId, dose }: Session) => Number(Boolean(scheduleItemId && !dose));
   return [...sessionsByTreatment.values()]

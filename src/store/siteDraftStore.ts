@@ -112,7 +112,7 @@ export function createSiteDraftStore(
     return isOnFigure(position) ? addPoint(position) : 'outside_figure';
   }
 
-  /** A double tap only zooms, so it takes back the effect of its first tap. */
+  /** A double tap only zooms, so it reverts the effect of its first tap. */
   function revertTap(): void {
     if (draftBeforeTap) setState(draftBeforeTap);
     draftBeforeTap = undefined;
@@ -127,7 +127,7 @@ export function createSiteDraftStore(
     return commitPoints(movePoint(draft.points, point, position, mirrorPoint), draft.selectedIds);
   }
 
-  /** Invalid text clears the dose, so that no stale number is saved in its place. */
+  /** Invalid text clears the dose, so that no stale number is saved instead. */
   function setSelectedDose(dose: number | undefined | 'invalid'): void {
     const { points, history, selectedIds, doseInputStatus } = getState();
     setState({

@@ -1,10 +1,10 @@
-import { toSubstanceKey } from '@/domain/dose';
-import { toEpochDay } from '@/domain/localDate';
+import { isSameSubstance } from '@/domain/dose';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
 import { createStepSchedule, type StepSchedule } from '@/domain/schedule/stepSchedule';
 
+import { getSessionDay } from '@/domain/session';
 import type { RecordIndex } from './RecordTable';
 import { SESSIONS_BY_PRODUCT, SESSIONS_BY_TREATMENT_TYPE } from './sessionIndexes';
 import type { Tables } from './tables';
@@ -19,6 +19,11 @@ const scheduleCache = new WeakMap<
 /** Ascending by `dueAt`. */
 export function selectStepItems(tables: Tables, stepId: string): readonly ScheduleItem[] {
   return tables.scheduleItems.getGroup(ITEMS_BY_STEP, stepId);
+}
+
+/** `undefined` once the step or its routine is deleted. */
+export function selectItemStep(tables: Tables, item: ScheduleItem): RoutineStep | undefined {
+  return tables.routines.getById(item.routineId)?.steps.find(({ id }) => id === item.stepId);
 }
 
 export function selectStepTitle(
@@ -38,9 +43,7 @@ export function selectStepTitle(
 function isLinkedToOtherTreatment(tables: Tables, session: Session, step: RoutineStep): boolean {
   const item = tables.scheduleItems.getById(session.scheduleItemId);
   if (!item || item.stepId === step.id) return false;
-  const otherStep = tables.routines
-    .getById(item.routineId)
-    ?.steps.find(({ id }) => id === item.stepId);
+  const otherStep = selectItemStep(tables, item);
   return (
     otherStep?.recurrence === 'after_last_session' &&
     selectStepTitle(tables, otherStep) !== selectStepTitle(tables, step)
@@ -60,12 +63,8 @@ export function selectLastSession(tables: Tables, step: RoutineStep): Session | 
       !isLinkedToOtherTreatment(tables, session, step) &&
       (substance === undefined ||
         session.substance === undefined ||
-        toSubstanceKey(session.substance) === toSubstanceKey(substance)),
+        isSameSubstance(session.substance, substance)),
   );
-}
-
-function getSessionDay(session: Session): number {
-  return toEpochDay(session.occurredAt, session.utcOffsetMinutes);
 }
 
 /** The result keeps its identity until the routine or a session that the step depends on changes. */

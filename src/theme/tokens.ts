@@ -1,6 +1,6 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
-/** `control` makes a pill of one line of text, and leaves room for the corners of several. */
+/** `control` makes a pill of one line of text, and a rounded rectangle of several. */
 export const RADIUS = {
   input: 14,
   tile: 14,

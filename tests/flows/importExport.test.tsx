@@ -4,6 +4,7 @@ import { createServicesWithAccount } from '@tests/support/entitlementFixtures';
 import { press, typeText } from '@tests/support/interactions';
 import { buildSession } from '@tests/support/records';
 import { renderApp, type RenderedApp } from '@tests/support/renderApp';
+import { readSessions } from '@tests/support/sessionForm';
 
 async function openDataScreen(name: RegExp): Promise<void> {
   await press('Settings');
@@ -17,10 +18,6 @@ async function chooseFile(contents: string | Uint8Array): Promise<RenderedApp> {
   await openDataScreen(/^Import/);
   await press('Choose a CSV file');
   return app;
-}
-
-async function readSessions(app: RenderedApp) {
-  return (await app.readStoredTables()).sessions.records;
 }
 
 describe('import', () => {

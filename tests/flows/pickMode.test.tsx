@@ -4,7 +4,8 @@ import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import type { Session } from '@/domain/records/session';
 import { press, typeText } from '@tests/support/interactions';
 import { openPickMode, tapFace } from '@tests/support/mapInteractions';
-import { renderApp, type RenderedApp } from '@tests/support/renderApp';
+import { renderApp } from '@tests/support/renderApp';
+import { saveSession } from '@tests/support/sessionForm';
 import { buildPastSession, LEFT_THIGH, RIGHT_THIGH } from '@tests/support/sitePointFixtures';
 
 const DOSE_LABEL = 'Dose at this point';
@@ -47,11 +48,6 @@ async function startSession(treatmentName: string, sessions: Session[] = []) {
   const app = await renderApp({ records: { sessions } });
   await openPickMode(treatmentName);
   return app;
-}
-
-async function saveSession(app: RenderedApp) {
-  await press('Save session');
-  return (await app.readStoredTables()).sessions.records.at(-1);
 }
 
 test('a symmetric 20-point pattern takes 14 taps the first time', async () => {

@@ -16,7 +16,7 @@ async function openProgress(records?: Partial<Dataset>) {
   return app;
 }
 
-function buildPastSession(daysAgo: number, overrides: Partial<SessionInput> = {}) {
+function buildSessionDaysAgo(daysAgo: number, overrides: Partial<SessionInput> = {}) {
   return buildSession({
     id: `session-${daysAgo}`,
     occurredAt: NOW - daysAgo * DAY_MS,
@@ -49,7 +49,7 @@ describe('the timeline', () => {
   });
 
   test('compares any two photos, with the time and the treatments between them', async () => {
-    const treatments = [25, 15, 12, 5].map((daysAgo) => buildPastSession(daysAgo));
+    const treatments = [25, 15, 12, 5].map((daysAgo) => buildSessionDaysAgo(daysAgo));
     await openProgress({ sessions: [...createCheckIns(3, 30), ...treatments] });
     await press('All 3 photos');
     await press('Compare');
@@ -65,8 +65,8 @@ describe('the timeline', () => {
 describe('the dose chart', () => {
   const substance = 'Tirzepatide';
   const sessions = [
-    buildPastSession(60, { substance, dose: 2500, doseUnit: 'mcg', sideEffects: ['Nausea'] }),
-    buildPastSession(3, { substance, dose: 5 }),
+    buildSessionDaysAgo(60, { substance, dose: 2500, doseUnit: 'mcg', sideEffects: ['Nausea'] }),
+    buildSessionDaysAgo(3, { substance, dose: 5 }),
   ];
 
   test('has a text summary', async () => {
@@ -96,7 +96,7 @@ describe('the dose chart', () => {
 
 test('sessions per week leaves out check-ins', async () => {
   const checkIns = createSampleCheckIns({ now: NOW, dayCount: 3, photoCount: 2 });
-  await openProgress({ sessions: [buildPastSession(2), ...checkIns] });
+  await openProgress({ sessions: [buildSessionDaysAgo(2), ...checkIns] });
 
   expect(getChart(/^Sessions per week/)).toHaveAccessibleName(/1 session in 2 weeks/);
 });
@@ -106,7 +106,7 @@ test('adherence counts logged, skipped and missed items, but not due ones', asyn
   await openProgress({
     routines: [buildRoutine({ startDate: '2027-01-08' })],
     scheduleItems: [loggedItem, buildScheduleItem({ date: '2027-01-09', skipped: true })],
-    sessions: [buildPastSession(3, { scheduleItemId: loggedItem.id })],
+    sessions: [buildSessionDaysAgo(3, { scheduleItemId: loggedItem.id })],
   });
 
   expect(screen.getByText('33% overall: 1 logged, 1 skipped, 1 missed')).toBeOnTheScreen();

@@ -15,6 +15,7 @@ import {
   setClock,
   startRoutine,
 } from '@tests/support/routineInteractions';
+import { readSessions } from '@tests/support/sessionForm';
 import { BLEND_CONTENTS } from '@tests/support/vialFixtures';
 
 function buildPremixedVial(name: string, amount: number, fillVolumeMl: number): Vial {
@@ -32,10 +33,6 @@ function buildPremixedVial(name: string, amount: number, fillVolumeMl: number): 
 async function logDose(title: string): Promise<void> {
   await press(`Log dose, ${title}`);
   await press('Save session');
-}
-
-async function readSessions(app: RenderedApp) {
-  return (await app.readStoredTables()).sessions.records;
 }
 
 async function readItemDates(app: RenderedApp, startDate: string, endDate: string, title?: string) {

@@ -6,9 +6,9 @@ import type { Dataset } from '@/domain/records/collections';
 import { press, typeText } from '@tests/support/interactions';
 import { openPickMode, tapFace } from '@tests/support/mapInteractions';
 import { buildSession, buildVial, NOW } from '@tests/support/records';
-import { renderApp, type RenderedApp } from '@tests/support/renderApp';
+import { renderApp } from '@tests/support/renderApp';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
-import { openNewSession, openSessionDetail } from '@tests/support/sessionForm';
+import { openNewSession, openSessionDetail, saveSession } from '@tests/support/sessionForm';
 import { buildPoint, LEFT_THIGH, RIGHT_THIGH } from '@tests/support/sitePointFixtures';
 
 const vial = buildVial();
@@ -19,11 +19,6 @@ const step = buildStep({
   defaultDose: 0.25,
 });
 const routine = buildRoutine({ steps: [step] });
-
-async function saveSession(app: RenderedApp) {
-  await press('Save session');
-  return (await app.readStoredTables()).sessions.records.at(-1);
-}
 
 async function openEditor(records: Partial<Dataset>) {
   const app = await renderApp({ records: { vials: [vial], ...records } });

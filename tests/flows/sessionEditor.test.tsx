@@ -5,15 +5,11 @@ import { DAY_MS } from '@/domain/localDate';
 import type { Dataset } from '@/domain/records/collections';
 import { press, typeText } from '@tests/support/interactions';
 import { buildSession, buildVial, NOW } from '@tests/support/records';
-import { flushAsyncWork, renderApp, type RenderedApp } from '@tests/support/renderApp';
+import { flushAsyncWork, renderApp } from '@tests/support/renderApp';
 import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
-import { openNewSession, openSessionDetail } from '@tests/support/sessionForm';
+import { openNewSession, openSessionDetail, readSessions } from '@tests/support/sessionForm';
 
 const vial = buildVial();
-
-async function readSessions(app: RenderedApp) {
-  return (await app.readStoredTables()).sessions.records;
-}
 
 async function openVialSession(records: Partial<Dataset> = {}) {
   const app = await renderApp({ records: { vials: [vial], ...records } });

@@ -5,7 +5,7 @@ import { SPACING } from '@/theme/tokens';
 
 const MIN_FIELD_WIDTH = 130;
 
-/** Puts fields side by side, and stacks them when large text leaves no room. */
+/** Puts fields side by side, and stacks them when large text does not fit. */
 export function FieldRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   const fields = Children.toArray(children).filter(isValidElement);

@@ -48,7 +48,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const style = [styles.row, flush && styles.flush, Boolean(action) && styles.beforeAction];
-  // Large text takes the icon's room, and the value moves below the title.
+  // With large text the icon is hidden and the value moves below the title.
   const isStacked = useIsTextLarge();
   const isCaptionInName = accessibilityProps['aria-label']?.includes(caption ?? '') ?? true;
   const details = (

@@ -2,6 +2,7 @@ import { toEpochDay } from '../localDate';
 import type { Timestamp } from '../records/fields';
 import type { Session } from '../records/session';
 import type { SitePoint } from '../records/sitePoint';
+import { getSessionDay } from '../session';
 
 /** A saved point with its session. Lists of these are ordered newest first. */
 export interface TreatedPoint {
@@ -31,7 +32,7 @@ export function listTreatedPoints(
   const treatedPoints: TreatedPoint[] = [];
   for (const session of sessions) {
     if (session.points.length === 0) continue;
-    const ageDays = referenceDay - toEpochDay(session.occurredAt, session.utcOffsetMinutes);
+    const ageDays = referenceDay - getSessionDay(session);
     for (const point of session.points) treatedPoints.push({ point, session, ageDays });
   }
   return treatedPoints.reverse();

@@ -67,7 +67,7 @@ export function MapScreen() {
     return findTappedMarker(markers, tap.position, MIN_TOUCH_SIZE / 2 / tap.pixelsPerCanvas);
   }, [viewPoints, view, tap]);
 
-  /** On a short screen the selection would appear below the fold. */
+  /** On a short screen the selection would appear outside the viewport. */
   function revealSelection({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const overflow = layout.y + layout.height + tabBarInset - scrollHeight.current;
     if (overflow > SPACING.xl) scrollRef.current?.scrollTo({ y: overflow });

@@ -4,12 +4,12 @@ import { MiniMap } from '@/components/siteMap/MiniMap';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { toLocalDate } from '@/domain/localDate';
 import { convertPointDoses } from '@/domain/map/pointDoses';
 import { lacksMirrorPoint } from '@/domain/map/pointEdits';
 import type { DoseUnit } from '@/domain/records/fields';
 import type { Session } from '@/domain/records/session';
 import type { SitePoint } from '@/domain/records/sitePoint';
+import { getSessionDate } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
@@ -28,7 +28,7 @@ interface PickerHintProps {
   onEdit: (result: DraftEditResult) => void;
 }
 
-/** The shortcuts and instructions that take the prompt's place while no point is selected. */
+/** The shortcuts and instructions that replace the prompt while no point is selected. */
 export function PickerHint({
   draft,
   actions,
@@ -52,7 +52,7 @@ export function PickerHint({
 
   function renderRepeatRow(session: Session) {
     const pattern = convertPointDoses(session.points, session.doseUnit, doseUnit);
-    const date = toLocalDate(session.occurredAt, session.utcOffsetMinutes);
+    const date = getSessionDate(session);
     return (
       <ListRow
         flush

@@ -13,7 +13,7 @@ interface PointLabelSheetProps {
   onClose: () => void;
 }
 
-/** Closing the sheet in any way keeps the typed name. Undo takes it back. */
+/** Closing the sheet in any way keeps the typed name. Undo reverts it. */
 export function PointLabelSheet({ point, onSave, onClose }: PointLabelSheetProps) {
   const initialLabel = point.label ?? '';
   const [label, setLabel] = useState(initialLabel);

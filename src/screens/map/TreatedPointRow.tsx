@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { TreatmentIcon } from '@/components/TreatmentIcon';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
-import { toLocalDate } from '@/domain/localDate';
 import { getPointLabel } from '@/domain/map/sites';
 import { getPointDose, type TreatedPoint } from '@/domain/map/treatedPoints';
-import { getSessionTitle } from '@/domain/session';
+import { getSessionDate, getSessionTitle } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
@@ -16,7 +15,7 @@ import { describeAge } from '@/strings/siteDescriptions';
 interface TreatedPointRowProps {
   treatedPoint: TreatedPoint;
   flush?: boolean;
-  /** Adds a button that opens the list of overlapping points. It takes the icon's room. */
+  /** Adds a button that opens the list of overlapping points. The icon is then hidden. */
   list?: { pointCount: number; onOpen: () => void };
 }
 
@@ -27,7 +26,7 @@ export function TreatedPointRow({ treatedPoint, flush, list }: TreatedPointRowPr
   const { formatDate, formatDose } = useFormatter();
   const today = useToday();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
-  const date = formatDate(toLocalDate(session.occurredAt, session.utcOffsetMinutes), today);
+  const date = formatDate(getSessionDate(session), today);
   const dateAndAge = `${date}, ${describeAge(ageDays)}`;
   return (
     <ListRow

@@ -28,7 +28,7 @@ export function ProgressCard({ title, headerRight, children }: ProgressCardProps
   );
 }
 
-/** Takes the place of a chart that has no values. */
+/** Replaces a chart that has no values. */
 export function EmptyChart({ icon, message }: { icon: IconName; message: string }) {
   return (
     <View style={useStyles().emptyChart}>

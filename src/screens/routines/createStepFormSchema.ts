@@ -1,6 +1,5 @@
-import { z } from 'zod/v3';
-
-import { type DecimalRules, validateDecimalText } from '@/components/form/decimalSchemas';
+import { createReaderSchema, type FieldReader } from '@/components/form/createFieldReader';
+import type { DecimalRules } from '@/components/form/decimalSchemas';
 import type { DecimalSeparator } from '@/domain/decimalInput';
 import type { Dose } from '@/domain/dose';
 import { isDoseEntryEmpty, resolveDose } from '@/domain/doseEntry';
@@ -24,26 +23,10 @@ interface StepFormOptions {
   getVialContents: (vialId: string) => VialContents | undefined;
 }
 
-/** Reads the fields that the other fields make relevant, and reports each error at its field. */
-function createReader(context: z.RefinementCtx, decimalSeparator: DecimalSeparator) {
-  function reportError(fieldName: string, message: string): undefined {
-    context.addIssue({ code: 'custom', path: fieldName.split('.'), message });
-  }
-  function readNumber(fieldName: string, text: string, rules = DAY_COUNT_RULES) {
-    const result = validateDecimalText(text, decimalSeparator, rules);
-    return 'value' in result ? result.value : reportError(fieldName, result.message);
-  }
-  const readOptionalNumber: typeof readNumber = (fieldName, text, rules) =>
-    text.trim() === '' ? undefined : readNumber(fieldName, text, rules);
-  return { reportError, readNumber, readOptionalNumber };
-}
-
-type Reader = ReturnType<typeof createReader>;
-
 function readDoses(
   { phases, vialId }: StepFormValues,
   { decimalSeparator, getVialContents }: StepFormOptions,
-  { reportError, readNumber }: Reader,
+  { reportError, readNumber }: FieldReader,
 ): Pick<RoutineStep, 'defaultDose' | 'doseUnit' | 'doseBasis' | 'titration'> {
   const contents = getVialContents(vialId);
   const isTitration = phases.length > 1;
@@ -52,7 +35,9 @@ function readDoses(
   const titration = phases.flatMap(({ dose: entry, lengthDays: lengthText }, index) => {
     if (!isTitration && isDoseEntryEmpty(entry)) return [];
     const isLast = index === phases.length - 1;
-    const lengthDays = isLast ? undefined : readNumber(`phases.${index}.lengthDays`, lengthText);
+    const lengthDays = isLast
+      ? undefined
+      : readNumber(`phases.${index}.lengthDays`, lengthText, DAY_COUNT_RULES);
 
     const result = resolveDose(entry, contents, decimalSeparator);
     if ('error' in result) {
@@ -75,7 +60,7 @@ function readDoses(
 
 function readRecurrence(
   { recurrence, everyN: everyNText, weekdays }: StepFormValues,
-  { reportError, readNumber }: Reader,
+  { reportError, readNumber }: FieldReader,
 ): Pick<RoutineStep, 'recurrence' | 'everyN' | 'weekdays'> {
   switch (recurrence) {
     case 'daily':
@@ -84,7 +69,7 @@ function readRecurrence(
       if (weekdays === 0) reportError('weekdays', 'Choose at least one day.');
       return { recurrence, weekdays };
     case 'after_last_session':
-      return { recurrence, weekdays: 0, everyN: readNumber('everyN', everyNText) };
+      return { recurrence, weekdays: 0, everyN: readNumber('everyN', everyNText, DAY_COUNT_RULES) };
     case 'every_n': {
       const everyN = readNumber('everyN', everyNText, { min: 1, max: MAX_DAY_COUNT });
       if (everyN !== undefined && everyN % 0.5 !== 0) {
@@ -98,7 +83,7 @@ function readRecurrence(
 function readLimits(
   values: StepFormValues,
   { startDate }: StepFormOptions,
-  { reportError, readNumber, readOptionalNumber }: Reader,
+  { reportError, readNumber, readOptionalNumber }: FieldReader,
 ): Pick<RoutineStep, 'startOffsetDays' | 'endDate' | 'cycle' | 'pauseAfter'> {
   const startOffsetDays = readOptionalNumber('startOffsetDays', values.startOffsetDays, {
     ...DAY_COUNT_RULES,
@@ -109,12 +94,16 @@ function readLimits(
     reportError('endDate', 'Choose a date on or after the first day of this step.');
   }
 
-  const onDays = values.hasCycle ? readNumber('onDays', values.onDays) : undefined;
-  const offDays = values.hasCycle ? readNumber('offDays', values.offDays) : undefined;
+  const onDays = values.hasCycle ? readNumber('onDays', values.onDays, DAY_COUNT_RULES) : undefined;
+  const offDays = values.hasCycle
+    ? readNumber('offDays', values.offDays, DAY_COUNT_RULES)
+    : undefined;
 
   const { hasPauseAfter, pauseTreatmentTypeId: treatmentTypeId } = values;
   if (hasPauseAfter && !treatmentTypeId) reportError('pauseTreatmentTypeId', 'Choose a treatment.');
-  const dayCount = hasPauseAfter ? readNumber('pauseDayCount', values.pauseDayCount) : undefined;
+  const dayCount = hasPauseAfter
+    ? readNumber('pauseDayCount', values.pauseDayCount, DAY_COUNT_RULES)
+    : undefined;
 
   return {
     startOffsetDays,
@@ -125,23 +114,25 @@ function readLimits(
 }
 
 export function createStepFormSchema(options: StepFormOptions) {
-  return z.custom<StepFormValues>().transform((values, context): RoutineStep => {
-    const reader = createReader(context, options.decimalSeparator);
-    if (!values.treatmentTypeId) reader.reportError('treatmentTypeId', 'Choose a treatment.');
-    return {
-      id: options.stepId,
-      treatmentTypeId: values.treatmentTypeId,
-      name: values.name.trim() || undefined,
-      vialId: values.vialId || undefined,
-      productId: values.productId || undefined,
-      area: values.area,
-      timeOfDay: values.timeOfDay,
-      durationMinutes: reader.readOptionalNumber('durationMinutes', values.durationMinutes, {
-        max: MAX_DURATION_MINUTES,
-      }),
-      ...readDoses(values, options, reader),
-      ...readRecurrence(values, reader),
-      ...readLimits(values, options, reader),
-    };
-  });
+  return createReaderSchema(
+    options.decimalSeparator,
+    (values: StepFormValues, reader): RoutineStep => {
+      if (!values.treatmentTypeId) reader.reportError('treatmentTypeId', 'Choose a treatment.');
+      return {
+        id: options.stepId,
+        treatmentTypeId: values.treatmentTypeId,
+        name: values.name.trim() || undefined,
+        vialId: values.vialId || undefined,
+        productId: values.productId || undefined,
+        area: values.area,
+        timeOfDay: values.timeOfDay,
+        durationMinutes: reader.readOptionalNumber('durationMinutes', values.durationMinutes, {
+          max: MAX_DURATION_MINUTES,
+        }),
+        ...readDoses(values, options, reader),
+        ...readRecurrence(values, reader),
+        ...readLimits(values, options, reader),
+      };
+    },
+  );
 }

@@ -11,8 +11,8 @@ import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { ROUTES } from '@/domain/records/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords, useTables } from '@/hooks/useRecords';
+import { selectIsHealthSyncOn } from '@/store/healthSelectors';
 import { selectRecentClinics } from '@/store/sessionPrefill';
-import { selectDeviceState } from '@/store/settings';
 import { joinCaption } from '@/strings/createFormatter';
 import { ROUTE_LABELS } from '@/strings/labels';
 
@@ -50,7 +50,7 @@ export function DetailsSection({ form }: { form: SessionForm }) {
 
 function DetailFields({ form }: { form: SessionForm }) {
   const { control, values, sessionDose, setValues } = form;
-  const isHealthSyncOn = useRecords((tables) => Boolean(selectDeviceState(tables).healthSync));
+  const isHealthSyncOn = useRecords(selectIsHealthSyncOn);
   const clinics = selectRecentClinics(useTables());
   const hasOwnName = !sessionDose.vial && !values.productId;
 

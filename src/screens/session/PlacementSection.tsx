@@ -22,7 +22,7 @@ interface PlacementSectionProps {
   scheduleItem: ScheduleItem | undefined;
 }
 
-/** Where the session belongs: its area, its points on the map and its place in a routine. */
+/** Where the session belongs: its area, its points on the map and its schedule item. */
 export function PlacementSection({ form, scheduleItem }: PlacementSectionProps) {
   const { values, type, sessionDose, points, previous, setValues } = form;
   const { dose, storedUnit } = sessionDose;

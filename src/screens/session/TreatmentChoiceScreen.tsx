@@ -6,9 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { toLocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/records/session';
-import { getSessionTitle } from '@/domain/session';
+import { getSessionDate, getSessionTitle } from '@/domain/session';
 import { useAddedRecord } from '@/hooks/useAddedRecord';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
@@ -65,7 +64,7 @@ function RecentRow({ session, onPress }: { session: Session; onPress: () => void
   const formatter = useFormatter();
   const today = useToday();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
-  const date = toLocalDate(session.occurredAt, session.utcOffsetMinutes);
+  const date = getSessionDate(session);
   return (
     <ListRow
       leading={<TreatmentIcon type={type} />}

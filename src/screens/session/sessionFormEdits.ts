@@ -7,7 +7,7 @@ import type { TreatmentType } from '@/domain/records/treatmentType';
 import type { Vial } from '@/domain/records/vial';
 import { haveSameSubstance } from '@/domain/vial';
 import { selectTypeDefaults } from '@/store/sessionPrefill';
-import { selectSettings } from '@/store/settings';
+import { selectDefaultUnit } from '@/store/settings';
 import type { Tables } from '@/store/tables';
 
 import type { SessionFormValues } from './sessionFormValues';
@@ -47,7 +47,7 @@ export function getTypeUpdate(form: SessionForm, type: TreatmentType, tables: Ta
 
   const oldDefaults = selectTypeDefaults(tables, form.type, values.occurredAt);
   const defaults = selectTypeDefaults(tables, type, values.occurredAt);
-  const { fields, defaultUnit } = CATEGORY_FIELDS[type.category];
+  const { fields } = CATEGORY_FIELDS[type.category];
   const isDoseEmpty = isDoseEntryEmpty(values.dose);
   const hasDefaultVial = isDoseEmpty && values.vialId === (oldDefaults.vialId ?? '');
   const hasDefaultArea =
@@ -59,7 +59,7 @@ export function getTypeUpdate(form: SessionForm, type: TreatmentType, tables: Ta
     ...(hasDefaultArea && { area: defaults.area }),
     ...(hasDefaultRoute && { route: defaults.route ?? '' }),
     ...(isDoseEmpty && {
-      dose: createDoseEntry(undefined, defaultUnit ?? selectSettings(tables).defaultUnit),
+      dose: createDoseEntry(undefined, selectDefaultUnit(tables, type.category)),
     }),
   };
 }

@@ -2,11 +2,8 @@ import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
 import { haveSameSubstance } from '@/domain/vial';
 import { useTables } from '@/hooks/useRecords';
-import {
-  selectItemSession,
-  selectMatchingOpenItem,
-  selectUnlinkedSession,
-} from '@/store/scheduleSelectors';
+import { selectMatchingOpenItem, selectUnlinkedSession } from '@/store/itemMatching';
+import { selectItemSession } from '@/store/scheduleSelectors';
 import { selectVialSteps } from '@/store/stepSelectors';
 
 import type { SessionForm } from './useSessionForm';

@@ -8,7 +8,7 @@ import { joinCaption } from '@/strings/createFormatter';
 
 import { STATUS_CHIPS } from './agendaText';
 
-/** In a narrower window, or with large text, the icon gives its room to the title. */
+/** In a narrower window, or with large text, the icon is hidden. */
 const MIN_WIDTH_FOR_ICON = 350;
 /** Below this, the status moves from its chip into the caption as well. */
 const MIN_WIDTH_FOR_CHIP = 280;

@@ -5,7 +5,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
-import { selectUnlinkedSession } from '@/store/scheduleSelectors';
+import { selectUnlinkedSession } from '@/store/itemMatching';
 import { linkSession } from '@/store/sessionActions';
 
 /** Keeps an open item from prompting a dose that was already logged outside its routine. */

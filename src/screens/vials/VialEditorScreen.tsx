@@ -27,17 +27,12 @@ import { describeVialStrength } from '@/strings/vialDescriptions';
 
 import { ConcentrationCard } from './ConcentrationCard';
 import { ContentsFields } from './ContentsFields';
+import { createVialFormSchema, previewVialContents } from './createVialFormSchema';
 import { DetailsFields } from './DetailsFields';
 import { DoseCalculator } from './DoseCalculator';
 import { SameSubstanceField } from './SameSubstanceField';
 import { SubstanceLookupSection } from './SubstanceLookupSection';
-import {
-  createVialFormSchema,
-  createVialFormValues,
-  previewVialContents,
-  type VialFormControl,
-  type VialFormValues,
-} from './vialForm';
+import { createVialFormValues, type VialFormControl, type VialFormValues } from './vialForm';
 
 const KIND_OPTIONS = toOptions(VIAL_KIND_LABELS);
 const KIND_HINTS: Record<VialKind, string> = {

@@ -3,7 +3,8 @@ import { BLEND_CONTENTS } from '@tests/support/vialFixtures';
 
 import type { Vial } from '@/domain/records/vial';
 
-import { createVialFormSchema, createVialFormValues, type VialFormValues } from './vialForm';
+import { createVialFormSchema } from './createVialFormSchema';
+import { createVialFormValues, type VialFormValues } from './vialForm';
 
 const TODAY = '2027-01-11';
 const PREMIXED = { kind: 'premixed', diluentMl: undefined, reconstitutedAt: undefined } as const;

@@ -32,7 +32,7 @@ export interface Health {
   deleteSamples(type: HealthSampleType, ids: readonly string[]): Promise<void>;
   /** Without a `cursor`, returns every weight that the health app lets this app read. */
   getWeightChanges(cursor: string | undefined, now: Timestamp): Promise<WeightChanges>;
-  /** Opens the place where the user changes this app's access. */
+  /** Opens the system screen on which the user changes this app's access. */
   openAccessSettings(): Promise<void>;
   /**
    * Calls `listener` when the health app opens this app to show its privacy policy, including the

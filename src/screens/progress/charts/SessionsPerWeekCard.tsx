@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 
 import { getValueExtent, type DayRange } from '@/domain/progress/chartRange';
 import { countPerWeek } from '@/domain/progress/weeklySeries';
-import { isTreatment } from '@/domain/session';
+import { getSessionDay, isTreatment } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useRecords';
-import { getSessionDay, selectSessionsInRange } from '@/store/progressSelectors';
+import { selectSessionsInRange } from '@/store/progressSelectors';
 
 import { EmptyChart, ProgressCard } from '../ProgressCard';
 import { TimeChart } from './TimeChart';

@@ -16,7 +16,7 @@ export const CHART_HEIGHT = 168;
 export const PLOT = { left: 42, right: 8, top: 24, bottom: CHART_HEIGHT - 32 };
 
 const VALUE_TICK_COUNT = 3;
-/** A narrower plot has no room for a date between the first and the last. */
+/** A narrower plot cannot fit a date between the first and the last. */
 const MIN_WIDTH_FOR_MIDDLE_DATE = 230;
 const MIN_DOT_SPACING = 8;
 const MAX_BAR_WIDTH = 22;
@@ -48,7 +48,7 @@ export function createChartGeometry(
 
   const linePoints = isBarChart(kind) ? [] : downsamplePoints(points, range, plotWidth);
   const curve = kind === 'step' ? curveStepAfter : curveLinear;
-  const hasRoomForDots = linePoints.length * MIN_DOT_SPACING <= plotWidth;
+  const showsDots = linePoints.length * MIN_DOT_SPACING <= plotWidth;
 
   return {
     width,
@@ -59,7 +59,7 @@ export function createChartGeometry(
     dateTicks: createDateTicks(range, isBarChart(kind) ? 7 : 1, plotWidth),
     linePath: line(getX, getY).curve(curve)(linePoints) ?? '',
     areaPath: area(getX, PLOT.bottom, getY).curve(curve)(linePoints) ?? '',
-    dotPoints: hasRoomForDots ? linePoints : [],
+    dotPoints: showsDots ? linePoints : [],
     barsPath: isBarChart(kind) ? points.map(createBarPath).join('') : '',
     createBarPath,
   };

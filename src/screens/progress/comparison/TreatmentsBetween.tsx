@@ -6,10 +6,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { toLocalDate } from '@/domain/localDate';
 import { summarizeTreatments, type PhotoPair } from '@/domain/progress/photoComparison';
 import type { Session } from '@/domain/records/session';
-import { getSessionTitle } from '@/domain/session';
+import { getSessionDate, getSessionTitle } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
@@ -30,7 +29,7 @@ export function TreatmentsBetween({ pair }: { pair: PhotoPair }) {
   );
 
   function describeLatest(session: Session, sessionCount: number): string {
-    const date = toLocalDate(session.occurredAt, session.utcOffsetMinutes);
+    const date = getSessionDate(session);
     return joinCaption(
       `${sessionCount > 1 ? 'Last on ' : ''}${formatter.formatDate(date, today)}`,
       formatter.formatDose(session.dose, session.doseUnit),

@@ -5,7 +5,7 @@ import type { DecimalSeparator } from '@/domain/decimalInput';
 import { nameSchema, timestampSchema } from '@/domain/records/fields';
 import { MAX_UNIT_LENGTH, WEIGHT_UNITS, type Measurement } from '@/domain/records/measurement';
 
-/** Rejects a slipped digit, such as 8150 for 81.5, in either unit. */
+/** Rejects a missing decimal separator, such as 8150 for 81.5, in either unit. */
 const WEIGHT_LIMITS = { min: 1, max: 1500 };
 /** A lab result can be zero. */
 const CUSTOM_VALUE_LIMITS = { min: 0, max: 999_999_999 };

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -33,24 +33,21 @@ function isCustomIcon(name: IconName): name is CustomIconName {
 }
 
 /** Decorative: the control that contains it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const tint = useTheme().colors[color];
+  if (!isCustomIcon(name)) return <Ionicons aria-hidden name={name} size={size} color={tint} />;
   return (
     <View aria-hidden>
-      {isCustomIcon(name) ? (
-        <Svg width={size} height={size} viewBox="0 0 24 24">
-          <Path
-            d={CUSTOM_GLYPHS[name].path}
-            fill={CUSTOM_GLYPHS[name].isFilled ? tint : 'none'}
-            stroke={tint}
-            strokeWidth={1.5}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-      ) : (
-        <Ionicons name={name} size={size} color={tint} />
-      )}
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={CUSTOM_GLYPHS[name].path}
+          fill={CUSTOM_GLYPHS[name].isFilled ? tint : 'none'}
+          stroke={tint}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
-}
+});

@@ -6,6 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -18,7 +19,8 @@ import { useAndroidBack } from './useAndroidBack';
 import { useKeyboardHeight } from './useKeyboardHeight';
 import { useBottomInset } from './useTabBarInset';
 
-const TRANSITION = { duration: 260 };
+/** The default easing starts so slowly that a tap seems unanswered for several frames. */
+const TRANSITION = { duration: 260, easing: Easing.out(Easing.cubic) };
 const LIST_SNAP_POINTS = ['90%'];
 /** The library locks scrolling until the sheet has finished growing. */
 const SCROLL_DELAY_MS = TRANSITION.duration + 100;

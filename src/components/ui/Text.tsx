@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { bindUnitsToNumbers } from '@/strings/bindUnitsToNumbers';
 import type { ColorName } from '@/theme/colors';
-import { useTheme } from '@/theme/ThemeProvider';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MAX_VARIANT_SCALES, TYPOGRAPHY, type TextVariant } from '@/theme/typography';
 
 import { useMaxFontScale } from './FixedBar';
@@ -25,15 +25,16 @@ export function Text({
   children,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const maxFontScale = useMaxFontScale();
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'secondaryText' : 'text';
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(maxFontScale, MAX_VARIANT_SCALES[variant] ?? maxFontScale)}
       style={[
-        TYPOGRAPHY[variant],
-        { color: colors[color ?? defaultColor], textAlign: align },
+        styles[variant],
+        colorStyles[color ?? defaultColor],
+        align && styles[align],
         tabular && styles.tabular,
         style,
       ]}
@@ -44,4 +45,15 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+const useColorStyles = createThemedStyles(({ colors }) => {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return Object.fromEntries(entries) as Record<ColorName, { color: string }>;
+});

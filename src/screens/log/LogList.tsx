@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SessionRow } from '@/components/SessionRow';
@@ -22,6 +22,8 @@ import { useSearchPreparation } from './useSearchPreparation';
 const PAGE_SIZE = 100;
 /** FlashList's default would keep a newly logged session hidden above the first visible row. */
 const CONTENT_POSITION = { disabled: true };
+/** Each batch of the first draw is a layout pass, and the default batch has two rows. */
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 interface LogListProps {
   filter: LogFilter;
@@ -61,18 +63,21 @@ export const LogList = memo(function LogList({
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
-  function renderRow({ item: row }: { item: LogRow }) {
-    if (row.kind === 'heading') return <DayHeading date={row.date} />;
-    return (
-      <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
-        {row.kind === 'session' ? (
-          <SessionRow session={row.session} />
-        ) : (
-          <MissedItemRow item={row.item} onPress={onMissedItemPress} />
-        )}
-      </RowGroupItem>
-    );
-  }
+  const renderRow = useCallback(
+    ({ item: row }: { item: LogRow }) => {
+      if (row.kind === 'heading') return <DayHeading date={row.date} />;
+      return (
+        <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
+          {row.kind === 'session' ? (
+            <SessionRow session={row.session} />
+          ) : (
+            <MissedItemRow item={row.item} onPress={onMissedItemPress} />
+          )}
+        </RowGroupItem>
+      );
+    },
+    [onMissedItemPress],
+  );
 
   return (
     <FlashList
@@ -86,6 +91,7 @@ export const LogList = memo(function LogList({
       onEndReached={() => page.hasMore && setPaging({ filter, limit: limit + PAGE_SIZE })}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      overrideProps={FIRST_DRAW}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}

@@ -27,10 +27,12 @@ export function LogScreen() {
   const isEmpty = useRecords(
     (tables) => tables.sessions.records.length === 0 && selectMissedItems(tables, now).length === 0,
   );
+  const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<LogFilter>({});
   const [missedItem, setMissedItem] = useState<ScheduleItem>();
   // A typed character appears at once, and the list follows.
-  const listFilter = useDeferredValue(filter);
+  const listQuery = useDeferredValue(query);
+  const listFilter = useMemo(() => ({ ...filter, query: listQuery }), [filter, listQuery]);
 
   const openSessionEditor = () => guardEntitlement(() => navigation.navigate('SessionEditor'));
   const noMatchState = useMemo(
@@ -40,7 +42,13 @@ export function LogScreen() {
           icon="search-outline"
           title="No matches"
           message="Try another word, or remove a filter."
-          action={{ label: 'Clear filters', onPress: () => setFilter({}) }}
+          action={{
+            label: 'Clear filters',
+            onPress: () => {
+              setQuery('');
+              setFilter({});
+            },
+          }}
         />
       </View>
     ),
@@ -69,8 +77,8 @@ export function LogScreen() {
             <SearchField
               label="Search the log"
               placeholder="Search notes, clinics, batches"
-              value={filter.query ?? ''}
-              onChangeText={(query) => setFilter({ ...filter, query })}
+              value={query}
+              onChangeText={setQuery}
             />
             <LogFilters filter={filter} onChange={setFilter} />
           </View>

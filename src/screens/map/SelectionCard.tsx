@@ -12,6 +12,19 @@ function getRowKey({ session, point }: TreatedPoint): string {
   return `${session.id}:${point.id}`;
 }
 
+/** A component of its own, so that a tap on the map does not evaluate the sheet library. */
+function PointList({ treatedPoints }: { treatedPoints: readonly TreatedPoint[] }) {
+  return (
+    <BottomSheetFlatList
+      data={treatedPoints}
+      keyExtractor={getRowKey}
+      renderItem={({ item }: { item: TreatedPoint }) => (
+        <TreatedPointRow flush treatedPoint={item} />
+      )}
+    />
+  );
+}
+
 /** The tapped point. A marker that hides older points opens a list of them all. */
 export function SelectionCard({ marker }: { marker: Marker }) {
   const [isListOpen, setIsListOpen] = useState(false);
@@ -30,13 +43,7 @@ export function SelectionCard({ marker }: { marker: Marker }) {
         scrollable={false}
         onClose={() => setIsListOpen(false)}
       >
-        <BottomSheetFlatList
-          data={marker.members}
-          keyExtractor={getRowKey}
-          renderItem={({ item }: { item: TreatedPoint }) => (
-            <TreatedPointRow flush treatedPoint={item} />
-          )}
-        />
+        <PointList treatedPoints={marker.members} />
       </Sheet>
     </>
   );

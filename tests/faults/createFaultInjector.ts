@@ -30,7 +30,7 @@ const WRITE_METHODS = {
 
 type Write = (...parameters: unknown[]) => Promise<unknown>;
 
-export class InjectedError extends Error {}
+class InjectedError extends Error {}
 
 export type FaultInjector = ReturnType<typeof createFaultInjector>;
 

@@ -20,7 +20,7 @@ export function requireValue<Value>(value: Value | undefined): Value {
   return value;
 }
 
-export function getVialId({ store }: TestContext, name: string): string {
+function getVialId({ store }: TestContext, name: string): string {
   return requireValue(store.getState().vials.records.find((vial) => vial.productName === name)).id;
 }
 

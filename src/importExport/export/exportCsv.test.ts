@@ -102,7 +102,7 @@ test('a vial is exported with its remaining amount', async () => {
 
 test('the import refuses a vial export', async () => {
   const text = await exportText({ vials: [buildVial()] }, 'vials');
-  expect(() => parseCsv(text)).toThrow(expect.objectContaining({ reason: 'vial_list' }));
+  expect(() => parseCsv(text)).toThrow(expect.objectContaining({ reason: 'vial_list' }) as Error);
 });
 
 test('a full disk leaves no file', async () => {

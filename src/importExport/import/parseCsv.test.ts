@@ -37,17 +37,19 @@ describe('parseCsv', () => {
 
   test('refuses an unmatched quote and names its row', () => {
     expect(() => parseCsv('Date,What\n2026-05-04,"Ozempic\n2026-05-11,Ozempic')).toThrow(
-      expect.objectContaining({ reason: 'unmatched_quote', rowNumber: 2 }),
+      expect.objectContaining({ reason: 'unmatched_quote', rowNumber: 2 }) as Error,
     );
   });
 
   test('refuses a file with only a header', () => {
-    expect(() => parseCsv('Date,What\n')).toThrow(expect.objectContaining({ reason: 'empty' }));
+    expect(() => parseCsv('Date,What\n')).toThrow(
+      expect.objectContaining({ reason: 'empty' }) as Error,
+    );
   });
 
   test('refuses 200,001 rows', () => {
     expect(() => parseCsv(`Date,What\n${'a,b\n'.repeat(200_001)}`)).toThrow(
-      expect.objectContaining({ reason: 'too_many_rows' }),
+      expect.objectContaining({ reason: 'too_many_rows' }) as Error,
     );
   });
 });
@@ -83,13 +85,13 @@ describe('readImportFile', () => {
 
   test('refuses bytes that are not UTF-8', () => {
     expect(readBytes(Uint8Array.of(0xb5, 0x67)).readText).toThrow(
-      expect.objectContaining({ reason: 'not_utf8' }),
+      expect.objectContaining({ reason: 'not_utf8' }) as Error,
     );
   });
 
   test('refuses a file above 20 MB and deletes it', () => {
     const { fileExchange, readText } = readBytes(Uint8Array.of(0x61), 20_000_001);
-    expect(readText).toThrow(expect.objectContaining({ reason: 'too_large' }));
+    expect(readText).toThrow(expect.objectContaining({ reason: 'too_large' }) as Error);
     expect(fileExchange.getTemporaryFileNames()).toEqual([]);
   });
 });

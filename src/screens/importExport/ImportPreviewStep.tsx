@@ -152,6 +152,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.lg,
     gap: SPACING.lg,
   },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   list: { paddingBottom: SPACING.xxl },
 });

@@ -52,7 +52,7 @@ export function PreviewRow({ item, rowNoun }: PreviewRowProps) {
   const { session, type } = record;
   return (
     <ListRow
-      leading={<TreatmentIcon category={type.category} />}
+      leading={<TreatmentIcon type={type} />}
       title={getSessionTitle(session, type)}
       caption={joinCaption(
         describeTime(session.occurredAt, session.utcOffsetMinutes),

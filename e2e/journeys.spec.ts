@@ -77,7 +77,7 @@ test('GLP-1 with a titration, then a peptide blend', async ({ app }) => {
   await app.press('Premixed', 'radio');
   await typeFields(app, { Strength: '5', 'Fill volume': '2' });
   await app.press('Save vial');
-  await app.typeText('Dose', '0.5');
+  await expectText(app, '0.5 mg ÷ 5 mg/mL');
   await expectText(app, 'This vial is 5 mg/mL and your previous one was 2.5 mg/mL');
   await app.press('Save session');
   await app.press('Save anyway');

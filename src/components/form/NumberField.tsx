@@ -1,5 +1,6 @@
 import { getAmbiguousValues, parseDecimalInput } from '@/domain/decimalInput';
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeDecimalInputError } from '@/strings/decimalInputErrors';
 
 import { Chip, ChipRow } from '../ui/Chip';
 import { TextField, type TextFieldProps } from './TextField';
@@ -13,17 +14,20 @@ export interface NumberFieldProps extends TextFieldProps {
 /** Holds the text exactly as typed. `parseDecimalInput` turns it into a number. */
 export function NumberField({ integer, ...props }: NumberFieldProps) {
   const styles = useInputStyles();
-  const { value, error, onChangeText } = props;
+  const { decimalSeparator } = useFormatter().preferences;
+  const { value = '', error, onChangeText } = props;
+  const result = parseDecimalInput(value, decimalSeparator);
+  // The question shows before the form is submitted, because live figures wait for its answer.
+  const isAmbiguous = 'error' in result && result.error === 'ambiguous';
   return (
     <TextField
       inputMode={integer ? 'numeric' : 'decimal'}
       autoCorrect={false}
       autoComplete="off"
       inputStyle={value ? styles.number : undefined}
-      footer={
-        error && value ? <AmbiguousNumberChoices text={value} onChoose={onChangeText} /> : undefined
-      }
+      footer={isAmbiguous && <AmbiguousNumberChoices text={value} onChoose={onChangeText} />}
       {...props}
+      error={isAmbiguous ? describeDecimalInputError('ambiguous', value, decimalSeparator) : error}
     />
   );
 }
@@ -33,11 +37,9 @@ interface AmbiguousNumberChoicesProps {
   onChoose?: (text: string) => void;
 }
 
-/** Offers both readings of text such as `5,000`. Renders nothing for any other text. */
+/** Offers both readings of text such as `5,000`. */
 function AmbiguousNumberChoices({ text, onChoose }: AmbiguousNumberChoicesProps) {
-  const { preferences, formatInput } = useFormatter();
-  const result = parseDecimalInput(text, preferences.decimalSeparator);
-  if (!('error' in result) || result.error !== 'ambiguous') return null;
+  const { formatInput } = useFormatter();
   const { groupedValue, decimalValue } = getAmbiguousValues(text);
   return (
     <ChipRow>

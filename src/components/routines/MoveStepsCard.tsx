@@ -6,6 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { calculateDeduction, toDose } from '@/domain/dose';
+import { getVialContents } from '@/domain/vial';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
@@ -26,6 +28,10 @@ export function MoveStepsCard({ vialId }: { vialId: string }) {
 
   const { status, isExpired } = selectVialState(tables, vial, today);
   const isFinished = status === 'empty' || status === 'discarded';
+  const hasMismatchedStep = steps.some(({ step }) => {
+    const unitDose = toDose(1, step.doseUnit, step.doseBasis);
+    return unitDose && calculateDeduction(getVialContents(vial), unitDose) === undefined;
+  });
 
   return (
     <Section title="Scheduled">
@@ -33,6 +39,12 @@ export function MoveStepsCard({ vialId }: { vialId: string }) {
         <Banner
           tone="warning"
           message={`This vial is ${isFinished ? status : 'expired'}, and its steps still draw from it.`}
+        />
+      )}
+      {hasMismatchedStep && (
+        <Banner
+          tone="warning"
+          message="A step’s dose no longer matches this vial’s unit or substances. Open its routine and enter the dose again."
         />
       )}
       <RowGroup>

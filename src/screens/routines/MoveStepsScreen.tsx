@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routeParams';
 import { moveStepsToVial, moveStepsToVialCopy } from '@/store/routineActions';
-import { selectSpareVials } from '@/store/runwaySelectors';
+import { selectSpareVials, selectVialRunway } from '@/store/runwaySelectors';
 import { selectVialSteps } from '@/store/stepSelectors';
 import { selectVialState } from '@/store/vialSelectors';
 import { joinCaption } from '@/strings/createFormatter';
@@ -45,6 +45,7 @@ export function MoveStepsScreen({ navigation, route }: ScreenProps<'MoveSteps'>)
   if (!vial) return null;
   const routineNames = new Set(selectVialSteps(tables, vialId).map(({ routine }) => routine.name));
   const { remainingAmount } = selectVialState(tables, vial, today);
+  const isLow = selectVialRunway(tables, vial, context.services.clock.getNow())?.needsReorder;
 
   function describeSpare(spare: Vial): string {
     const { status, useByDate } = selectVialState(tables, spare, today);
@@ -64,7 +65,7 @@ export function MoveStepsScreen({ navigation, route }: ScreenProps<'MoveSteps'>)
     >
       <HighlightCard>
         <Text variant="overline" color="onAccentContainer">
-          {remainingAmount === 0 ? 'This vial is empty' : 'Current vial'}
+          {remainingAmount === 0 ? 'This vial is empty' : isLow ? 'Running low' : 'Current vial'}
         </Text>
         <Text variant="cardTitle">{vial.productName}</Text>
         <Text variant="bodyMedium" tabular>

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { openTab, press, typeText } from '@tests/support/interactions';
 import { buildVial } from '@tests/support/records';
 import { renderApp } from '@tests/support/renderApp';
+import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 import { openNewSession } from '@tests/support/sessionForm';
+import { enterNewVial, openVial } from '@tests/support/vialInteractions';
 
 describe('a record that is added from the session form is selected', () => {
   test('a vial', async () => {
@@ -66,4 +68,21 @@ test('a refill with another name can take the substance of an earlier vial', asy
     productName: 'Refill',
     substance: 'BPC-157',
   });
+});
+
+test('an ambiguous amount is questioned before the vial is saved', async () => {
+  await renderApp();
+  await enterNewVial();
+  await typeText('Amount', '5,000');
+
+  expect(screen.getByRole('button', { name: 'Use 5000' })).toBeOnTheScreen();
+});
+
+test('a vial whose unit was corrected points out the step that still has the old unit', async () => {
+  const vial = buildVial({ amountUnit: 'IU' });
+  const step = buildStep({ vialId: vial.id, defaultDose: 1, doseUnit: 'units' });
+  await renderApp({ records: { vials: [vial], routines: [buildRoutine({ steps: [step] })] } });
+  await openVial(/^BPC-157/);
+
+  expect(screen.getByText(/no longer matches this vial’s unit/)).toBeOnTheScreen();
 });

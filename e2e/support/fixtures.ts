@@ -20,6 +20,7 @@ interface TestFixtures extends TestOptions {
 
 export const test = baseTest.extend<TestFixtures, { previewUrl: string }>({
   previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const server = await startPreviewServer();
       await provide(server.url);

@@ -12,7 +12,7 @@ function scaleTextElements(fontScale: number): void {
 
   function findMaxScale(element: Element): number | undefined {
     const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
-    for (let fiber: Fiber | null = entry?.[1]; fiber; fiber = fiber.return) {
+    for (let fiber = entry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
       const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
       if (maxScale !== undefined) return maxScale;
     }

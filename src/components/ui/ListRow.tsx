@@ -9,6 +9,9 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useIsTextLarge } from './useTextSize';
 
+/** A longer title, like large text, moves the value below it so that no word breaks. */
+const MAX_INLINE_TITLE_LENGTH = 32;
+
 interface ListRowProps extends AccessibilityProps {
   title: string;
   caption?: string;
@@ -49,7 +52,8 @@ export function ListRow({
 }: ListRowProps) {
   const style = [styles.row, flush && styles.flush, Boolean(action) && styles.beforeAction];
   // With large text the icon is hidden and the value moves below the title.
-  const isStacked = useIsTextLarge();
+  const isTextLarge = useIsTextLarge();
+  const isStacked = isTextLarge || title.length > MAX_INLINE_TITLE_LENGTH;
   const isCaptionInName = accessibilityProps['aria-label']?.includes(caption ?? '') ?? true;
   const details = (
     <>
@@ -68,7 +72,7 @@ export function ListRow({
   );
   const content = (
     <>
-      {!isStacked &&
+      {!isTextLarge &&
         (leading ?? (icon && <IconTile name={icon} tone={destructive ? 'error' : 'accent'} />))}
       <View style={styles.labels}>
         <Text variant="rowTitle" color={destructive ? 'onErrorContainer' : 'text'}>

@@ -69,8 +69,8 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
       ))}
 
       <Section
-        title="Start from a layout"
-        footnote="Layouts contain no doses. You can change every step."
+        title="Start from a template"
+        footnote="Templates contain no doses. You can change every step."
       >
         <RowGroup>
           {STARTER_ROWS.map(({ id, icon, caption }) => (

@@ -50,7 +50,10 @@ export function SessionFormScreen({ initialInput }: { initialInput: SessionInput
   const { previous, values } = form;
   const scheduleLink = useScheduleLink(form, sessionId, initialInput.scheduleItemId);
   const leaveScreen = useDiscardGuard(form.isDirty);
-  const { field: timeField, fieldState: timeState } = useController({
+  const {
+    field: { ref: timeRef, onChange: changeTime },
+    fieldState: timeState,
+  } = useController({
     control: form.control,
     name: 'occurredAt',
   });
@@ -96,13 +99,13 @@ export function SessionFormScreen({ initialInput }: { initialInput: SessionInput
         <DateTimePill
           value={values.occurredAt}
           utcOffsetMinutes={utcOffsetMinutes}
-          onChange={timeField.onChange}
+          onChange={changeTime}
         />
       }
       footer={<Button label="Save session" loading={save.isPending} onPress={submit} />}
     >
       {timeState.error && (
-        <Field ref={timeField.ref}>
+        <Field ref={timeRef}>
           <Banner tone="error" message={timeState.error.message ?? ''} />
         </Field>
       )}

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.md,
+    paddingLeft: 10,
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.banner,
     boxShadow: 'none',

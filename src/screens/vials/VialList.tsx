@@ -67,9 +67,9 @@ export function VialList({ inventory, onAdd }: VialListProps) {
         return (
           <View style={styles.finishedHeading}>
             <Section
-              title="Finished"
+              title={`Finished · ${inventory.finished.length}`}
               action={{
-                label: showsFinished ? 'Hide' : `Show ${inventory.finished.length}`,
+                label: showsFinished ? 'Hide' : 'Show',
                 'aria-label': showsFinished ? 'Hide finished vials' : 'Show finished vials',
                 onPress: () => setIsFinishedExpanded(!showsFinished),
               }}

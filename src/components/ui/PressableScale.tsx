@@ -1,7 +1,6 @@
 import { useState, type Ref } from 'react';
 import {
   Animated,
-  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -18,7 +17,7 @@ const RELEASE_SPRING = {
   toValue: 1,
   damping: 24,
   stiffness: 180,
-  useNativeDriver: Platform.OS !== 'web',
+  useNativeDriver: true,
 };
 
 interface BasePressableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { toTimestamp } from '@/domain/localDate';
 import type { Dataset } from '@/domain/records/collections';
+import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { createServicesWithAccount, queryPaywall } from '@tests/support/entitlementFixtures';
 import { openTab, press } from '@tests/support/interactions';
 import { deliverNotificationAt } from '@tests/support/notifications';
@@ -54,6 +55,14 @@ async function followPath(tab: string, buttonNames: (string | RegExp)[]): Promis
   for (const name of buttonNames) await press(name);
 }
 
+async function endSubscription(services: FakeServices): Promise<void> {
+  services.entitlement.setAccount('expired');
+  await flushAsyncWork(() => {
+    services.appLifecycle.setState('background');
+    services.appLifecycle.setState('active');
+  });
+}
+
 describe('with records', () => {
   test.each<CreatingPath>([
     ['+ on Today', 'Today', ['New session']],
@@ -73,7 +82,8 @@ describe('with records', () => {
     ['duplicating a routine', 'Today', ['All routines', 'Options for Evening', /^Duplicate/]],
     ['+ on Progress', 'Progress', ['Add to progress', 'Photo check-in']],
     ['a check-in beside a photo', 'Progress', ['Add a check-in']],
-    ['importing', 'Log', ['Settings', /^Import/]],
+    ['importing a file', 'Log', ['Settings', /^Import/, 'Choose a CSV file']],
+    ['importing notes', 'Log', ['Settings', /^Import/, 'Paste notes']],
   ])('%s opens the paywall', async (_name, tab, buttonNames) => {
     await renderReadOnlyApp(RECORDS);
     await followPath(tab, buttonNames);
@@ -120,12 +130,24 @@ describe('from an empty state', () => {
 test('a subscription that ends while a form is open keeps the form and says why', async () => {
   const { services } = await renderApp({ records: RECORDS });
   await followPath('Log', [/^BPC-157/, 'Log again']);
-  services.entitlement.setAccount('expired');
-  await flushAsyncWork(() => {
-    services.appLifecycle.setState('background');
-    services.appLifecycle.setState('active');
-  });
+  await endSubscription(services);
   await press('Save session');
   expect(screen.getAllByText(/Stipple is read-only/)).not.toEqual([]);
   expect(screen.getByRole('button', { name: 'Save session' })).toBeOnTheScreen();
+});
+
+test('a subscription that ends during an import opens the paywall instead of importing', async () => {
+  const { services } = await renderApp();
+  const bytes = new TextEncoder().encode('Date,What,Dose\n2026-05-04,Peptide,1 mg');
+  services.fileExchange.setPickedFile({ name: 'log.csv', bytes });
+  await followPath('Log', ['Settings', /^Import/, 'Choose a CSV file', 'Continue']);
+  await endSubscription(services);
+  await press('Import 1 record');
+  expect(queryPaywall()).toBeOnTheScreen();
+});
+
+test('an earlier import can be undone', async () => {
+  const app = await renderReadOnlyApp({ sessions: [buildSession({ importId: 'import-1' })] });
+  await followPath('Log', ['Settings', /^Import/, 'Undo import of 1 session', 'Remove them']);
+  expect((await app.readStoredTables()).sessions.records).toEqual([]);
 });

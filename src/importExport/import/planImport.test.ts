@@ -113,6 +113,11 @@ describe('doses', () => {
     },
   );
 
+  test('a file that uses both separators gives no evidence', async () => {
+    const csv = buildDoseCsv('1.125 mg', '2,5 mg', '0.5 mg');
+    expect(await listQuestionIds(csv)).toEqual(['number:.']);
+  });
+
   test('the answered meaning of a separator applies', async () => {
     const { sessions } = await previewCsv(buildDoseCsv('5,000 IU'), {
       answers: { 'number:,': 'groupedValue' },
@@ -241,6 +246,10 @@ describe('duplicates', () => {
 
   test('a stored dose matches in another unit', async () => {
     expect(await listDuplicateKinds('2026-05-04,08:00,bpc-157,250 mcg')).toEqual(['stored']);
+  });
+
+  test('another dose at the same time is new', async () => {
+    expect(await listDuplicateKinds('2026-05-04,08:00,BPC-157,500 mcg')).toEqual([]);
   });
 
   test('a dose at another time is new', async () => {

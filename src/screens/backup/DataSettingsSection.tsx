@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
@@ -15,7 +14,6 @@ import { DeleteAllSheet } from './DeleteAllSheet';
 
 export function DataSettingsSection() {
   const navigation = useNavigation();
-  const guardEntitlement = useEntitlementGuard();
   const { formatDateTime } = useFormatter();
   const today = useToday();
   const lastBackupAt = useRecords((tables) => selectDeviceState(tables).lastBackupAt);
@@ -44,7 +42,7 @@ export function DataSettingsSection() {
           icon="download-outline"
           title="Import"
           caption="From a spreadsheet or your notes"
-          onPress={() => guardEntitlement(() => navigation.navigate('Import'))}
+          onPress={() => navigation.navigate('Import')}
         />
         <ListRow
           icon="share-outline"

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAction } from '@/components/ui/useAction';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
@@ -35,6 +36,7 @@ export function SourceStep({
   const today = useToday();
   const tables = useTables();
   const pastImports = useMemo(() => selectPastImports(tables), [tables]);
+  const guardEntitlement = useEntitlementGuard();
   const undo = useUndoImport();
   const chooseFile = useAction(onChooseFile);
   useDiscardGuard(hasUnsavedNotes);
@@ -48,14 +50,14 @@ export function SourceStep({
             label="Choose a CSV file"
             icon="document-outline"
             loading={chooseFile.isPending}
-            onPress={chooseFile.run}
+            onPress={() => guardEntitlement(chooseFile.run)}
           />
           <Button
             label="Paste notes"
             icon="clipboard-outline"
             variant="secondary"
             disabled={chooseFile.isPending}
-            onPress={onPasteNotes}
+            onPress={() => guardEntitlement(onPasteNotes)}
           />
         </>
       }

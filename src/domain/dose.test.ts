@@ -61,18 +61,26 @@ describe('calculateDraw', () => {
   });
 
   test('agrees with integer arithmetic, rounded half up', () => {
-    const count = (max: number) => fc.integer({ min: 1, max });
+    const createCountArbitrary = (max: number) => fc.integer({ min: 1, max });
     fc.assert(
-      fc.property(count(200), count(100), count(20_000), (amountMg, volumeTenthsMl, doseMcg) => {
-        const numerator = doseMcg * volumeTenthsMl;
-        const denominator = amountMg * 100;
-        const expectedUnits = Math.floor((2 * numerator + denominator) / (2 * denominator));
-        const draw = calculateDraw(
-          { amount: amountMg, amountUnit: 'mg', volumeMl: volumeTenthsMl / 10 },
-          { amount: doseMcg, unit: 'mcg' },
-        );
-        expect(draw).toMatchObject({ syringeUnits: expectedUnits, volumeMl: expectedUnits / 100 });
-      }),
+      fc.property(
+        createCountArbitrary(200),
+        createCountArbitrary(100),
+        createCountArbitrary(20_000),
+        (amountMg, volumeTenthsMl, doseMcg) => {
+          const numerator = doseMcg * volumeTenthsMl;
+          const denominator = amountMg * 100;
+          const expectedUnits = Math.floor((2 * numerator + denominator) / (2 * denominator));
+          const draw = calculateDraw(
+            { amount: amountMg, amountUnit: 'mg', volumeMl: volumeTenthsMl / 10 },
+            { amount: doseMcg, unit: 'mcg' },
+          );
+          expect(draw).toMatchObject({
+            syringeUnits: expectedUnits,
+            volumeMl: expectedUnits / 100,
+          });
+        },
+      ),
       { seed: 1, numRuns: 1000 },
     );
   });

@@ -62,17 +62,26 @@ describe('resolveDose', () => {
   });
 
   test('a typed volume is drawn as that volume, for any concentration', () => {
-    const count = (max: number) => fc.integer({ min: 1, max });
+    const createCountArbitrary = (max: number) => fc.integer({ min: 1, max });
     fc.assert(
-      fc.property(count(5000), count(100), count(600), (amount, volumeTenthsMl, halfUnitCount) => {
-        const contents: VialContents = { amount, amountUnit: 'mg', volumeMl: volumeTenthsMl / 10 };
-        const entry: DoseEntry = { text: String(halfUnitCount / 2), unit: 'syringe_units' };
-        const result = resolveDose(entry, contents, '.');
-        expect('dose' in result && calculateDraw(contents, result.dose)).toMatchObject({
-          exactVolumeMl: halfUnitCount / 200,
-          syringeUnits: Math.ceil(halfUnitCount / 2),
-        });
-      }),
+      fc.property(
+        createCountArbitrary(5000),
+        createCountArbitrary(100),
+        createCountArbitrary(600),
+        (amount, volumeTenthsMl, halfUnitCount) => {
+          const contents: VialContents = {
+            amount,
+            amountUnit: 'mg',
+            volumeMl: volumeTenthsMl / 10,
+          };
+          const entry: DoseEntry = { text: String(halfUnitCount / 2), unit: 'syringe_units' };
+          const result = resolveDose(entry, contents, '.');
+          expect('dose' in result && calculateDraw(contents, result.dose)).toMatchObject({
+            exactVolumeMl: halfUnitCount / 200,
+            syringeUnits: Math.ceil(halfUnitCount / 2),
+          });
+        },
+      ),
       { seed: 1, numRuns: 1000 },
     );
   });

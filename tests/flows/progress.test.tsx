@@ -166,12 +166,18 @@ describe('measurements', () => {
     ]);
   });
 
-  test('a weight from the health app can be deleted but not edited', async () => {
-    const app = await openProgress({ measurements: [{ ...weight, healthSampleId: 'sample-1' }] });
+  test('a weight from the health app cannot be edited', async () => {
+    await openProgress({ measurements: [{ ...weight, healthSampleId: 'sample-1' }] });
     await press('All values');
     await press(/From the health app/);
 
     expect(screen.queryByLabelText('Value')).toBeNull();
+  });
+
+  test('a weight from the health app can be deleted', async () => {
+    const app = await openProgress({ measurements: [{ ...weight, healthSampleId: 'sample-1' }] });
+    await press('All values');
+    await press(/From the health app/);
     await press('Delete value');
     await press('Delete');
     expect((await app.readStoredTables()).measurements.records).toEqual([]);

@@ -43,11 +43,18 @@ describe('the routine list', () => {
     ]);
   });
 
-  it('pauses and resumes a routine', async () => {
+  it('pauses a routine', async () => {
     await openRoutines();
     await press('Options for Skincare');
     await press(/^Pause/);
     expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
+
+  it('resumes a paused routine', async () => {
+    await openRoutines();
+    await press('Options for Skincare');
+    await press(/^Pause/);
+    await screen.findByText('Paused');
 
     await press('Options for Skincare');
     await press(/^Resume/);

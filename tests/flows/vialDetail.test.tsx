@@ -89,14 +89,23 @@ test('discarding can be undone', async () => {
   expect((await app.readStoredTables()).vials.records[0]).not.toHaveProperty('discardedAt');
 });
 
-test('deleting a used vial asks first and keeps its session', async () => {
+test('deleting a used vial first states how many sessions use it', async () => {
+  const vial = buildVial();
+  await renderApp({
+    records: { vials: [vial], sessions: [buildSession({ dose: 0.25 }, vial)] },
+  });
+  await openVial(/^BPC-157/);
+  await press('Delete vial');
+  expect(screen.getByText(/linked to 1 session/)).toBeOnTheScreen();
+});
+
+test('deleting a used vial keeps its session', async () => {
   const vial = buildVial();
   const app = await renderApp({
     records: { vials: [vial], sessions: [buildSession({ dose: 0.25 }, vial)] },
   });
   await openVial(/^BPC-157/);
   await press('Delete vial');
-  expect(screen.getByText(/linked to 1 session/)).toBeOnTheScreen();
   await press('Delete');
 
   const { vials, sessions } = await app.readStoredTables();

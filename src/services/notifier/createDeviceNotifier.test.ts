@@ -148,11 +148,16 @@ describe('subscribeToResponses', () => {
     expect(listener).toHaveBeenCalledWith({ action: expectedAction, target: CONTENT.target });
   });
 
-  it('reports and clears the response that started the app', () => {
+  it('reports the response that started the app', () => {
     library.getLastNotificationResponse.mockReturnValue(createResponse('log'));
     const listener = jest.fn();
     createDeviceNotifier().subscribeToResponses(listener);
     expect(listener).toHaveBeenCalledWith({ action: 'log', target: CONTENT.target });
+  });
+
+  it('clears the response that started the app', () => {
+    library.getLastNotificationResponse.mockReturnValue(createResponse('log'));
+    createDeviceNotifier().subscribeToResponses(jest.fn());
     expect(library.clearLastNotificationResponse).toHaveBeenCalled();
   });
 

@@ -59,7 +59,7 @@ export function ComparisonSlider({
         scheduleOnRN(setSettledFraction, fraction.get());
       });
 
-  function stepHandle(actionName: string) {
+  function moveHandle(actionName: string) {
     const step = actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
     const nextFraction = clamp(settledFraction + step, 0, 1);
     fraction.set(nextFraction);
@@ -91,7 +91,7 @@ export function ComparisonSlider({
           aria-valuemax={100}
           aria-valuenow={Math.round(settledFraction * 100)}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) => stepHandle(nativeEvent.actionName)}
+          onAccessibilityAction={({ nativeEvent }) => moveHandle(nativeEvent.actionName)}
           style={[styles.handle, handleStyle]}
         >
           <View style={styles.divider} />

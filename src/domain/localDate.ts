@@ -48,6 +48,15 @@ export function toTimestamp(date: LocalDate, timeOfDay: TimeOfDay = '00:00'): Ti
   return parseISO(`${date}T${timeOfDay}`).getTime();
 }
 
+/** The instant of a wall-clock time at a fixed offset from UTC. */
+export function toTimestampAtOffset(
+  date: LocalDate,
+  timeOfDay: TimeOfDay,
+  utcOffsetMinutes: number,
+): Timestamp {
+  return Date.parse(`${date}T${timeOfDay}:00Z`) - utcOffsetMinutes * MINUTE_MS;
+}
+
 export function dateToEpochDay(date: LocalDate): EpochDay {
   return Date.parse(date) / DAY_MS;
 }

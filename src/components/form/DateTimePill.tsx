@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MINUTE_MS, toLocalDate, toTimeOfDay, toTimestamp } from '@/domain/localDate';
+import { toLocalDate, toTimeOfDay, toTimestamp, toTimestampAtOffset } from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
@@ -38,7 +38,7 @@ export function DateTimePill({
     onChange(
       utcOffsetMinutes === undefined
         ? toTimestamp(date, time)
-        : Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS,
+        : toTimestampAtOffset(date, time, utcOffsetMinutes),
     );
   }
 

@@ -1,4 +1,4 @@
-import { toLocalDate, MINUTE_MS } from '@/domain/localDate';
+import { MINUTE_MS, toLocalDate, toTimeOfDay } from '@/domain/localDate';
 import { getPointLabel } from '@/domain/map/sites';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
 import type { Measurement } from '@/domain/records/measurement';
@@ -17,7 +17,7 @@ export type CsvColumn<Item> = readonly [header: string, getCell: (item: Item) =>
 
 /** `UTC-05:00`. A leading sign would be a formula. */
 function formatUtcOffset(offsetMinutes: number): string {
-  const hoursAndMinutes = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
+  const hoursAndMinutes = toTimeOfDay(0, Math.abs(offsetMinutes));
   return `UTC${offsetMinutes < 0 ? '-' : '+'}${hoursAndMinutes}`;
 }
 

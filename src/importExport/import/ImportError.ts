@@ -1,4 +1,4 @@
-export const MAX_IMPORT_BYTES = 20_000_000;
+const MAX_IMPORT_BYTES = 20_000_000;
 export const MAX_IMPORT_ROW_COUNT = 200_000;
 
 export type ImportErrorReason =

@@ -1,4 +1,4 @@
-import { getUtcOffsetMinutes, MINUTE_MS, toTimestamp } from '@/domain/localDate';
+import { getUtcOffsetMinutes, toTimestamp, toTimestampAtOffset } from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
 import { isTooFarInFuture } from '@/domain/session';
 
@@ -73,8 +73,7 @@ export function createInstantReader(rows: readonly SourceRow[], now: Timestamp, 
     }
     const offset = getUtcOffset(zoneText);
     if (offset === undefined) throw new RowError('invalid_time', zoneText);
-    const timestamp =
-      Date.parse(`${date}T${time.timeOfDay}:00Z`) + time.seconds * 1000 - offset * MINUTE_MS;
+    const timestamp = toTimestampAtOffset(date, time.timeOfDay, offset) + time.seconds * 1000;
     // A time written in UTC says nothing about where the user was.
     const isBareUtc = offsetText === undefined && offset === 0;
     return { timestamp, utcOffsetMinutes: isBareUtc ? getUtcOffsetMinutes(timestamp) : offset };

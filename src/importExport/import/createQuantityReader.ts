@@ -71,5 +71,3 @@ export function createQuantityReader(rows: readonly SourceRow[], ask: AskQuestio
     },
   };
 }
-
-export type QuantityReader = ReturnType<typeof createQuantityReader>;

@@ -40,7 +40,7 @@ function toParts(yearText: string | undefined, month: string, day: string): Date
   return toValidDate(year ?? LEAP_YEAR, parts.month, parts.day) ? parts : undefined;
 }
 
-function forEveryOrder(parts: DateParts | undefined): DateReadings {
+function createUnambiguousReadings(parts: DateParts | undefined): DateReadings {
   return { dayFirst: parts, monthFirst: parts, yearFirst: parts };
 }
 
@@ -70,10 +70,11 @@ export function parseDateReadings(dateText: string): DateReadings {
   if (SERIAL_DATE.test(text))
     return parseDateReadings(addLocalDays(SERIAL_DATE_EPOCH, Number(text)));
   const match = NUMERIC_DATE.exec(text) ?? COMPACT_DATE.exec(text);
-  if (!match) return forEveryOrder(parseNamedDate(text.replace(/\./g, ' ').trim()));
+  if (!match) return createUnambiguousReadings(parseNamedDate(text.replace(/\./g, ' ').trim()));
 
   const [, first = '', second = '', third] = match;
-  if (first.length > 2) return forEveryOrder(third ? toParts(first, second, third) : undefined);
+  if (first.length > 2)
+    return createUnambiguousReadings(third ? toParts(first, second, third) : undefined);
   const canStartWithYear = first.length === 2 && third?.length === 2;
   return {
     dayFirst: toParts(third, second, first),

@@ -13,7 +13,7 @@ const VERBATIM_FIELDS: readonly ImportField[] = ['substance', 'product', 'batch'
 const LIST_SEPARATOR = /\s*\|\s*/;
 const LIST_FIELDS = ['substance', 'time', 'site', 'taken'] as const;
 
-function createFieldReader({ headers }: CsvTable, mapping: ColumnMapping) {
+function createCellReader({ headers }: CsvTable, mapping: ColumnMapping) {
   const hasSeveralNotes = mapping.filter((field) => field === 'notes').length > 1;
   const columns = mapping.flatMap((field, index) => {
     if (!field) return [];
@@ -66,7 +66,7 @@ function splitNameAndDose(text: string): RowFields {
 }
 
 export function listCsvRows(table: CsvTable, mapping: ColumnMapping): SourceRow[] {
-  const readFields = createFieldReader(table, mapping);
+  const readFields = createCellReader(table, mapping);
   const getNameAndDose = memoize(splitNameAndDose);
   const hasDoseInName = !mapping.includes('dose');
   const columnCount = table.headers.length;

@@ -5,7 +5,7 @@ import { findQuantities, isDoseUnit, isWeightUnit, type FoundQuantity } from './
 import { isSiteWord } from './siteText';
 import type { RowFields, SourceRow } from './SourceRow';
 
-/** Stands in for text that is already consumed. It also ends the name. */
+/** Replaces text that is already consumed. It also ends the name. */
 const GAP = ';';
 const LIST_MARKER = /^(?:[-–—*•]|\[[ x]\])\s*/i;
 const WEEKDAY =

@@ -89,9 +89,14 @@ describe('readImportFile', () => {
     );
   });
 
-  test('refuses a file above 20 MB and deletes it', () => {
-    const { fileExchange, readText } = readBytes(Uint8Array.of(0x61), 20_000_001);
+  test('refuses a file above 20 MB', () => {
+    const { readText } = readBytes(Uint8Array.of(0x61), 20_000_001);
     expect(readText).toThrow(expect.objectContaining({ reason: 'too_large' }) as Error);
+  });
+
+  test('deletes a file that it refuses', () => {
+    const { fileExchange, readText } = readBytes(Uint8Array.of(0x61), 20_000_001);
+    expect(readText).toThrow();
     expect(fileExchange.getTemporaryFileNames()).toEqual([]);
   });
 });

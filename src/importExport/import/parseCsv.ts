@@ -98,7 +98,7 @@ export function parseCsv(fileText: string): CsvTable {
   });
   assertRowCountAllowed(data.length - (text.endsWith('\n') ? 2 : 1));
   const [error] = errors;
-  // An unmatched quote swallows the rows after it.
+  // An unmatched quote merges the rows after it into one cell.
   if (error) throw new ImportError('unmatched_quote', error.message, (error.row ?? 0) + 1);
 
   const table = splitHeader(toRows(data));

@@ -1,5 +1,5 @@
 import { findSiteByName } from '@/domain/map/findSiteByName';
-import { getSite } from '@/domain/map/sites';
+import { getPointArea } from '@/domain/map/sites';
 import type { Area } from '@/domain/records/fields';
 import type { SitePoint, SitePosition } from '@/domain/records/sitePoint';
 
@@ -20,11 +20,6 @@ function findZone(text: string): SitePosition | undefined {
   return findSiteByName(text) ?? findSiteByName(`left ${text.replace(/\bright\b/gi, '')}`);
 }
 
-function getArea(position: SitePosition): Area {
-  if (getSite(position).zoneId === 'neck') return 'neck';
-  return position.view === 'face' ? 'face' : 'body';
-}
-
 export function isSiteWord(word: string): boolean {
   return SITE_QUALIFIER.test(word) || findZone(word) !== undefined;
 }
@@ -36,5 +31,5 @@ export function parseSites(text: string): SiteReading {
   const points = siteTexts.flatMap((siteText) => findSiteByName(siteText) ?? []);
   const zone = findZone(siteTexts[0] ?? '');
   const isComplete = points.length === text.split(SITE_LIST_SEPARATOR).length;
-  return { points, area: zone && getArea(zone), isComplete };
+  return { points, area: zone && getPointArea(zone), isComplete };
 }

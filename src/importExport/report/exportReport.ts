@@ -13,7 +13,7 @@ import {
   listPhotos,
   MAX_REPORT_PHOTO_COUNT,
   selectReportSessions,
-  selectSessionsInRange,
+  selectPeriodSessions,
   type ReportOptions,
 } from './reportContents';
 
@@ -48,7 +48,7 @@ export async function exportReport(
   const preferences = services.locale.getPreferences();
   const today = toLocalDate(services.clock.getNow());
   const excludedSessionCount =
-    selectSessionsInRange(tables, options.startDate, options.endDate).length - sessions.length;
+    selectPeriodSessions(tables, options.startDate, options.endDate).length - sessions.length;
   const document = renderReport(
     {
       options,

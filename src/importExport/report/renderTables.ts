@@ -1,8 +1,8 @@
 import { toSubstanceKey } from '@/domain/dose';
-import { toLocalDate } from '@/domain/localDate';
+import { groupByKey } from '@/domain/groupByKey';
 import { describeSites } from '@/domain/map/sites';
 import type { Session } from '@/domain/records/session';
-import { getSessionDose, getSessionTitle } from '@/domain/session';
+import { getSessionDate, getSessionDose, getSessionTitle } from '@/domain/session';
 import type { Tables } from '@/store/tables';
 import { joinCaption, type Formatter } from '@/strings/createFormatter';
 import { describeDose } from '@/strings/doseDescriptions';
@@ -16,8 +16,8 @@ export interface TableContext {
   includesNotes: boolean;
 }
 
-function describeDate({ occurredAt, utcOffsetMinutes }: Session, formatter: Formatter): string {
-  return formatter.formatDate(toLocalDate(occurredAt, utcOffsetMinutes));
+function describeDate(session: Session, formatter: Formatter): string {
+  return formatter.formatDate(getSessionDate(session));
 }
 
 function describeSessionDose(session: Session, formatter: Formatter): string {
@@ -41,16 +41,8 @@ function renderTable(columns: Record<string, number>, rowGroups: readonly Html[]
   return html`<table><thead><tr>${headers}</tr></thead>${rowGroups}</table>`;
 }
 
-function groupByTreatment(sessions: readonly Session[]): [Session, ...Session[]][] {
-  const groups = new Map<string, [Session, ...Session[]]>();
-  for (const session of sessions) {
-    const { treatmentTypeId, productName = '', substance = '' } = session;
-    const key = [treatmentTypeId, productName, substance].map(toSubstanceKey).join('\n');
-    const group = groups.get(key);
-    if (group) group.push(session);
-    else groups.set(key, [session]);
-  }
-  return [...groups.values()];
+function getTreatmentKey({ treatmentTypeId, productName = '', substance = '' }: Session): string {
+  return [treatmentTypeId, productName, substance].map(toSubstanceKey).join('\n');
 }
 
 /** One row per treatment, in the order of the types, which puts injectables first. */
@@ -59,7 +51,7 @@ export function renderSummaryTable(sessions: readonly Session[], context: TableC
   const { formatter } = context;
   const sessionsByType = context.treatmentTypes.records.flatMap(({ id }) =>
     sessions.filter(({ treatmentTypeId }) => treatmentTypeId === id));
-  const rows = groupByTreatment(sessionsByType).map((group) => {
+  const rows = [...groupByKey(sessionsByType, getTreatmentKey).values()].map((group) => {
     const [first] = group;
     const last = group.at(-1) ?? first;
     const batches = new Set(group.flatMap(({ batch }) => batch ?? []));

@@ -1,7 +1,8 @@
-import { DAY_MS, toEpochDay } from '@/domain/localDate';
+import { dateToEpochDay } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/records/fields';
 import type { Photo } from '@/domain/records/photo';
 import type { Session } from '@/domain/records/session';
+import { selectSessionsInRange } from '@/store/progressSelectors';
 import type { Tables } from '@/store/tables';
 
 /** The system's web view lays out the whole report in memory. */
@@ -18,23 +19,19 @@ export interface ReportOptions {
 }
 
 /** Oldest first. A session counts on the calendar day on which it happened. */
-export function selectSessionsInRange(
+export function selectPeriodSessions(
   tables: Tables,
   startDate: LocalDate,
   endDate: LocalDate,
 ): Session[] {
-  const startDay = Date.parse(startDate) / DAY_MS;
-  const endDay = Date.parse(endDate) / DAY_MS;
-  return tables.sessions
-    .getRange((startDay - 1) * DAY_MS, (endDay + 2) * DAY_MS)
-    .filter(({ occurredAt, utcOffsetMinutes }) => {
-      const day = toEpochDay(occurredAt, utcOffsetMinutes);
-      return day >= startDay && day <= endDay;
-    });
+  return selectSessionsInRange(tables, {
+    startDay: dateToEpochDay(startDate),
+    endDay: dateToEpochDay(endDate) + 1,
+  });
 }
 
 export function selectReportSessions(tables: Tables, options: ReportOptions): Session[] {
-  return selectSessionsInRange(tables, options.startDate, options.endDate).filter(
+  return selectPeriodSessions(tables, options.startDate, options.endDate).filter(
     ({ treatmentTypeId }) => !options.excludedTypeIds.includes(treatmentTypeId),
   );
 }

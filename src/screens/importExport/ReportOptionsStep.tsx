@@ -11,7 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { addLocalDays, toLocalDate } from '@/domain/localDate';
+import { addLocalDays } from '@/domain/localDate';
+import { getSessionDate } from '@/domain/session';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
@@ -20,7 +21,7 @@ import {
   MAX_REPORT_PHOTO_COUNT,
   MAX_REPORT_SESSION_COUNT,
   selectReportSessions,
-  selectSessionsInRange,
+  selectPeriodSessions,
   type ReportOptions,
 } from '@/importExport/report/reportContents';
 import type { Problem } from '@/screens/backup/backupProblems';
@@ -52,7 +53,7 @@ export function ReportOptionsStep({
   useStepBack(onBack);
 
   const { types, sessionCount, photoCount } = useMemo(() => {
-    const sessionsInRange = selectSessionsInRange(tables, options.startDate, options.endDate);
+    const sessionsInRange = selectPeriodSessions(tables, options.startDate, options.endDate);
     const typeIds = new Set(sessionsInRange.map(({ treatmentTypeId }) => treatmentTypeId));
     const sessions = selectReportSessions(tables, options);
     return {
@@ -63,9 +64,7 @@ export function ReportOptionsStep({
   }, [tables, options]);
 
   const [firstSession] = tables.sessions.records;
-  const firstDate = firstSession
-    ? toLocalDate(firstSession.occurredAt, firstSession.utcOffsetMinutes)
-    : today;
+  const firstDate = firstSession ? getSessionDate(firstSession) : today;
   const periods = [
     {
       value: '90 days',

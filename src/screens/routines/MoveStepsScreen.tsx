@@ -27,7 +27,7 @@ export function MoveStepsScreen({ navigation, route }: ScreenProps<'MoveSteps'>)
   const tables = useTables();
   const today = useToday();
   const formatter = useFormatter();
-  const guard = useEntitlementGuard();
+  const guardEntitlement = useEntitlementGuard();
   const showToast = useToast();
 
   /** Without `spare`, the steps move to a new copy of the vial, whose editor then opens. */
@@ -102,7 +102,7 @@ export function MoveStepsScreen({ navigation, route }: ScreenProps<'MoveSteps'>)
                 ? 'Then add its batch, expiry and diluent'
                 : 'Then add its batch and expiry'
             }
-            onPress={() => guard(() => move.run())}
+            onPress={() => guardEntitlement(() => move.run())}
           />
         </RowGroup>
       </Section>

@@ -1,5 +1,5 @@
 import { sumDecimals } from './decimal';
-import { toSubstanceKey } from './dose';
+import { isSameSubstance } from './dose';
 import { addLocalDays, toLocalDate } from './localDate';
 import type { AmountUnit, LocalDate } from './records/fields';
 import type { Session } from './records/session';
@@ -97,7 +97,7 @@ export function isVialAvailable({ status }: VialState): boolean {
 }
 
 export function haveSameSubstance(first: Vial | undefined, second: Vial | undefined): boolean {
-  return toSubstanceKey(first?.substance ?? '') === toSubstanceKey(second?.substance ?? '');
+  return isSameSubstance(first?.substance ?? '', second?.substance ?? '');
 }
 
 /** A sealed vial of the same product, without the batch, dates and history of `vial`. */

@@ -86,3 +86,15 @@ test('a vial whose unit was corrected points out the step that still has the old
 
   expect(screen.getByText(/no longer matches this vial’s unit/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['Muscle relaxant', 'units'],
+  ['Filler', 'By volume'],
+])('a vial that is added for %s starts as %p', async (treatmentName, expectedOption) => {
+  await renderApp();
+  await openNewSession(treatmentName);
+  await press(/^Vial/);
+  await press('Add a vial');
+
+  expect(screen.getByRole('radio', { name: expectedOption })).toBeChecked();
+});

@@ -5,7 +5,7 @@ import type { Option } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { toLocalDate } from '@/domain/localDate';
-import type { LocalDate } from '@/domain/records/fields';
+import type { AmountUnit, LocalDate } from '@/domain/records/fields';
 import type { Vial } from '@/domain/records/vial';
 import { isVialAvailable, type VialState } from '@/domain/vial';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
@@ -28,6 +28,8 @@ import { useSelectAddedRecord } from './useSelectAddedRecord';
 interface VialPickerSheetProps extends PickerSheetProps<string | undefined> {
   /** The day on which expiry is judged. Defaults to today. */
   date?: LocalDate;
+  /** The unit with which an added vial starts. Defaults to the one in Settings. */
+  defaultUnit?: AmountUnit;
 }
 
 function createOption(
@@ -57,7 +59,7 @@ function wasFinishedAfter(tables: Tables, vial: Vial, date: LocalDate): boolean 
 }
 
 /** Lists opened vials first. Choosing an expired vial needs confirmation. */
-export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetProps) {
+export function VialPickerSheet({ date, defaultUnit, onSelect, ...props }: VialPickerSheetProps) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const tables = useTables();
@@ -110,7 +112,7 @@ export function VialPickerSheet({ date, onSelect, ...props }: VialPickerSheetPro
           label="Add a vial"
           variant="secondary"
           icon="add"
-          onPress={() => guardEntitlement(() => navigation.navigate('VialEditor'))}
+          onPress={() => guardEntitlement(() => navigation.navigate('VialEditor', { defaultUnit }))}
         />
       }
     />

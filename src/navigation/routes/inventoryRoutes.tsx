@@ -1,3 +1,4 @@
+import type { AmountUnit } from '@/domain/records/fields';
 import { VialDetailScreen } from '@/screens/vials/VialDetailScreen';
 import { VialEditorScreen } from '@/screens/vials/VialEditorScreen';
 import { ProductEditorScreen } from '@/screens/products/ProductEditorScreen';
@@ -8,7 +9,7 @@ import { Stack } from '../Stack';
 
 export type InventoryRouteParams = {
   VialDetail: { vialId: string };
-  VialEditor: { vialId?: string; copyOfVialId?: string } | undefined;
+  VialEditor: { vialId?: string; copyOfVialId?: string; defaultUnit?: AmountUnit } | undefined;
   ProductEditor: { productId?: string } | undefined;
   TreatmentTypes: undefined;
   TreatmentTypeEditor: { treatmentTypeId?: string } | undefined;

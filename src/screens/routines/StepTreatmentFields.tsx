@@ -110,6 +110,7 @@ export function StepTreatmentFields({
       <VialPickerSheet
         visible={openPicker === 'vial'}
         value={vial?.id}
+        defaultUnit={type && CATEGORY_FIELDS[type.category].defaultUnit}
         onSelect={(id) => selectSupply({ vialId: id })}
         onClose={closePicker}
       />

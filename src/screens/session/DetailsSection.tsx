@@ -103,20 +103,27 @@ function DetailFields({ form }: { form: SessionForm }) {
           hint="Lost in the needle or spilled. It leaves the vial but is not part of the dose."
         />
       )}
-      <FormTextField control={control} name="clinic" label="Clinic" autoCapitalize="words" />
-      {clinics.length > 0 && (
-        <ChipRow>
-          {clinics.map((clinic) => (
-            <Chip
-              key={clinic}
-              role="radio"
-              label={clinic}
-              selected={values.clinic === clinic}
-              onPress={() => setValues({ clinic })}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <FormTextField
+        control={control}
+        name="clinic"
+        label="Clinic"
+        autoCapitalize="words"
+        footer={
+          clinics.length > 0 && (
+            <ChipRow>
+              {clinics.map((clinic) => (
+                <Chip
+                  key={clinic}
+                  role="radio"
+                  label={clinic}
+                  selected={values.clinic === clinic}
+                  onPress={() => setValues({ clinic })}
+                />
+              ))}
+            </ChipRow>
+          )
+        }
+      />
       <SideEffectsField
         value={values.sideEffects}
         onChange={(sideEffects) => setValues({ sideEffects })}

@@ -79,6 +79,7 @@ export function PlacementSection({ form, scheduleItem }: PlacementSectionProps) 
       </RowGroup>
       {pointTotal !== undefined && pointTotal !== dose?.amount && (
         <Banner
+          tone={pointTotal > (dose?.amount ?? 0) ? 'warning' : 'accent'}
           message={`Your points add up to ${formatter.formatDose(pointTotal, storedUnit)}. The dose above is the one that is recorded.`}
           action={{ label: 'Use the points’ total', onPress: () => applyPointTotal(pointTotal) }}
         />

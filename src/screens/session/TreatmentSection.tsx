@@ -7,6 +7,7 @@ import { TreatmentIcon } from '@/components/TreatmentIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { CATEGORY_FIELDS } from '@/domain/categoryFields';
 import { toLocalDate } from '@/domain/localDate';
 import type { Vial } from '@/domain/records/vial';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -68,6 +69,7 @@ export function TreatmentSection({ form }: { form: SessionForm }) {
         visible={openPicker === 'vial'}
         value={sessionDose.vial?.id}
         date={date}
+        defaultUnit={CATEGORY_FIELDS[type.category].defaultUnit}
         onSelect={(vialId) => setValues(getVialUpdate(form, tables.vials.getById(vialId)))}
         onClose={closePicker}
       />

@@ -56,7 +56,7 @@ export function VialEditorScreen({ route }: ScreenProps<'VialEditor'>) {
 
   const [defaultValues] = useState(() =>
     createVialFormValues(vial ?? (copiedVial && createSealedCopy(copiedVial, copiedVial)), {
-      unit: selectSettings(tables).defaultUnit,
+      unit: route.params?.defaultUnit ?? selectSettings(tables).defaultUnit,
       today,
       decimalSeparator,
     }),

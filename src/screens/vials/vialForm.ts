@@ -57,7 +57,7 @@ export function createVialFormValues(
   const amountUnit = vial?.amountUnit ?? defaults.unit;
 
   return {
-    kind: vial?.kind ?? 'powder',
+    kind: vial?.kind ?? (amountUnit === 'mL' ? 'volume' : 'powder'),
     productName: vial?.productName ?? '',
     components: vial
       ? components.map(({ substance, amount }) => ({

@@ -4,12 +4,12 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = String(process.env.PATH).split(path.delimiter);
+  const { PATH = '', CHROMIUM_PATH } = process.env as Record<string, string | undefined>;
+  const directories = PATH.split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  const executablePath = CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
 }

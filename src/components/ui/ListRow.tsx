@@ -125,6 +125,12 @@ const styles = StyleSheet.create({
   withAction: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
   flushAction: { paddingRight: 0 },
   labels: { flex: 1, gap: 1 },
-  stackedDetails: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  stackedDetails: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: 2,
+  },
   value: { maxWidth: '55%' },
 });

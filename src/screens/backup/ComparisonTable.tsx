@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/components/ui/useTextSize';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ContentCounts } from '@/importExport/backup/backupContents';
 import { SPACING } from '@/theme/tokens';
@@ -23,15 +24,17 @@ interface ComparisonTableProps {
 
 export function ComparisonTable({ backupCounts, currentCounts }: ComparisonTableProps) {
   const { formatNumber } = useFormatter();
+  const isTextLarge = useIsTextLarge();
+  const countStyle = isTextLarge ? styles.wideCount : styles.count;
   return (
     <RowGroup>
       <View aria-hidden style={[styles.row, styles.header]}>
         {currentCounts && (
-          <Text variant="overline" align="right" style={styles.count}>
+          <Text variant="overline" align="right" style={countStyle}>
             Now
           </Text>
         )}
-        <Text variant="overline" color="onAccentContainer" align="right" style={styles.count}>
+        <Text variant="overline" color="onAccentContainer" align="right" style={countStyle}>
           Backup
         </Text>
       </View>
@@ -45,7 +48,7 @@ export function ComparisonTable({ backupCounts, currentCounts }: ComparisonTable
           }
           style={styles.row}
         >
-          <Text variant="bodyMedium" style={styles.label}>
+          <Text variant="bodyMedium" style={isTextLarge ? styles.stackedLabel : styles.label}>
             {label}
           </Text>
           {currentCounts && (
@@ -54,12 +57,12 @@ export function ComparisonTable({ backupCounts, currentCounts }: ComparisonTable
               color="secondaryText"
               align="right"
               tabular
-              style={styles.count}
+              style={countStyle}
             >
               {formatNumber(currentCounts[key])}
             </Text>
           )}
-          <Text variant="rowTitle" align="right" tabular style={styles.count}>
+          <Text variant="rowTitle" align="right" tabular style={countStyle}>
             {formatNumber(backupCounts[key])}
           </Text>
         </View>
@@ -71,6 +74,7 @@ export function ComparisonTable({ backupCounts, currentCounts }: ComparisonTable
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.xs,
@@ -80,4 +84,6 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.lg },
   label: { flex: 1 },
   count: { minWidth: 64 },
+  stackedLabel: { width: '100%' },
+  wideCount: { flex: 1 },
 });

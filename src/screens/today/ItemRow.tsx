@@ -77,4 +77,6 @@ export function ItemRow({ entry, showsDate }: ItemRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ logButton: { marginHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  logButton: { paddingHorizontal: SPACING.md, marginLeft: SPACING.xs },
+});

@@ -51,6 +51,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             <PressableScale
               key={route.key}
               role="tab"
+              feedback="card"
               aria-label={route.name}
               aria-selected={isActive}
               onPress={selectTab}

@@ -26,7 +26,7 @@ interface BasePressableProps extends Omit<PressableProps, 'style' | 'onPressIn' 
 }
 
 interface PressableScaleProps extends BasePressableProps {
-  /** A button springs back. A card or row holds no animated value, so lists mount cheaply. */
+  /** A button springs back. `card` holds no animated value, so rows and tabs render cheaply. */
   feedback?: 'button' | 'card';
 }
 

@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string | number>({
           <PressableScale
             key={option.value}
             role="radio"
+            feedback="card"
             aria-label={option.label}
             aria-checked={isSelected}
             disabled={disabled}

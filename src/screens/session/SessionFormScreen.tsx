@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { DateTimePill } from '@/components/form/DateTimePill';
 import { Field } from '@/components/form/Field';
 import { Banner } from '@/components/ui/Banner';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
@@ -112,8 +113,10 @@ export function SessionFormScreen({ initialInput }: { initialInput: SessionInput
       <ScheduleNotices form={form} link={scheduleLink} />
       <TreatmentSection form={form} />
       <DoseSection form={form} />
-      <PlacementSection form={form} scheduleItem={scheduleLink.item} />
-      <DetailsSection form={form} />
+      <BelowFold>
+        <PlacementSection form={form} scheduleItem={scheduleLink.item} />
+        <DetailsSection form={form} />
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { toLocalDate } from '@/domain/localDate';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
@@ -83,15 +84,17 @@ export function TodayAgenda({ onShowTomorrow }: { onShowTomorrow: () => void }) 
           }
         />
       ))}
-      <ChecklistSummarySection title="Missed" checklists={missed} />
-      <LoggedSection sessions={sessions} />
-      <ReorderSection />
-      <ChecklistSummarySection
-        title="Coming up"
-        checklists={upcoming.filter(({ routineId }) => !busyRoutineIds.has(routineId))}
-        action={{ label: 'See tomorrow', onPress: onShowTomorrow }}
-      />
-      <BackupReminderCard />
+      <BelowFold>
+        <ChecklistSummarySection title="Missed" checklists={missed} />
+        <LoggedSection sessions={sessions} />
+        <ReorderSection />
+        <ChecklistSummarySection
+          title="Coming up"
+          checklists={upcoming.filter(({ routineId }) => !busyRoutineIds.has(routineId))}
+          action={{ label: 'See tomorrow', onPress: onShowTomorrow }}
+        />
+        <BackupReminderCard />
+      </BelowFold>
     </>
   );
 }

@@ -64,6 +64,7 @@ export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps) {
             <PressableScale
               key={date}
               role="tab"
+              feedback="card"
               aria-label={`${formatter.formatLongDate(date, today)}, ${describeProgress(progress, formatter)}`}
               aria-selected={date === selectedDate}
               disabled={date > lastDate}

@@ -44,6 +44,11 @@ export function isSameSubstance(first: string, second: string): boolean {
   return toSubstanceKey(first) === toSubstanceKey(second);
 }
 
+/** Equal for two bases exactly when they mean the same part of a vial. Empty for the total. */
+export function toBasisKey(basis: DoseBasis | undefined): string {
+  return basis?.kind === 'component' ? toSubstanceKey(basis.substance) : '';
+}
+
 export function isBlend(contents: VialContents | undefined): boolean {
   return (contents?.components?.length ?? 0) > 0;
 }

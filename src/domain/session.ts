@@ -1,5 +1,5 @@
 import { BUILTIN_TYPES } from './builtinTreatmentTypes';
-import { calculateDeduction, calculateDraw, toDose, type Dose } from './dose';
+import { calculateDeduction, calculateDraw, toBasisKey, toDose, type Dose } from './dose';
 import { DAY_MS, getUtcOffsetMinutes, toEpochDay, toLocalDate } from './localDate';
 import type { LocalDate, Timestamp } from './records/fields';
 import type { Product } from './records/product';
@@ -59,7 +59,7 @@ export function isVialUseUnchanged(input: VialUseInput, previous: Session): bool
     input.dose === previous.dose &&
     input.doseUnit === previous.doseUnit &&
     input.wasteMl === previous.wasteMl &&
-    JSON.stringify(input.doseBasis) === JSON.stringify(previous.doseBasis)
+    toBasisKey(input.doseBasis) === toBasisKey(previous.doseBasis)
   );
 }
 

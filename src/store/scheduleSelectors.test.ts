@@ -42,6 +42,20 @@ describe('selectMissedItems', () => {
 });
 
 describe('selectItemDetails', () => {
+  it('keeps the blend component that a missed item was scheduled with', async () => {
+    const doseBasis = { kind: 'component', substance: 'BPC-157' } as const;
+    const { getTables, getItem, openAt, changeSteps } = await createDriver({
+      defaultDose: 1,
+      doseBasis,
+    });
+    await openAt('2027-01-13', '09:00');
+    await changeSteps({ doseBasis: { kind: 'total' } });
+    const bases = ['2027-01-11', '2027-01-14'].map(
+      (date) => selectItemDetails(getTables(), getItem(date)).dose?.basis,
+    );
+    expect(bases).toEqual([doseBasis, { kind: 'total' }]);
+  });
+
   it('shows the old dose of a missed item but logs the current one', async () => {
     const { getTables, getItem, openAt, changeSteps } = await createDriver({ defaultDose: 5 });
     await openAt('2027-01-13', '09:00');

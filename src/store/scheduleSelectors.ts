@@ -1,4 +1,4 @@
-import { toDose, toSubstanceKey, type Dose } from '@/domain/dose';
+import { toBasisKey, toDose, toSubstanceKey, type Dose } from '@/domain/dose';
 import { dateToEpochDay } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
@@ -48,6 +48,11 @@ export interface ItemDetails {
   sessionDefaults: SessionDefaults;
 }
 
+/** The dose that was scheduled for `item`, whatever has happened to its step since. */
+export function getItemDose(item: ScheduleItem): Dose | undefined {
+  return toDose(item.dose, item.doseUnit ?? 'none', item.doseBasis);
+}
+
 export function selectItemSession(tables: Tables, itemId: string): Session | undefined {
   return tables.sessions.getGroup(SESSIONS_BY_SCHEDULE_ITEM, itemId).at(-1);
 }
@@ -61,7 +66,7 @@ export function selectItemDetails(tables: Tables, item: ScheduleItem): ItemDetai
   const routine = tables.routines.getById(item.routineId);
   const stepIndex = routine?.steps.findIndex(({ id }) => id === item.stepId) ?? -1;
   const step = routine?.steps[stepIndex];
-  const dose = toDose(item.dose, item.doseUnit ?? 'none', step?.doseBasis);
+  const dose = getItemDose(item);
 
   if (!routine || !step) {
     const sessionDefaults: SessionDefaults = {
@@ -130,11 +135,9 @@ export function selectDoseChange(
   const lastDose = session && getSessionDose(session);
   if (!lastDose) return undefined;
 
-  const getBasisKey = ({ basis }: Dose) =>
-    basis?.kind === 'component' ? toSubstanceKey(basis.substance) : undefined;
   const isSameDose =
     convertAmount(lastDose.amount, lastDose.unit, scheduledDose.unit) === scheduledDose.amount &&
-    getBasisKey(lastDose) === getBasisKey(scheduledDose);
+    toBasisKey(lastDose.basis) === toBasisKey(scheduledDose.basis);
   return isSameDose ? undefined : { lastDose, scheduledDose };
 }
 

@@ -1,5 +1,5 @@
 import { removeStorageError } from '../decimal';
-import { toSubstanceKey } from '../dose';
+import { toBasisKey, toSubstanceKey } from '../dose';
 import { groupByKey } from '../groupByKey';
 import type { AmountUnit } from '../records/fields';
 import type { Session } from '../records/session';
@@ -28,7 +28,7 @@ export interface SiteCoverage {
 
 function getSubstanceKey(session: Session): string {
   const name = session.substance ?? session.productName ?? session.treatmentTypeId;
-  return `${toSubstanceKey(name)}:${JSON.stringify(session.doseBasis)}`;
+  return `${toSubstanceKey(name)}:${toBasisKey(session.doseBasis)}`;
 }
 
 /** Binary addition leaves an error in the last digits. Decimal addition is too slow for a year. */

@@ -9,6 +9,7 @@ import {
   positiveNumberSchema,
   timestampSchema,
 } from './fields';
+import { doseBasisSchema } from './vial';
 
 /** `status` is derived from `skipped`, the referencing session and the clock. */
 export const scheduleItemSchema = z.object({
@@ -28,5 +29,6 @@ export const scheduleItemSchema = z.object({
   productId: idSchema.optional(),
   dose: positiveNumberSchema.optional(),
   doseUnit: z.enum(AMOUNT_UNITS).optional(),
+  doseBasis: doseBasisSchema.optional(),
 });
 export type ScheduleItem = z.infer<typeof scheduleItemSchema>;

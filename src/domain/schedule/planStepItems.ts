@@ -1,3 +1,4 @@
+import { toBasisKey } from '../dose';
 import { dateToEpochDay, epochDayToDate, toEpochDay, type EpochDay } from '../localDate';
 import type { LocalDate, Timestamp } from '../records/fields';
 import type { ScheduleItem } from '../records/scheduleItem';
@@ -136,7 +137,7 @@ function createItem({ schedule, title }: StepItemsInput, minute: WallMinute): Sc
   const dose = getScheduledDose(schedule, day);
   return dose === undefined || step.doseUnit === 'none'
     ? item
-    : { ...item, dose, doseUnit: step.doseUnit };
+    : { ...item, dose, doseUnit: step.doseUnit, doseBasis: step.doseBasis };
 }
 
 /** Returns `stored` itself when nothing differs. */
@@ -144,7 +145,10 @@ function updateItem(stored: ScheduleItem, expected: ScheduleItem, now: Timestamp
   // Moving a step to an earlier time must not turn a due item into a missed one.
   const dueAt = isPastMissedThreshold(expected.dueAt, now) ? stored.dueAt : expected.dueAt;
   const updated = { ...expected, id: stored.id, dueAt };
-  if (GENERATED_FIELDS.every((field) => stored[field] === updated[field])) return stored;
+  const isUnchanged =
+    GENERATED_FIELDS.every((field) => stored[field] === updated[field]) &&
+    toBasisKey(stored.doseBasis) === toBasisKey(updated.doseBasis);
+  if (isUnchanged) return stored;
   const keepsSnooze = stored.snoozedUntil !== undefined && dueAt === stored.dueAt;
   return keepsSnooze ? { ...updated, snoozedUntil: stored.snoozedUntil } : updated;
 }

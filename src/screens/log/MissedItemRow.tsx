@@ -6,7 +6,9 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useRecords';
+import { getItemDose } from '@/store/scheduleSelectors';
 import { joinCaption } from '@/strings/createFormatter';
+import { describeDose } from '@/strings/doseDescriptions';
 import { AREA_LABELS } from '@/strings/labels';
 
 interface MissedItemRowProps {
@@ -18,7 +20,8 @@ export const MissedItemRow = memo(function MissedItemRow({ item, onPress }: Miss
   const formatter = useFormatter();
   const type = useRecords((tables) => tables.treatmentTypes.getById(item.treatmentTypeId));
   const time = formatter.formatTime(item.dueAt);
-  const detail = formatter.formatDose(item.dose, item.doseUnit ?? 'none') || AREA_LABELS[item.area];
+  const dose = getItemDose(item);
+  const detail = dose ? describeDose(dose, formatter) : AREA_LABELS[item.area];
   return (
     <ListRow
       aria-label={`${item.title}, Missed, ${time}, ${detail}`}

@@ -11,6 +11,8 @@ import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { skipItems, unskipItems } from '@/store/scheduleItemActions';
+import { getItemDose } from '@/store/scheduleSelectors';
+import { describeDose } from '@/strings/doseDescriptions';
 
 interface MissedItemSheetProps {
   /** The sheet is open while this is set. */
@@ -42,7 +44,7 @@ export function MissedItemSheet({ item, onClose }: MissedItemSheetProps) {
   }
 
   if (!item) return null;
-  const dose = formatter.formatDose(item.dose, item.doseUnit ?? 'none');
+  const dose = getItemDose(item);
   const date = formatter.formatLongDate(item.date, today);
   return (
     <Sheet
@@ -62,7 +64,7 @@ export function MissedItemSheet({ item, onClose }: MissedItemSheetProps) {
       }
     >
       <Text color="secondaryText">
-        {`${dose || 'This'} was due on ${date} at ${formatter.formatTime(item.dueAt)} and hasn’t been logged.`}
+        {`${dose ? describeDose(dose, formatter) : 'This'} was due on ${date} at ${formatter.formatTime(item.dueAt)} and hasn’t been logged.`}
       </Text>
     </Sheet>
   );

@@ -113,8 +113,8 @@ export function SessionFormScreen({ initialInput }: { initialInput: SessionInput
       <ScheduleNotices form={form} link={scheduleLink} />
       <TreatmentSection form={form} />
       <DoseSection form={form} />
+      <PlacementSection form={form} scheduleItem={scheduleLink.item} />
       <BelowFold>
-        <PlacementSection form={form} scheduleItem={scheduleLink.item} />
         <DetailsSection form={form} />
       </BelowFold>
     </Screen>

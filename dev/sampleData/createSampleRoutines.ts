@@ -95,6 +95,7 @@ export function createSampleRoutines(options: SampleRoutineOptions): Routine[] {
         cycle: { onDays: 56, offDays: 28 },
         defaultDose: 500,
         doseUnit: 'mcg',
+        doseBasis: { kind: 'total' },
       },
     ]),
     createRoutine('Clinic visits', [

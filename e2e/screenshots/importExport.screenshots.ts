@@ -38,12 +38,10 @@ test('import', async ({ app, page, capture }) => {
   await app.press('Continue');
   await page.getByText('New names').waitFor();
   await capture('import-questions');
-  await app.press(/^Which date/);
   await app.press(/^Day first/, 'radio');
-  await app.press(/^Which number/);
-  await capture('import-number');
   await app.press(/^5000/, 'radio');
   await app.press('Night blend: Choose');
+  await capture('import-treatment-type');
   await app.press('Topical', 'radio');
   await app.press('Continue');
   await page.getByText('Ready to import').waitFor();

@@ -1,3 +1,6 @@
+import type { Session } from '@/domain/records/session';
+import { buildSession } from '@tests/support/records';
+
 import { test } from '../support/fixtures';
 
 const SNAPSHOT_DELAY_MS = 4000;
@@ -18,4 +21,12 @@ test('newer format', async ({ app, page, capture }) => {
     stipple.restartApp(() => stipple.fakes.storage.setValue('manifest', '{"formatVersion":2}')),
   );
   await capture('recovery-newer-format');
+});
+
+test('render error', async ({ app, page, capture }) => {
+  const session = { ...buildSession({ occurredAt: 0 }), dose: 'invalid', doseUnit: 'mg' };
+  await app.open({ records: { sessions: [session as unknown as Session] } });
+  await app.openTab('Log');
+  await page.getByText('Something went wrong').waitFor();
+  await capture('render-error');
 });

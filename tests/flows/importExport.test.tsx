@@ -42,7 +42,7 @@ describe('import', () => {
     await chooseFile('Date,What\n02/03/2026,Peptide');
     await press('Continue');
     expect(await screen.findByRole('button', { name: '1 left to answer' })).toBeDisabled();
-    await press(/^Which date is 02\/03\/2026/);
+    expect(await screen.findByText('Which date is 02/03/2026?')).toBeOnTheScreen();
     await press('Month first: 3 Feb 2026', 'radio');
     await press('Continue');
 

@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SelectField } from '@/components/form/SelectField';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
@@ -83,15 +84,23 @@ export function QuestionsStep(props: QuestionsStepProps) {
       {formatQuestions.map((question) => {
         const { title, caption, options } = describe(question);
         return (
-          <SelectField
-            key={question.id}
-            label={title}
-            hint={caption}
-            placeholder="Choose"
-            options={options}
-            value={answers[question.id]}
-            onChange={(answer) => setAnswer(question, answer)}
-          />
+          <Card key={question.id} role="radiogroup" aria-label={title}>
+            <View>
+              <Text variant="rowTitle">{title}</Text>
+              {caption && <Text variant="caption">{caption}</Text>}
+            </View>
+            <ChipRow>
+              {options.map(({ value, label }) => (
+                <Chip
+                  key={value}
+                  role="radio"
+                  label={label}
+                  selected={value === answers[question.id]}
+                  onPress={() => setAnswer(question, value)}
+                />
+              ))}
+            </ChipRow>
+          </Card>
         );
       })}
       {nameQuestions.length > 0 && (

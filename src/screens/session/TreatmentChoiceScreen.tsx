@@ -7,12 +7,14 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { Session } from '@/domain/records/session';
-import { getSessionDate, getSessionTitle } from '@/domain/session';
+import { getSessionDate, getSessionDose, getSessionTitle } from '@/domain/session';
 import { useAddedRecord } from '@/hooks/useAddedRecord';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecords, useTables } from '@/hooks/useRecords';
 import { selectRecentTreatments, type SessionSource } from '@/store/sessionPrefill';
+import { joinCaption } from '@/strings/createFormatter';
+import { describeDose } from '@/strings/doseDescriptions';
 
 import { TreatmentGrid } from './TreatmentGrid';
 
@@ -65,13 +67,15 @@ function RecentRow({ session, onPress }: { session: Session; onPress: () => void
   const today = useToday();
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
   const date = getSessionDate(session);
+  const dose = getSessionDose(session);
   return (
     <ListRow
       leading={<TreatmentIcon type={type} />}
       title={getSessionTitle(session, type)}
-      caption={`Last logged ${formatter.formatRelativeDay(date, today)}`}
-      value={formatter.formatDose(session.dose, session.doseUnit)}
-      chevron
+      caption={joinCaption(
+        dose && describeDose(dose, formatter),
+        `Last logged ${formatter.formatRelativeDay(date, today)}`,
+      )}
       onPress={onPress}
     />
   );

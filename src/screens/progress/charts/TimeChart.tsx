@@ -56,7 +56,7 @@ export function TimeChart(props: TimeChartProps) {
   if (!shownPoint) return null;
 
   const selectNearestPoint = ({ x }: { x: number }) =>
-    setTouchedPoint(points[findNearestPointIndex(points, geometry.xScale.invert(x))]);
+    setTouchedPoint(points[findNearestPointIndex(points, geometry.getDayAtX(x))]);
 
   const selectAdjacentPoint = (actionName: string) => {
     const offset = actionName === 'increment' ? 1 : -1;

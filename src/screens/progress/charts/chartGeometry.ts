@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
 import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
 
 import {
@@ -28,6 +28,14 @@ export function isBarChart(kind: ChartKind): boolean {
   return kind === 'weeklyCount' || kind === 'weeklyPercent';
 }
 
+type Interval = readonly [start: number, end: number];
+
+/** d3-scale would add its time and colour packages to the bundle for this. */
+function createLinearScale([inputStart, inputEnd]: Interval, [outputStart, outputEnd]: Interval) {
+  const slope = (outputEnd - outputStart) / (inputEnd - inputStart);
+  return (value: number) => outputStart + (value - inputStart) * slope;
+}
+
 export function createChartGeometry(
   kind: ChartKind,
   points: readonly ChartPoint[],
@@ -36,9 +44,11 @@ export function createChartGeometry(
 ) {
   const plotRight = width - PLOT.right;
   const plotWidth = plotRight - PLOT.left;
-  const xScale = scaleLinear([range.startDay, range.endDay], [PLOT.left, plotRight]);
+  const dayInterval: Interval = [range.startDay, range.endDay];
+  const xInterval: Interval = [PLOT.left, plotRight];
+  const xScale = createLinearScale(dayInterval, xInterval);
   const { domain, valueTicks } = createValueAxis(kind, points);
-  const yScale = scaleLinear(domain, [PLOT.bottom, PLOT.top]);
+  const yScale = createLinearScale(domain, [PLOT.bottom, PLOT.top]);
   const getX = (point: ChartPoint) => xScale(point.day);
   const getY = (point: ChartPoint) => yScale(point.value);
 
@@ -54,6 +64,7 @@ export function createChartGeometry(
     width,
     plotRight,
     xScale,
+    getDayAtX: createLinearScale(xInterval, dayInterval),
     yScale,
     valueTicks,
     dateTicks: createDateTicks(range, isBarChart(kind) ? 7 : 1, plotWidth),
@@ -65,18 +76,19 @@ export function createChartGeometry(
   };
 }
 
-function createValueAxis(kind: ChartKind, points: readonly ChartPoint[]) {
+function createValueAxis(
+  kind: ChartKind,
+  points: readonly ChartPoint[],
+): { domain: Interval; valueTicks: number[] } {
   if (kind === 'weeklyPercent') return { domain: [0, 100], valueTicks: [0, 50, 100] };
   const { min, max } = getValueExtent(points) ?? { min: 0, max: 0 };
   const padding = (max - min) * 0.1 || Math.abs(max) * 0.05 || 1;
   const paddedMin = min >= 0 ? Math.max(0, min - padding) : min - padding;
-  const scale = scaleLinear()
-    .domain([kind === 'line' ? paddedMin : 0, max + padding])
-    .nice(VALUE_TICK_COUNT);
-  const ticks = scale.ticks(VALUE_TICK_COUNT);
+  const domain = nice(kind === 'line' ? paddedMin : 0, max + padding, VALUE_TICK_COUNT);
+  const valueTicks = ticks(...domain, VALUE_TICK_COUNT);
   return {
-    domain: scale.domain(),
-    valueTicks: kind === 'weeklyCount' ? ticks.filter(Number.isInteger) : ticks,
+    domain,
+    valueTicks: kind === 'weeklyCount' ? valueTicks.filter(Number.isInteger) : valueTicks,
   };
 }
 

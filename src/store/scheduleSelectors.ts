@@ -1,4 +1,4 @@
-import { toBasisKey, toDose, toSubstanceKey, type Dose } from '@/domain/dose';
+import { toBasisKey, toDose, type Dose } from '@/domain/dose';
 import { dateToEpochDay } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Routine, RoutineStep } from '@/domain/records/routine';

@@ -24,8 +24,8 @@ export function OverTreatmentBanner({
   const { session, ageDays, intervalDays } = overTreatment.earlierPoint;
   const type = useRecords((tables) => tables.treatmentTypes.getById(session.treatmentTypeId));
   const age = describeAgeAtSession(ageDays, toLocalDate(occurredAt) === useToday());
-  const cause = `${getSessionTitle(session, type)} ${age}, inside the ${intervalDays}-day interval.`;
-  if (isCompact) return <Banner tone="warning" message={cause} />;
+  const message = `${getSessionTitle(session, type)} ${age}, inside the ${intervalDays}-day interval. You can still save.`;
+  if (isCompact) return <Banner tone="warning" message={message} />;
   return (
     <Banner
       tone="warning"
@@ -34,7 +34,7 @@ export function OverTreatmentBanner({
           ? `${describeSites(points)}: treated recently`
           : `${points.length} sites treated recently`
       }
-      message={`${cause} You can still save.`}
+      message={message}
     />
   );
 }

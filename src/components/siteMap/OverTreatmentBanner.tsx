@@ -11,7 +11,7 @@ import { describeAgeAtSession } from '@/strings/siteDescriptions';
 interface OverTreatmentBannerProps {
   overTreatment: OverTreatment;
   occurredAt: Timestamp;
-  /** Shows the earlier treatment only. */
+  /** Omits the title. */
   isCompact?: boolean;
 }
 

@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { toOptions } from '@/components/ui/Option';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -34,8 +35,8 @@ const RANGE_OPTIONS = toOptions<RangePreset>({
 
 export function TrendsSection() {
   const [preset, setPreset] = useState<RangePreset>('quarter');
-  // The control and the photos respond first. Years of history take longer to chart.
-  const chartedPreset = useDeferredValue<RangePreset | null>(preset, null);
+  // The control responds first. Years of history take longer to chart.
+  const chartedPreset = useDeferredValue(preset);
   return (
     <Section title="Trends">
       <SegmentedControl
@@ -44,7 +45,7 @@ export function TrendsSection() {
         value={preset}
         onChange={setPreset}
       />
-      {chartedPreset && <TrendCharts preset={chartedPreset} />}
+      <TrendCharts preset={chartedPreset} />
     </Section>
   );
 }
@@ -82,10 +83,12 @@ const TrendCharts = memo(function TrendCharts({ preset }: { preset: RangePreset 
   return (
     <>
       <StatisticsRow statistics={statistics} />
-      <DoseCard sessions={sessions} range={range} markers={markers} />
-      <MeasurementCard range={range} markers={markers} />
-      <SessionsPerWeekCard weekRange={weekRange} />
-      <AdherenceCard outcomesByRoutineId={outcomesByRoutineId} weekRange={weekRange} />
+      <BelowFold>
+        <DoseCard sessions={sessions} range={range} markers={markers} />
+        <MeasurementCard range={range} markers={markers} />
+        <SessionsPerWeekCard weekRange={weekRange} />
+        <AdherenceCard outcomesByRoutineId={outcomesByRoutineId} weekRange={weekRange} />
+      </BelowFold>
     </>
   );
 });

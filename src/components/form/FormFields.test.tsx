@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -6,6 +5,7 @@ import { z } from 'zod/v3';
 import { renderComponent } from '@tests/support/renderComponent';
 
 import { Button } from '../ui/Button';
+import { createSchemaResolver } from './createSchemaResolver';
 import { DateTimePill } from './DateTimePill';
 import { createDecimalSchema } from './decimalSchemas';
 import { FormDateField, FormNumberField } from './FormFields';
@@ -14,7 +14,7 @@ const schema = z.object({ amount: createDecimalSchema('.'), expiry: z.string() }
 
 function VialForm({ onSubmit }: { onSubmit: (values: z.output<typeof schema>) => void }) {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues: { amount: '5', expiry: '2027-03-01' },
   });
   return (

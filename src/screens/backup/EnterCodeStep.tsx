@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod/v3';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { FormTextField } from '@/components/form/FormFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -54,7 +54,7 @@ export function EnterCodeStep({
 }: EnterCodeStepProps) {
   const { clipboard } = useServices();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createSchemaResolver(formSchema),
     defaultValues: { code: initialCode },
   });
   const submitCode = handleSubmit(({ code }) => onSubmit(code));

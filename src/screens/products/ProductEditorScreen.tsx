@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { FormTextField } from '@/components/form/FormFields';
 import { NutrientField } from '@/components/NutrientField';
 import { SUGGESTED_PRODUCT_CATEGORIES } from '@/components/productCategories';
@@ -38,7 +38,7 @@ export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>) {
       category: product?.category ?? '',
       nutrient: product?.nutrient ?? null,
     },
-    resolver: zodResolver(productFormSchema),
+    resolver: createSchemaResolver(productFormSchema),
   });
   const { field: category } = useController({ control, name: 'category' });
   const { field: nutrient } = useController({ control, name: 'nutrient' });

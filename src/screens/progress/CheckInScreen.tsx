@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod/v3';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { DateTimePill } from '@/components/form/DateTimePill';
 import { FormSegmentedField, FormTextField } from '@/components/form/FormFields';
 import { PhotosField } from '@/components/photos/PhotosField';
@@ -36,7 +36,7 @@ export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
   const [id] = useState(() => context.services.idGenerator.createId());
   const [openedAt] = useState(() => context.services.clock.getNow());
   const { control, handleSubmit, formState } = useForm<CheckInValues>({
-    resolver: zodResolver(checkInSchema),
+    resolver: createSchemaResolver(checkInSchema),
     defaultValues: {
       occurredAt: openedAt,
       area: route.params?.area ?? 'face',

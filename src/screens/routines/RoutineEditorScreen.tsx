@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { FormDateField, FormSwitchRow, FormTextField } from '@/components/form/FormFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -55,7 +55,7 @@ export function RoutineEditorScreen({ navigation, route: { params } }: Props) {
   const [defaultValues] = useState(() => createInitialInput(context, params));
   const routine = useRecords((tables) => tables.routines.getById(params?.routineId));
   const { control, formState, getValues, setValue, handleSubmit } = useForm<RoutineInput>({
-    resolver: zodResolver(routineFormSchema),
+    resolver: createSchemaResolver(routineFormSchema),
     defaultValues,
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
@@ -54,7 +54,7 @@ export function StepEditorScreen({ navigation, route }: ScreenProps<'StepEditor'
     }),
   );
   const form = useForm<StepFormValues, unknown, RoutineStep>({
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues: toStepFormValues(
       initialStep,
       getDefaultUnit(store.getState(), initialStep),

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Resolver } from 'react-hook-form';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { CATEGORY_FIELDS, type SessionField } from '@/domain/categoryFields';
 import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { isDoseEntryEmpty } from '@/domain/doseEntry';
@@ -40,7 +40,7 @@ export function useSessionForm(initialInput: SessionInput) {
       decimalSeparator,
       now: clock.getNow(),
     });
-    return (zodResolver(schema) as unknown as typeof resolver)(values, ...options);
+    return (createSchemaResolver(schema) as unknown as typeof resolver)(values, ...options);
   };
   const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: initialValues,

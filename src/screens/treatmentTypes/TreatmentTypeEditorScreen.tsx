@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { createDecimalSchema } from '@/components/form/decimalSchemas';
 import { FormNumberField, FormSwitchRow, FormTextField } from '@/components/form/FormFields';
 import { SelectField } from '@/components/form/SelectField';
@@ -67,7 +67,7 @@ export function TreatmentTypeEditorScreen({ route }: ScreenProps<'TreatmentTypeE
       usesSiteMap: type?.usesSiteMap ?? false,
       archived: type?.archived ?? false,
     },
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
   });
   const usesSiteMap = useWatch({ control, name: 'usesSiteMap' });
   const { isDirty, dirtyFields, errors } = formState;

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { createDecimalSchema } from '@/components/form/decimalSchemas';
 import { FormNumberField, FormSegmentedField, FormTextField } from '@/components/form/FormFields';
 import { Button } from '@/components/ui/Button';
@@ -60,7 +60,7 @@ export function AdjustmentSheet({ onClose, ...entry }: InventoryEntry & { onClos
     AdjustmentInput
   >({
     defaultValues: { kind: 'correction', quantity: '', measure: 'amount', note: '' },
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
   });
   const [kind, measure] = useWatch({ control, name: ['kind', 'measure'] });
   const hasConcentration = vial.kind !== 'volume' && getVialContents(vial).volumeMl !== undefined;

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { FormNumberField, FormSegmentedField, FormTextField } from '@/components/form/FormFields';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/components/ui/haptics';
@@ -63,7 +63,7 @@ export function VialEditorScreen({ route }: ScreenProps<'VialEditor'>) {
   );
   const { control, handleSubmit, formState } = useForm<VialFormValues, unknown, VialInput>({
     defaultValues,
-    resolver: zodResolver(createVialFormSchema(decimalSeparator, today)),
+    resolver: createSchemaResolver(createVialFormSchema(decimalSeparator, today)),
   });
   const kind = useWatch({ control, name: 'kind' });
   const leaveScreen = useDiscardGuard(formState.isDirty);

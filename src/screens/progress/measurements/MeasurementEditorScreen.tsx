@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { createSchemaResolver } from '@/components/form/createSchemaResolver';
 import { DateTimePill } from '@/components/form/DateTimePill';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -53,7 +53,7 @@ export function MeasurementEditorScreen({ route }: ScreenProps<'MeasurementEdito
   });
   const schema = createMeasurementFormSchema(formatter.preferences.decimalSeparator);
   const form = useForm<MeasurementFormValues, unknown, MeasurementFormOutput>({
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues,
   });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);

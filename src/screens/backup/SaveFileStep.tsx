@@ -1,10 +1,9 @@
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { useFileExport } from '@/hooks/useFileExport';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useServices } from '@/hooks/useServices';
 import { BACKUP_FILE_TYPE } from '@/importExport/backup/backupContents';
 import type { CreatedBackup } from '@/importExport/backup/createBackup';
 
@@ -20,17 +19,10 @@ interface SaveFileStepProps {
 
 export function SaveFileStep({ backup, onSaved, onClose }: SaveFileStepProps) {
   const { file, counts, missingPhotoCount } = backup;
-  const { fileExchange } = useServices();
   const { formatCount } = useFormatter();
   const confirm = useConfirm();
 
-  const saveFile = useAction(async () => {
-    if ((await fileExchange.saveFile(file.uri)) === 'saved') await onSaved();
-  }, 'Couldn’t save there. Choose another folder, or use Share.');
-
-  const shareFile = useAction(async () => {
-    await fileExchange.shareFile(file.uri, BACKUP_FILE_TYPE);
-    // The share sheet does not report whether the user completed or cancelled it.
+  async function confirmSharedFile() {
     const isSaved = await confirm({
       title: 'Is your backup saved?',
       message: 'Check that the file has arrived where you sent it.',
@@ -38,7 +30,12 @@ export function SaveFileStep({ backup, onSaved, onClose }: SaveFileStepProps) {
       cancelLabel: 'Not yet',
     });
     if (isSaved) await onSaved();
-  }, 'Couldn’t share the file. Try again, or save it to a folder.');
+  }
+
+  const { saveFile, shareFile } = useFileExport(file.uri, BACKUP_FILE_TYPE, {
+    onSaved,
+    onShareSheetClosed: confirmSharedFile,
+  });
 
   return (
     <Screen

@@ -4,28 +4,22 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/components/ui/useAction';
 import { useToast } from '@/components/ui/useToast';
+import { useFileExport } from '@/hooks/useFileExport';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useServices } from '@/hooks/useServices';
 import type { ExportFile } from '@/importExport/export/writeExportFile';
 import { formatFileSize } from '@/screens/backup/formatFileSize';
 
 import { useStepBack } from './useStepBack';
 
 export function ExportReadyStep({ file, onBack }: { file: ExportFile; onBack: () => void }) {
-  const { fileExchange } = useServices();
   const formatter = useFormatter();
   const showToast = useToast();
   useStepBack(onBack);
 
-  const shareFile = useAction(
-    () => fileExchange.shareFile(file.uri, file.type),
-    'Couldn’t share the file. Try again, or save it to a folder.',
-  );
-  const saveFile = useAction(async () => {
-    if ((await fileExchange.saveFile(file.uri)) === 'saved') showToast({ message: 'File saved' });
-  }, 'Couldn’t save there. Choose another folder, or use Share.');
+  const { saveFile, shareFile } = useFileExport(file.uri, file.type, {
+    onSaved: () => showToast({ message: 'File saved' }),
+  });
 
   return (
     <Screen

@@ -5,7 +5,7 @@ import { createBrowserServices } from './preview/createBrowserServices';
 
 async function createServices() {
   if (Platform.OS === 'web') {
-    const fakes = await createBrowserServices();
+    const fakes = createBrowserServices();
     return { fakes, services: fakes };
   }
   // Imported on demand, because some native libraries throw or load remote scripts in a browser.

@@ -10,7 +10,7 @@ import { createBrowserPhotoFiles } from './createBrowserPhotoFiles';
 import { createBrowserStorage } from './createBrowserStorage';
 
 /** Fakes whose records and files survive a reload. The `now` URL parameter sets the clock. */
-export async function createBrowserServices(): Promise<FakeServices> {
+export function createBrowserServices(): FakeServices {
   const clock = createFakeClock(createDeviceClock());
   const now = new URLSearchParams(location.search).get('now');
   if (now) clock.setNow(Date.parse(now));
@@ -21,7 +21,7 @@ export async function createBrowserServices(): Promise<FakeServices> {
     idGenerator: createDeviceIdGenerator(),
     storage: createFakeStorage(createBrowserStorage('stipple-records')),
     snapshotStorage: createFakeStorage(createBrowserStorage('stipple-snapshot')),
-    photoFiles: await createBrowserPhotoFiles(clock),
+    photoFiles: createBrowserPhotoFiles(clock),
     fileExchange: createBrowserFileExchange(fakes.fileExchange),
     pdfPrinter: createBrowserPdfPrinter(fakes.pdfPrinter),
   };

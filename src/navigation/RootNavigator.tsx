@@ -69,8 +69,8 @@ function RootStack() {
         </>
       ) : (
         <>
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-          <Stack.Screen name="Restore" component={RestoreScreen} navigationKey="onboarding" />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+          <Stack.Screen name="Restore" getComponent={() => RestoreScreen} navigationKey="onboarding" />
         </>
       )}
       {renderLegalRoute()}

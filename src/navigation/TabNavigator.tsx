@@ -18,11 +18,11 @@ export function TabNavigator() {
   useReminderNavigation();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Log" component={LogScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Vials" component={VialsScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Log" getComponent={() => LogScreen} />
+      <Tab.Screen name="Map" getComponent={() => MapScreen} />
+      <Tab.Screen name="Vials" getComponent={() => VialsScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
     </Tab.Navigator>
   );
 }

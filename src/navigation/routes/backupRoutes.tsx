@@ -11,8 +11,8 @@ export type BackupRouteParams = {
 export function renderBackupRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Restore" component={RestoreScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+      <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
     </Stack.Group>
   );
 }

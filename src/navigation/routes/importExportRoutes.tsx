@@ -11,8 +11,8 @@ export type ImportExportRouteParams = {
 export function renderImportExportRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Import" component={ImportScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+      <Stack.Screen name="Export" getComponent={() => ExportScreen} />
     </Stack.Group>
   );
 }

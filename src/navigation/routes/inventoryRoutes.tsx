@@ -18,11 +18,11 @@ export type InventoryRouteParams = {
 export function renderInventoryRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="VialDetail" component={VialDetailScreen} />
-      <Stack.Screen name="VialEditor" component={VialEditorScreen} />
-      <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
-      <Stack.Screen name="TreatmentTypes" component={TreatmentTypesScreen} />
-      <Stack.Screen name="TreatmentTypeEditor" component={TreatmentTypeEditorScreen} />
+      <Stack.Screen name="VialDetail" getComponent={() => VialDetailScreen} />
+      <Stack.Screen name="VialEditor" getComponent={() => VialEditorScreen} />
+      <Stack.Screen name="ProductEditor" getComponent={() => ProductEditorScreen} />
+      <Stack.Screen name="TreatmentTypes" getComponent={() => TreatmentTypesScreen} />
+      <Stack.Screen name="TreatmentTypeEditor" getComponent={() => TreatmentTypeEditorScreen} />
     </Stack.Group>
   );
 }

@@ -23,10 +23,10 @@ export type SitePickerResult = { pickedPoints?: SitePoint[] };
 export function renderMapRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Coverage" component={CoverageScreen} />
+      <Stack.Screen name="Coverage" getComponent={() => CoverageScreen} />
       <Stack.Screen
         name="SitePicker"
-        component={SitePickerScreen}
+        getComponent={() => SitePickerScreen}
         // The swipe-back gesture would compete with panning and dragging on the map.
         options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />

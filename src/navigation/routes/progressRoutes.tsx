@@ -27,23 +27,23 @@ export function renderProgressRoutes() {
   return (
     <>
       <Stack.Group>
-        <Stack.Screen name="PhotoTimeline" component={PhotoTimelineScreen} />
-        <Stack.Screen name="Measurements" component={MeasurementsScreen} />
+        <Stack.Screen name="PhotoTimeline" getComponent={() => PhotoTimelineScreen} />
+        <Stack.Screen name="Measurements" getComponent={() => MeasurementsScreen} />
         <Stack.Screen
           name="PhotoComparison"
-          component={PhotoComparisonScreen}
+          getComponent={() => PhotoComparisonScreen}
           // A swipe to the right moves the slider, so only the screen's edge goes back.
           options={{ fullScreenGestureEnabled: false }}
         />
       </Stack.Group>
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-        <Stack.Screen name="CheckIn" component={CheckInScreen} />
-        <Stack.Screen name="MeasurementEditor" component={MeasurementEditorScreen} />
+        <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+        <Stack.Screen name="MeasurementEditor" getComponent={() => MeasurementEditorScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
-        <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-        <Stack.Screen name="PhotoZoom" component={PhotoZoomScreen} />
+        <Stack.Screen name="PhotoCapture" getComponent={() => PhotoCaptureScreen} />
+        <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
+        <Stack.Screen name="PhotoZoom" getComponent={() => PhotoZoomScreen} />
       </Stack.Group>
     </>
   );

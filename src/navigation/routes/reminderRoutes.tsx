@@ -9,7 +9,7 @@ export type ReminderRouteParams = {
 export function renderReminderRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="RoutineChecklist" component={RoutineChecklistScreen} />
+      <Stack.Screen name="RoutineChecklist" getComponent={() => RoutineChecklistScreen} />
     </Stack.Group>
   );
 }

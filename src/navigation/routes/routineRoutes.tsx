@@ -27,10 +27,10 @@ export type RoutineRouteParams = {
 export function renderRoutineRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Routines" component={RoutinesScreen} />
-      <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
-      <Stack.Screen name="StepEditor" component={StepEditorScreen} />
-      <Stack.Screen name="MoveSteps" component={MoveStepsScreen} />
+      <Stack.Screen name="Routines" getComponent={() => RoutinesScreen} />
+      <Stack.Screen name="RoutineEditor" getComponent={() => RoutineEditorScreen} />
+      <Stack.Screen name="StepEditor" getComponent={() => StepEditorScreen} />
+      <Stack.Screen name="MoveSteps" getComponent={() => MoveStepsScreen} />
     </Stack.Group>
   );
 }

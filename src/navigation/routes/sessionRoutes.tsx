@@ -12,8 +12,8 @@ export type SessionRouteParams = {
 export function renderSessionRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
-      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="SessionEditor" getComponent={() => SessionEditorScreen} />
+      <Stack.Screen name="SessionDetail" getComponent={() => SessionDetailScreen} />
     </Stack.Group>
   );
 }

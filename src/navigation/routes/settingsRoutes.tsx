@@ -16,11 +16,11 @@ export type SettingsRouteParams = {
 export function renderSettingsRoutes() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="HealthSync" component={HealthSyncScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="HealthSync" getComponent={() => HealthSyncScreen} />
       <Stack.Screen
         name="Paywall"
-        component={PaywallScreen}
+        getComponent={() => PaywallScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
     </Stack.Group>
@@ -29,5 +29,5 @@ export function renderSettingsRoutes() {
 
 /** Separate from the group above because onboarding links to it too. */
 export function renderLegalRoute() {
-  return <Stack.Screen name="Legal" component={LegalScreen} />;
+  return <Stack.Screen name="Legal" getComponent={() => LegalScreen} />;
 }

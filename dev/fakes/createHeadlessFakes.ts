@@ -11,6 +11,7 @@ import { createFakeEntitlementService } from './createFakeEntitlementService';
 import { createFakeFileExchange } from './createFakeFileExchange';
 import { createFakeHealth } from './createFakeHealth';
 import { createFakeIdGenerator } from './createFakeIdGenerator';
+import { createFakeIdleScheduler } from './createFakeIdleScheduler';
 import { createFakeLocale } from './createFakeLocale';
 import { createFakeNativeAppearance } from './createFakeNativeAppearance';
 import { createFakeNetwork } from './createFakeNetwork';
@@ -30,6 +31,7 @@ export function createHeadlessFakes(clock = createFakeClock()) {
     storage: createFakeStorage(),
     snapshotStorage: createFakeStorage(),
     clock,
+    idleScheduler: createFakeIdleScheduler(),
     idGenerator: createFakeIdGenerator(),
     locale: createFakeLocale(),
     appLifecycle: createFakeAppLifecycle(),

@@ -1,5 +1,6 @@
 import { createDeviceClock } from '@/services/clock/createDeviceClock';
 import { createDeviceIdGenerator } from '@/services/idGenerator/createDeviceIdGenerator';
+import { createDeviceIdleScheduler } from '@/services/idleScheduler/createDeviceIdleScheduler';
 import { createFakeClock } from '@dev/fakes/createFakeClock';
 import { createFakeServices, type FakeServices } from '@dev/fakes/createFakeServices';
 import { createFakeStorage } from '@dev/fakes/createFakeStorage';
@@ -18,6 +19,7 @@ export function createBrowserServices(): FakeServices {
   const fakes = createFakeServices(clock);
   return {
     ...fakes,
+    idleScheduler: { ...fakes.idleScheduler, ...createDeviceIdleScheduler() },
     idGenerator: createDeviceIdGenerator(),
     storage: createFakeStorage(createBrowserStorage('stipple-records')),
     snapshotStorage: createFakeStorage(createBrowserStorage('stipple-snapshot')),

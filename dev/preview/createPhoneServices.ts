@@ -6,6 +6,7 @@ import { createDeviceClock } from '@/services/clock/createDeviceClock';
 import { createDeviceDatePicker } from '@/services/datePicker/createDeviceDatePicker';
 import { createDeviceFileExchange } from '@/services/fileExchange/createDeviceFileExchange';
 import { createDeviceIdGenerator } from '@/services/idGenerator/createDeviceIdGenerator';
+import { createDeviceIdleScheduler } from '@/services/idleScheduler/createDeviceIdleScheduler';
 import { createDeviceSnapshotStorage } from '@/services/keyValueStorage/createDeviceSnapshotStorage';
 import { createDeviceStorage } from '@/services/keyValueStorage/createDeviceStorage';
 import { createDeviceLocale } from '@/services/locale/createDeviceLocale';
@@ -29,6 +30,7 @@ export function createPhoneServices(): { fakes: FakeServices; services: Services
   };
   const services = {
     ...fakes,
+    idleScheduler: createDeviceIdleScheduler(),
     idGenerator: createDeviceIdGenerator(),
     locale: createDeviceLocale(),
     appLifecycle: createDeviceAppLifecycle(),

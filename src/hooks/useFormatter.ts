@@ -1,6 +1,7 @@
 import type { LocalePreferences } from '@/services/locale/Locale';
 import { createFormatter, type Formatter } from '@/strings/createFormatter';
 
+import { usePausableSnapshot } from './usePausableSnapshot';
 import { useServices } from './useServices';
 
 /** Shared by all components, because each formatter constructs its own costly Intl objects. */
@@ -15,5 +16,7 @@ function getFormatter(preferences: LocalePreferences): Formatter {
 
 /** The result keeps its identity until the locale preferences change. */
 export function useFormatter(): Formatter {
-  return getFormatter(useServices().locale.getPreferences());
+  const { clock, locale } = useServices();
+  // The preferences change in the phone's settings, and the clock ticks when the app resumes.
+  return usePausableSnapshot(clock.subscribe, () => getFormatter(locale.getPreferences()));
 }

@@ -1,14 +1,13 @@
-import { useSyncExternalStore } from 'react';
-
 import { MINUTE_MS, toLocalDate } from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
 
+import { usePausableSnapshot } from './usePausableSnapshot';
 import { useServices } from './useServices';
 
 /** The start of the current minute. */
 export function useNow(): Timestamp {
   const { clock } = useServices();
-  return useSyncExternalStore(
+  return usePausableSnapshot(
     clock.subscribe,
     () => Math.floor(clock.getNow() / MINUTE_MS) * MINUTE_MS,
   );
@@ -16,5 +15,5 @@ export function useNow(): Timestamp {
 
 export function useToday(): LocalDate {
   const { clock } = useServices();
-  return useSyncExternalStore(clock.subscribe, () => toLocalDate(clock.getNow()));
+  return usePausableSnapshot(clock.subscribe, () => toLocalDate(clock.getNow()));
 }

@@ -8,7 +8,9 @@ import { VialsScreen } from '@/screens/vials/VialsScreen';
 
 import type { TabParams } from './routeParams';
 import { TabBar } from './TabBar';
+import { TabLayout } from './TabLayout';
 import { useReminderNavigation } from './useReminderNavigation';
+import { useTabPreloading } from './useTabPreloading';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -16,8 +18,16 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
   useReminderNavigation();
+  const preloadedTabs = useTabPreloading();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={({ route, children }) => <TabLayout routeKey={route.key}>{children}</TabLayout>}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !preloadedTabs.includes(route.name),
+      })}
+    >
       <Tab.Screen name="Today" getComponent={() => TodayScreen} />
       <Tab.Screen name="Log" getComponent={() => LogScreen} />
       <Tab.Screen name="Map" getComponent={() => MapScreen} />

@@ -11,6 +11,7 @@ import type { EntitlementService } from './entitlement/EntitlementService';
 import type { FileExchange } from './fileExchange/FileExchange';
 import type { Health } from './health/Health';
 import type { IdGenerator } from './idGenerator/IdGenerator';
+import type { IdleScheduler } from './idleScheduler/IdleScheduler';
 import type { KeyValueStorage } from './keyValueStorage/KeyValueStorage';
 import type { Locale } from './locale/Locale';
 import type { NativeAppearance } from './nativeAppearance/NativeAppearance';
@@ -30,6 +31,7 @@ export interface Services {
   /** A file-backed copy of `storage` that recovery reads. */
   snapshotStorage: KeyValueStorage;
   clock: Clock;
+  idleScheduler: IdleScheduler;
   idGenerator: IdGenerator;
   locale: Locale;
   appLifecycle: AppLifecycle;

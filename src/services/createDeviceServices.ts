@@ -11,6 +11,7 @@ import { createDeviceEntitlementService } from './entitlement/createDeviceEntitl
 import { createDeviceFileExchange } from './fileExchange/createDeviceFileExchange';
 import { createDeviceHealth } from './health/createDeviceHealth';
 import { createDeviceIdGenerator } from './idGenerator/createDeviceIdGenerator';
+import { createDeviceIdleScheduler } from './idleScheduler/createDeviceIdleScheduler';
 import { createDeviceSnapshotStorage } from './keyValueStorage/createDeviceSnapshotStorage';
 import { createDeviceStorage } from './keyValueStorage/createDeviceStorage';
 import { createDeviceLocale } from './locale/createDeviceLocale';
@@ -31,6 +32,7 @@ export function createDeviceServices(): Services {
     storage: createDeviceStorage(),
     snapshotStorage: createDeviceSnapshotStorage(),
     clock: createDeviceClock(),
+    idleScheduler: createDeviceIdleScheduler(),
     idGenerator: createDeviceIdGenerator(),
     locale: createDeviceLocale(),
     appLifecycle: createDeviceAppLifecycle(),

@@ -1,0 +1,20 @@
+import { useNavigationState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PausableUpdates } from '@/hooks/usePausableSnapshot';
+
+/** The selected tab keeps updating under a pushed screen, because a swipe back uncovers it. */
+export function TabLayout({ routeKey, children }: { routeKey: string; children: ReactNode }) {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return (
+    <View style={styles.tab}>
+      <PausableUpdates isPaused={!isSelected}>{children}</PausableUpdates>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The navigator switches `pointerEvents`. A browser would restyle every view that inherits it.
+  tab: { flex: 1, pointerEvents: 'auto' },
+});

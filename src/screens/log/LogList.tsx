@@ -1,22 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SessionRow } from '@/components/SessionRow';
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
-import { Text } from '@/components/ui/Text';
 import { useTabBarInset } from '@/components/ui/useTabBarInset';
-import type { LocalDate } from '@/domain/records/fields';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNow, useToday } from '@/hooks/useNow';
+import { useNow } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
 import { selectLogPage, type LogFilter } from '@/store/logSelectors';
-import { SCREEN_MARGIN } from '@/theme/tokens';
 
+import { LogListRow } from './LogListRow';
 import { createLogRows, type LogRow } from './logRows';
-import { MissedItemRow } from './MissedItemRow';
 import { useSearchPreparation } from './useSearchPreparation';
 
 const PAGE_SIZE = 100;
@@ -29,16 +22,6 @@ interface LogListProps {
   filter: LogFilter;
   noMatchState: ReactElement;
   onMissedItemPress: (item: ScheduleItem) => void;
-}
-
-function DayHeading({ date }: { date: LocalDate }) {
-  const today = useToday();
-  const formatter = useFormatter();
-  return (
-    <Text role="heading" variant="sectionTitle" style={styles.heading}>
-      {formatter.formatDayHeading(date, today)}
-    </Text>
-  );
 }
 
 export const LogList = memo(function LogList({
@@ -64,18 +47,7 @@ export const LogList = memo(function LogList({
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   const renderRow = useCallback(
-    ({ item: row }: { item: LogRow }) => {
-      if (row.kind === 'heading') return <DayHeading date={row.date} />;
-      return (
-        <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
-          {row.kind === 'session' ? (
-            <SessionRow session={row.session} />
-          ) : (
-            <MissedItemRow item={row.item} onPress={onMissedItemPress} />
-          )}
-        </RowGroupItem>
-      );
-    },
+    ({ item }: { item: LogRow }) => <LogListRow row={item} onMissedItemPress={onMissedItemPress} />,
     [onMissedItemPress],
   );
 
@@ -98,5 +70,3 @@ export const LogList = memo(function LogList({
     />
   );
 });
-
-const styles = StyleSheet.create({ heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 } });

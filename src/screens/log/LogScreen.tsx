@@ -30,9 +30,8 @@ export function LogScreen() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<LogFilter>({});
   const [missedItem, setMissedItem] = useState<ScheduleItem>();
-  // A typed character appears at once, and the list follows.
-  const listQuery = useDeferredValue(query);
-  const listFilter = useMemo(() => ({ ...filter, query: listQuery }), [filter, listQuery]);
+  // A typed character or a chosen filter appears at once, and the list follows.
+  const listFilter = useDeferredValue(useMemo(() => ({ ...filter, query }), [filter, query]));
 
   const openSessionEditor = () => guardEntitlement(() => navigation.navigate('SessionEditor'));
   const noMatchState = useMemo(

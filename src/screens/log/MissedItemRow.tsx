@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { TreatmentIcon } from '@/components/TreatmentIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -16,7 +14,7 @@ interface MissedItemRowProps {
   onPress: (item: ScheduleItem) => void;
 }
 
-export const MissedItemRow = memo(function MissedItemRow({ item, onPress }: MissedItemRowProps) {
+export function MissedItemRow({ item, onPress }: MissedItemRowProps) {
   const formatter = useFormatter();
   const type = useRecords((tables) => tables.treatmentTypes.getById(item.treatmentTypeId));
   const time = formatter.formatTime(item.dueAt);
@@ -32,4 +30,4 @@ export const MissedItemRow = memo(function MissedItemRow({ item, onPress }: Miss
       onPress={() => onPress(item)}
     />
   );
-});
+}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ComponentProps } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, useState, type ComponentProps } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
@@ -53,7 +54,11 @@ export function ChecklistSummarySection({
   );
 }
 
-function ChecklistSummaryRow({ checklist }: { checklist: Checklist }) {
+const ChecklistSummaryRow = memo(function ChecklistSummaryRow({
+  checklist,
+}: {
+  checklist: Checklist;
+}) {
   const { routineId, date, title, entries } = checklist;
   const [firstEntry] = entries;
   const navigation = useNavigation();
@@ -74,4 +79,4 @@ function ChecklistSummaryRow({ checklist }: { checklist: Checklist }) {
       onPress={() => navigation.navigate('RoutineChecklist', { routineId, date })}
     />
   );
-}
+}, isDeepEqual);

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SitePreview } from '@/components/siteMap/SitePreview';
@@ -24,7 +25,7 @@ const PREVIEW_HEIGHT = 100;
 /** In a narrower window, or with large text, the dose needs the full width of the card. */
 const MIN_WIDTH_FOR_PREVIEW = 360;
 
-export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
+export const DoseHighlight = memo(function DoseHighlight({ entry }: { entry: AgendaEntry }) {
   const { item, details, status } = entry;
   const now = useNow();
   const formatter = useFormatter();
@@ -85,7 +86,7 @@ export function DoseHighlight({ entry }: { entry: AgendaEntry }) {
       {isSheetVisible && <ItemSheet entry={entry} onClose={() => setIsSheetVisible(false)} />}
     </>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row' },

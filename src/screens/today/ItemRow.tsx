@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TreatmentIcon } from '@/components/TreatmentIcon';
@@ -22,7 +23,8 @@ interface ItemRowProps {
   showsDate?: boolean;
 }
 
-export function ItemRow({ entry, showsDate }: ItemRowProps) {
+/** Each commit derives new entries. A row renders again only if its own entry has changed. */
+export const ItemRow = memo(function ItemRow({ entry, showsDate }: ItemRowProps) {
   const { item, status, session } = entry;
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -75,7 +77,7 @@ export function ItemRow({ entry, showsDate }: ItemRowProps) {
       {isSheetVisible && <ItemSheet entry={entry} onClose={() => setIsSheetVisible(false)} />}
     </>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   logButton: { paddingHorizontal: SPACING.md, marginLeft: SPACING.xs },

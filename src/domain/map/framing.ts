@@ -39,12 +39,16 @@ function areAllBetween(positions: readonly SitePosition[], { top, bottom }: type
 }
 
 /** A body view starts on the torso, unless that would hide one of `positions`. */
+export function shouldStartOnTorso(view: SiteView, positions: readonly SitePosition[]): boolean {
+  return view !== 'face' && areAllBetween(positions, TORSO);
+}
+
 export function getInitialTransform(
   view: SiteView,
   positions: readonly SitePosition[],
   canvasSide: number,
 ): ZoomTransform {
-  if (view === 'face' || !areAllBetween(positions, TORSO)) return IDENTITY_TRANSFORM;
+  if (!shouldStartOnTorso(view, positions)) return IDENTITY_TRANSFORM;
   const scale = 1 / (TORSO.bottom - TORSO.top);
   const centerY = (TORSO.top + TORSO.bottom) / 2;
   return { scale, translateX: 0, translateY: (0.5 - centerY) * canvasSide * scale };

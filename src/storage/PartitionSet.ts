@@ -17,25 +17,26 @@ export interface PartitionWrite {
   value: string;
 }
 
+/** Returning false spares the search for a record. It must be true for every stored record. */
+export type MayBeStored = (collection: CollectionName, id: string) => boolean;
+
 /** The partitions of one collection. They fill in creation order and a record never moves. */
 class CollectionPartitions {
   readonly partitions: Partition[] = [];
-  /** Built by the first change that needs it, so that a load does not visit every record. */
-  private partitionIndexById: Map<string, number> | undefined;
 
   constructor(private readonly collection: CollectionName) {}
 
   setPartition(partition: Partition): void {
-    const { partitionIndexById } = this;
-    if (partitionIndexById) {
-      for (const { id } of this.partitions[partition.index]?.records ?? [])
-        partitionIndexById.delete(id);
-      for (const { id } of partition.records) partitionIndexById.set(id, partition.index);
-    }
     this.partitions[partition.index] = partition;
   }
 
-  planWrites({ put = [], remove = [] }: CollectionChange<IdentifiedRecord>): PartitionWrite[] {
+  planWrites(
+    { put = [], remove = [] }: CollectionChange<IdentifiedRecord>,
+    mayBeStored: MayBeStored,
+  ): PartitionWrite[] {
+    const partitionIndexById = this.findPartitionIndexes(
+      [...remove, ...put.map(({ id }) => id)].filter((id) => mayBeStored(this.collection, id)),
+    );
     const drafts = new Map<number, Map<string, IdentifiedRecord>>();
     const getDraft = (index: number) => {
       const draft =
@@ -47,12 +48,12 @@ class CollectionPartitions {
 
     const removedIds = new Set(remove);
     for (const id of removedIds) {
-      const index = this.findPartitionIndex(id);
+      const index = partitionIndexById.get(id);
       if (index !== undefined) getDraft(index).delete(id);
     }
     const newRecords = new Map<string, IdentifiedRecord>();
     for (const record of put.filter(({ id }) => !removedIds.has(id))) {
-      const index = this.findPartitionIndex(record.id);
+      const index = partitionIndexById.get(record.id);
       (index === undefined ? newRecords : getDraft(index)).set(record.id, record);
     }
 
@@ -81,9 +82,17 @@ class CollectionPartitions {
     return this.createWrite(index, this.partitions[index]?.records ?? []);
   }
 
-  private findPartitionIndex(id: string): number | undefined {
-    this.partitionIndexById ??= indexPartitions(this.partitions);
-    return this.partitionIndexById.get(id);
+  /** Searches from the newest partition, which most changes concern, until every ID is found. */
+  private findPartitionIndexes(ids: readonly string[]): Map<string, number> {
+    const remainingIds = new Set(ids);
+    const partitionIndexById = new Map<string, number>();
+    for (let index = this.partitions.length - 1; index >= 0 && remainingIds.size > 0; index -= 1) {
+      // A recovery can leave gaps between partitions.
+      for (const { id } of this.partitions[index]?.records ?? []) {
+        if (remainingIds.delete(id)) partitionIndexById.set(id, index);
+      }
+    }
+    return partitionIndexById;
   }
 
   private createWrite(index: number, records: readonly IdentifiedRecord[]): PartitionWrite {
@@ -93,15 +102,6 @@ class CollectionPartitions {
       value,
     };
   }
-}
-
-function indexPartitions(partitions: readonly Partition[]): Map<string, number> {
-  const partitionIndexById = new Map<string, number>();
-  // Unlike `for...of`, `forEach` skips the gaps that a recovery leaves.
-  partitions.forEach(({ index, records }) => {
-    for (const { id } of records) partitionIndexById.set(id, index);
-  });
-  return partitionIndexById;
 }
 
 /** The in-memory image of one generation. It knows which keys a change rewrites. */
@@ -116,10 +116,10 @@ export class PartitionSet {
   }
 
   /** Leaves the set unchanged: pass the result to `applyWrites` once it is durable. */
-  planWrites(changes: Changes): PartitionWrite[] {
+  planWrites(changes: Changes, mayBeStored: MayBeStored = () => true): PartitionWrite[] {
     return COLLECTION_NAMES.flatMap((name) => {
       const change = changes[name];
-      return change ? this.collections[name].planWrites(change) : [];
+      return change ? this.collections[name].planWrites(change, mayBeStored) : [];
     });
   }
 

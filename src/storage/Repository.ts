@@ -12,7 +12,7 @@ import {
   type Manifest,
   type Partition,
 } from './format';
-import { PartitionSet, type PartitionWrite } from './PartitionSet';
+import { PartitionSet, type MayBeStored, type PartitionWrite } from './PartitionSet';
 
 export interface StoredGeneration {
   generation: string;
@@ -57,8 +57,8 @@ export class Repository {
     return { generation: this.generation, partitions: this.partitionSet.listPartitions() };
   }
 
-  async commit(changes: Changes): Promise<void> {
-    const writes = this.partitionSet.planWrites(changes);
+  async commit(changes: Changes, mayBeStored?: MayBeStored): Promise<void> {
+    const writes = this.partitionSet.planWrites(changes, mayBeStored);
     if (writes.length === 0) return;
     await this.completePendingWrites();
 

@@ -1,5 +1,8 @@
-import { createTestContext } from '@tests/support/createTestContext';
-import { buildVial } from '@tests/support/records';
+import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
+import type { CollectionName } from '@/domain/records/collections';
+import { loadGeneration } from '@/storage/loadGeneration';
+import { createTestContext, type TestContext } from '@tests/support/createTestContext';
+import { buildSession, buildVial } from '@tests/support/records';
 
 test('a failed write leaves the state unchanged', async () => {
   const { services, store } = await createTestContext();
@@ -41,4 +44,37 @@ test('an empty commit notifies no subscriber', async () => {
   await store.commit(() => ({ vials: { put: [] } }));
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+async function listStoredRecords({ services }: TestContext, collection: CollectionName) {
+  const { partitions = [] } = (await loadGeneration(services)) ?? {};
+  return partitions
+    .filter((partition) => partition.collection === collection)
+    .flatMap(({ records }) => records);
+}
+
+function buildSessions(count: number) {
+  return Array.from({ length: count }, (_, index) => buildSession({ id: `session-${index}` }));
+}
+
+test('an edit replaces a record in an early partition', async () => {
+  const sessions = buildSessions(500);
+  const context = await createTestContext({ sessions });
+  const editedSession = buildSession({ id: 'session-0', notes: 'Edited' });
+
+  await context.store.commit(() => ({ sessions: { put: [editedSession] } }));
+
+  expect(await listStoredRecords(context, 'sessions')).toEqual([
+    editedSession,
+    ...sessions.slice(1),
+  ]);
+});
+
+test('the first edit of a built-in type stores it', async () => {
+  const context = await createTestContext();
+  const editedType = { ...BUILTIN_TYPES.topical, minIntervalDays: 3 };
+
+  await context.store.commit(() => ({ treatmentTypes: { put: [editedType] } }));
+
+  expect(await listStoredRecords(context, 'treatmentTypes')).toEqual([editedType]);
 });

@@ -39,7 +39,9 @@ export function createRecordStore(services: Services, repository: Repository): R
         const changes = createChanges(tables);
         assertChangesAllowed(tables, changes, services.clock.getNow());
         assertValidChanges(changes);
-        await repository.commit(changes).catch(undoAndRethrow);
+        await repository
+          .commit(changes, (collection, id) => tables[collection].getById(id) !== undefined)
+          .catch(undoAndRethrow);
         setState(applyChanges(tables, changes), true);
       }),
 

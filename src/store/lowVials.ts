@@ -2,7 +2,7 @@ import type { Timestamp } from '@/domain/records/fields';
 import type { Vial } from '@/domain/records/vial';
 import type { Runway } from '@/domain/schedule/runway';
 
-import { selectVialRunway } from './runwaySelectors';
+import { selectNeedsReorder, selectVialRunway } from './runwaySelectors';
 import type { Tables } from './tables';
 
 export interface LowVial {
@@ -10,14 +10,26 @@ export interface LowVial {
   runway: Runway;
 }
 
-/** The vials that need reordering. Only a vial that a step draws from has a runway. */
+/** Only a vial that a step draws from has a runway. */
+function selectStepVials(tables: Tables): Vial[] {
+  const vialIds = new Set<string | undefined>();
+  for (const { steps } of tables.routines.records) {
+    for (const { vialId } of steps) vialIds.add(vialId);
+  }
+  return [...vialIds].flatMap((vialId) => tables.vials.getById(vialId) ?? []);
+}
+
+/** The vials that need reordering. */
 export function selectLowVials(tables: Tables, now: Timestamp): LowVial[] {
-  const vialIds = new Set(
-    tables.routines.records.flatMap((routine) => routine.steps.map((step) => step.vialId)),
-  );
-  return [...vialIds].flatMap((vialId) => {
-    const vial = tables.vials.getById(vialId);
-    const runway = vial && selectVialRunway(tables, vial, now);
-    return vial && runway?.needsReorder ? [{ vial, runway }] : [];
+  return selectStepVials(tables).flatMap((vial) => {
+    const runway = selectVialRunway(tables, vial, now);
+    return runway?.needsReorder ? [{ vial, runway }] : [];
   });
+}
+
+/** The IDs of `selectLowVials`, which are cheaper to find than the runways. */
+export function selectLowVialIds(tables: Tables, now: Timestamp): string[] {
+  return selectStepVials(tables)
+    .filter((vial) => selectNeedsReorder(tables, vial, now))
+    .map((vial) => vial.id);
 }

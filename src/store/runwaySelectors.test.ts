@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import type { RoutineStep } from '@/domain/records/routine';
 import type { Vial } from '@/domain/records/vial';
 import { toWeekdayMask } from '@/domain/schedule/weekdays';
@@ -7,7 +9,7 @@ import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
 import { BLEND_CONTENTS } from '@tests/support/vialFixtures';
 
 import { setRoutineActive } from './routineActions';
-import { selectSpareVials, selectVialRunway } from './runwaySelectors';
+import { selectNeedsReorder, selectSpareVials, selectVialRunway } from './runwaySelectors';
 
 const WEEKLY = { recurrence: 'every_n', everyN: 7 } as const;
 
@@ -25,6 +27,7 @@ async function createDriver(
   return {
     ...driver,
     getRunway: () => selectVialRunway(store.getState(), vial, services.clock.getNow()),
+    getNeedsReorder: () => selectNeedsReorder(store.getState(), vial, services.clock.getNow()),
     getSpareIds: () => selectSpareVials(store.getState(), vial, '2027-01-11').map(({ id }) => id),
   };
 }
@@ -167,6 +170,40 @@ describe('reorder', () => {
       needsReorder: true,
     });
   });
+});
+
+test('selectNeedsReorder agrees with the runway', async () => {
+  const vialArbitrary = fc.record({
+    amount: fc.integer({ min: 1, max: 40 }),
+    reorderDays: fc.oneof(fc.nat(30), fc.constant(800)),
+  });
+  const stepArbitrary = fc.record(
+    {
+      defaultDose: fc.constantFrom(0.01, 1, 2.5),
+      recurrence: fc.constant('every_n' as const),
+      everyN: fc.constantFrom(1, 3.5, 7),
+      startOffsetDays: fc.nat(10),
+      cycle: fc.constant({ onDays: 5, offDays: 9 }),
+      endDate: fc.constant('2027-01-25'),
+    },
+    { requiredKeys: ['defaultDose', 'recurrence', 'everyN'] },
+  );
+  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 2 });
+  await fc.assert(
+    fc.asyncProperty(vialArbitrary, stepsArbitrary, async (vial, steps) => {
+      const driver = await createDriver(vial, steps);
+      expect(driver.getNeedsReorder()).toBe(driver.getRunway()?.needsReorder);
+    }),
+    { seed: 20270111, numRuns: 200 },
+  );
+});
+
+test('the runway follows an edit of the vial’s unit', async () => {
+  const { context, getRunway } = await createDriver({ amount: 5 }, [{ defaultDose: 1 }]);
+  getRunway();
+  const vial = buildVial({ amount: 5000, amountUnit: 'mcg' });
+  const now = context.services.clock.getNow();
+  expect(selectVialRunway(context.store.getState(), vial, now)?.days).toBe(5);
 });
 
 describe('selectSpareVials', () => {

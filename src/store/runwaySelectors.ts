@@ -2,30 +2,45 @@ import { toSubstanceKey } from '@/domain/dose';
 import { toLocalDate } from '@/domain/localDate';
 import type { LocalDate, Timestamp } from '@/domain/records/fields';
 import type { Vial } from '@/domain/records/vial';
-import { calculateRunway, type Runway } from '@/domain/schedule/runway';
+import {
+  calculateRunway,
+  isReorderNeeded,
+  type Runway,
+  type RunwayInput,
+} from '@/domain/schedule/runway';
 import { areUnitsCompatible } from '@/domain/units';
-import { getVialContents, isVialAvailable } from '@/domain/vial';
+import { isVialAvailable } from '@/domain/vial';
 
 import { isOccurrenceOpen } from './occurrenceSelectors';
 import { selectStepSchedule, selectVialSteps } from './stepSelectors';
 import type { Tables } from './tables';
 import { selectVialState } from './vialSelectors';
 
-/** `undefined` (shown as "—") for a discarded vial and for one that no active step draws from. */
-export function selectVialRunway(tables: Tables, vial: Vial, now: Timestamp): Runway | undefined {
+function selectRunwayInput(tables: Tables, vial: Vial, now: Timestamp): RunwayInput | undefined {
   const schedules = selectVialSteps(tables, vial.id)
     .filter(({ routine }) => routine.active)
     .map(({ routine, step }) => selectStepSchedule(tables, routine, step));
   if (schedules.length === 0 || vial.discardedAt !== undefined) return undefined;
 
-  return calculateRunway({
-    contents: getVialContents(vial),
+  return {
+    vial,
     remainingAmount: selectVialState(tables, vial, toLocalDate(now)).remainingAmount,
-    reorderDays: vial.reorderDays,
     schedules,
     isOpen: (step, minute) => isOccurrenceOpen(tables, step, minute, now),
     now,
-  });
+  };
+}
+
+/** `undefined` (shown as "—") for a discarded vial and for one that no active step draws from. */
+export function selectVialRunway(tables: Tables, vial: Vial, now: Timestamp): Runway | undefined {
+  const input = selectRunwayInput(tables, vial, now);
+  return input && calculateRunway(input);
+}
+
+/** The `needsReorder` of `selectVialRunway`, without the cost of its two-year forecast. */
+export function selectNeedsReorder(tables: Tables, vial: Vial, now: Timestamp): boolean {
+  const input = selectRunwayInput(tables, vial, now);
+  return input !== undefined && isReorderNeeded(input);
 }
 
 /** The substance and, for a blend, the share of each component. */

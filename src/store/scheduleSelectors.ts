@@ -108,16 +108,25 @@ export function selectItemDetails(tables: Tables, item: ScheduleItem): ItemDetai
   };
 }
 
+/** The open items with `startAt <= dueAt < endAt`, oldest first. */
+export function selectOpenItemsInRange(
+  tables: Tables,
+  startAt: Timestamp,
+  endAt: Timestamp,
+): ScheduleItem[] {
+  const sessionsByItem = tables.sessions.getGroups(SESSIONS_BY_SCHEDULE_ITEM);
+  return tables.scheduleItems
+    .getRange(startAt, endAt)
+    .filter((item) => !item.skipped && !sessionsByItem.has(item.id));
+}
+
 /** The items that are missed at `now` and were due at or after `startAt`, oldest first. */
 export function selectMissedItems(
   tables: Tables,
   now: Timestamp,
   startAt: Timestamp = -Infinity,
 ): ScheduleItem[] {
-  const sessionsByItem = tables.sessions.getGroups(SESSIONS_BY_SCHEDULE_ITEM);
-  return tables.scheduleItems
-    .getRange(startAt, now - MISSED_AFTER_MS + 1)
-    .filter((item) => !item.skipped && !sessionsByItem.has(item.id));
+  return selectOpenItemsInRange(tables, startAt, now - MISSED_AFTER_MS + 1);
 }
 
 /** Both doses, when the one that `item` would log differs from its step's last logged dose. */

@@ -8,14 +8,14 @@ import {
 } from '@/domain/localDate';
 import type { Timestamp } from '@/domain/records/fields';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
-import type { LocalNotification } from '@/domain/reminders/notification';
+import { areNotificationsEqual, type LocalNotification } from '@/domain/reminders/notification';
 import { MAX_PENDING_NOTIFICATIONS, planNotifications } from '@/domain/reminders/planNotifications';
 import { HORIZON_DAYS } from '@/domain/schedule/planStepItems';
 import type { Notifier } from '@/services/notifier/Notifier';
 import type { AppContext } from '@/store/AppContext';
 import { saveNotificationPermission } from '@/store/reminderSettings';
-import { selectLowVials } from '@/store/lowVials';
-import { isItemOpen, selectOpenItems } from '@/store/scheduleSelectors';
+import { selectLowVialIds } from '@/store/lowVials';
+import { selectOpenItems, selectOpenItemsInRange } from '@/store/scheduleSelectors';
 import { selectDeviceState, selectSettings, updateDeviceState } from '@/store/settings';
 import { selectVialSteps } from '@/store/stepSelectors';
 import type { Tables } from '@/store/tables';
@@ -62,9 +62,10 @@ export function createNotificationReconciler(): Reconciler {
       // alarms are allowed. Both happen outside the app, so returning to it renews every request.
       const renewsAll = triggers.has('launch') || triggers.has('foreground');
       const pendingById = new Map(pending.map((notification) => [notification.id, notification]));
-      const unscheduled = planned.filter(
-        (notification) => renewsAll || !areEqual(notification, pendingById.get(notification.id)),
-      );
+      const unscheduled = planned.filter((notification) => {
+        const current = pendingById.get(notification.id);
+        return renewsAll || !current || !areNotificationsEqual(notification, current);
+      });
       const obsoletePending = pending.filter(({ id }) => !keptIds.has(id));
       const obsoleteDelivered = delivered.filter((notification) => !isRelevant(notification));
 
@@ -84,8 +85,8 @@ function selectReorderNoticeTimes(tables: Tables, now: Timestamp): ReorderNotice
   const pausedEntries = Object.entries(storedTimes).filter(
     ([vialId, dueAt]) => dueAt <= now && areVialStepsPaused(tables, vialId),
   );
-  const lowEntries = selectLowVials(tables, now).map(
-    ({ vial: { id } }) => [id, storedTimes[id] ?? now + REORDER_NOTICE_DELAY_MS] as const,
+  const lowEntries = selectLowVialIds(tables, now).map(
+    (id) => [id, storedTimes[id] ?? now + REORDER_NOTICE_DELAY_MS] as const,
   );
   return Object.fromEntries([...pausedEntries, ...lowEntries]);
 }
@@ -114,9 +115,9 @@ function createPlan(
   const now = services.clock.getNow();
   const { showsReminderDetails } = selectSettings(tables);
   return planNotifications({
-    items: tables.scheduleItems
-      .getRange(now - SNOOZE_LOOKBACK_MS, Infinity)
-      .filter((item) => hasRemindersOn(tables, item) && isItemOpen(tables, item)),
+    items: selectOpenItemsInRange(tables, now - SNOOZE_LOOKBACK_MS, Infinity).filter((item) =>
+      hasRemindersOn(tables, item),
+    ),
     reorderNotices: Object.entries(noticeTimes).map(([vialId, dueAt]) => ({
       vialId,
       dueAt,
@@ -151,15 +152,6 @@ function isNotificationRelevant(
     case 'today':
       return false;
   }
-}
-
-function areEqual(first: LocalNotification, second: LocalNotification | undefined): boolean {
-  return (
-    first.dueAt === second?.dueAt &&
-    first.title === second.title &&
-    first.body === second.body &&
-    JSON.stringify(first.target) === JSON.stringify(second.target)
-  );
 }
 
 /** Attempts every request before it reports a failure, so one rejection loses one reminder. */

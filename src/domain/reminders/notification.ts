@@ -26,3 +26,30 @@ export interface LocalNotification extends NotificationContent {
   id: string;
   dueAt: number;
 }
+
+export function areNotificationsEqual(
+  first: LocalNotification,
+  second: LocalNotification,
+): boolean {
+  return (
+    first.dueAt === second.dueAt &&
+    first.title === second.title &&
+    first.body === second.body &&
+    areTargetsEqual(first.target, second.target)
+  );
+}
+
+function areTargetsEqual(first: NotificationTarget, second: NotificationTarget): boolean {
+  switch (first.kind) {
+    case 'scheduleItems':
+      return (
+        second.kind === 'scheduleItems' &&
+        first.itemIds.length === second.itemIds.length &&
+        first.itemIds.every((itemId, index) => itemId === second.itemIds[index])
+      );
+    case 'vial':
+      return second.kind === 'vial' && first.vialId === second.vialId;
+    case 'today':
+      return second.kind === 'today';
+  }
+}

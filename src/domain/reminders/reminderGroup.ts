@@ -1,4 +1,3 @@
-import { groupByKey } from '../groupByKey';
 import type { Timestamp } from '../records/fields';
 import type { ScheduleItem } from '../records/scheduleItem';
 
@@ -23,7 +22,22 @@ export function groupReminders(
   items: readonly ScheduleItem[],
   getTime: (item: ScheduleItem) => Timestamp,
 ): ReminderGroup[] {
-  return [...groupByKey(items, (item) => `${item.routineId} ${getTime(item)}`).values()]
-    .map((group) => ({ id: group[0].id, time: getTime(group[0]), items: group }))
-    .sort((first, second) => first.time - second.time);
+  const groups: ReminderGroup[] = [];
+  const groupsByRoutine = new Map<string, Map<Timestamp, ReminderGroup>>();
+  for (const item of items) {
+    const time = getTime(item);
+    let groupsByTime = groupsByRoutine.get(item.routineId);
+    if (!groupsByTime) {
+      groupsByTime = new Map();
+      groupsByRoutine.set(item.routineId, groupsByTime);
+    }
+    let group = groupsByTime.get(time);
+    if (!group) {
+      group = { id: item.id, time, items: [] };
+      groupsByTime.set(time, group);
+      groups.push(group);
+    }
+    group.items.push(item);
+  }
+  return groups.sort((first, second) => first.time - second.time);
 }

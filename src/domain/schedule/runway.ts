@@ -2,7 +2,8 @@ import { calculateDeduction, type Dose, toDose } from '../dose';
 import { epochDayToDate, toEpochDay, type EpochDay } from '../localDate';
 import type { LocalDate, Timestamp } from '../records/fields';
 import type { RoutineStep } from '../records/routine';
-import type { VialContents } from '../records/vial';
+import type { Vial } from '../records/vial';
+import { getVialContents } from '../vial';
 import { getIntervalDays, iterateOccurrences } from './occurrences';
 import { getScheduledDose, getStepDose } from './stepProgress';
 import { isOnDay, type StepSchedule } from './stepSchedule';
@@ -10,7 +11,7 @@ import { getWallDay, resolveWallMinute, type WallMinute } from './wallClock';
 import { listWeekdays } from './weekdays';
 
 /** A forecast stops here. */
-const FORECAST_DAYS = 730;
+const MAX_FORECAST_DAYS = 730;
 /** Absorbs binary rounding in the forecast's sums, as a fraction of the full vial. */
 const AMOUNT_TOLERANCE = 1e-9;
 
@@ -31,10 +32,9 @@ export interface Runway {
   needsReorder: boolean;
 }
 
-interface RunwayInput {
-  contents: VialContents;
+export interface RunwayInput {
+  vial: Vial;
   remainingAmount: number;
-  reorderDays: number;
   /** The steps of active routines that use the vial. */
   schedules: readonly StepSchedule[];
   /** False for an occurrence that is logged, skipped or missed. */
@@ -48,13 +48,29 @@ interface Consumer {
   deductionPerUnit: number;
 }
 
+interface Forecast {
+  consumers: readonly Consumer[];
+  /** In the vial's unit. */
+  supply: number;
+  today: EpochDay;
+  dayCount: number;
+}
+
 /** `undefined` when no current step draws a dose from the vial. */
 export function calculateRunway(input: RunwayInput): Runway | undefined {
+  return forecastRunway(input, MAX_FORECAST_DAYS);
+}
+
+/** The `needsReorder` of `calculateRunway`, from a forecast that ends just after `reorderDays`. */
+export function isReorderNeeded(input: RunwayInput): boolean {
+  const dayCount = Math.min(input.vial.reorderDays + 1, MAX_FORECAST_DAYS);
+  return forecastRunway(input, dayCount)?.needsReorder ?? false;
+}
+
+function forecastRunway(input: RunwayInput, dayCount: number): Runway | undefined {
   const today = toEpochDay(input.now);
   const consumers = input.schedules.flatMap((schedule) => {
-    const { doseUnit, doseBasis } = schedule.step;
-    const unitDose = toDose(1, doseUnit, doseBasis);
-    const deductionPerUnit = unitDose && calculateDeduction(input.contents, unitDose);
+    const deductionPerUnit = getDeductionPerUnit(input.vial, schedule.step);
     const hasDose = getScheduledDose(schedule, today) !== undefined;
     return deductionPerUnit && hasDose && schedule.endDay >= today
       ? [{ schedule, deductionPerUnit }]
@@ -62,11 +78,24 @@ export function calculateRunway(input: RunwayInput): Runway | undefined {
   });
   if (consumers.length === 0) return undefined;
 
-  const supply = input.remainingAmount + input.contents.amount * AMOUNT_TOLERANCE;
-  const days = input.remainingAmount > 0 ? countSupplyDays(consumers, supply, today) : 0;
-  const firstUncoveredDose = findFirstUncoveredDose(consumers, supply, today, input.isOpen);
+  const supply = input.remainingAmount + input.vial.amount * AMOUNT_TOLERANCE;
+  const forecast = { consumers, supply, today, dayCount };
+  const days = input.remainingAmount > 0 ? countSupplyDays(forecast) : 0;
+  const firstUncoveredDose = findFirstUncoveredDose(forecast, input.isOpen);
   const soonestDays = Math.min(days ?? Infinity, firstUncoveredDose?.inDays ?? Infinity);
-  return { days, firstUncoveredDose, needsReorder: soonestDays <= input.reorderDays };
+  return { days, firstUncoveredDose, needsReorder: soonestDays <= input.vial.reorderDays };
+}
+
+/** Keeps decimal division out of the reconciliation that follows every save. */
+const deductionCache = new WeakMap<RoutineStep, { vial: Vial; deduction: number | undefined }>();
+
+function getDeductionPerUnit(vial: Vial, step: RoutineStep): number | undefined {
+  const cached = deductionCache.get(step);
+  if (cached?.vial === vial) return cached.deduction;
+  const unitDose = toDose(1, step.doseUnit, step.doseBasis);
+  const deduction = unitDose && calculateDeduction(getVialContents(vial), unitDose);
+  deductionCache.set(step, { vial, deduction });
+  return deduction;
 }
 
 function getDosesPerDay(step: RoutineStep): number {
@@ -79,17 +108,13 @@ function getDeduction({ schedule, deductionPerUnit }: Consumer, day: EpochDay): 
   return (getScheduledDose(schedule, day) ?? 0) * deductionPerUnit;
 }
 
-function countSupplyDays(
-  consumers: readonly Consumer[],
-  supply: number,
-  today: EpochDay,
-): number | undefined {
+function countSupplyDays({ consumers, supply, today, dayCount }: Forecast): number | undefined {
   const rates = consumers.map((consumer) => ({
     consumer,
     dosesPerDay: getDosesPerDay(consumer.schedule.step),
   }));
   let usedAmount = 0;
-  for (let day = today; day < today + FORECAST_DAYS; day += 1) {
+  for (let day = today; day < today + dayCount; day += 1) {
     for (const { consumer, dosesPerDay } of rates) {
       if (isInEffect(consumer.schedule, day))
         usedAmount += getDeduction(consumer, day) * dosesPerDay;
@@ -97,10 +122,8 @@ function countSupplyDays(
     if (usedAmount > supply) return day - today;
   }
   // Beyond the forecast, its mean daily use continues.
-  const continues = consumers.some(({ schedule }) => schedule.endDay >= today + FORECAST_DAYS);
-  return continues && usedAmount > 0
-    ? Math.floor((supply / usedAmount) * FORECAST_DAYS)
-    : undefined;
+  const continues = consumers.some(({ schedule }) => schedule.endDay >= today + dayCount);
+  return continues && usedAmount > 0 ? Math.floor((supply / usedAmount) * dayCount) : undefined;
 }
 
 /** A step without titration or cycle has one daily average, which counts from today. */
@@ -110,9 +133,7 @@ function isInEffect(schedule: StepSchedule, day: EpochDay): boolean {
 }
 
 function findFirstUncoveredDose(
-  consumers: readonly Consumer[],
-  supply: number,
-  today: EpochDay,
+  { consumers, supply, today, dayCount }: Forecast,
   isOpen: RunwayInput['isOpen'],
 ): UncoveredDose | undefined {
   // Yesterday's dose can still be due.
@@ -125,7 +146,7 @@ function findFirstUncoveredDose(
     const cursor = cursors.reduce((first, other) => (other.minute < first.minute ? other : first));
     const { consumer, minute } = cursor;
     const day = getWallDay(minute);
-    if (day > today + FORECAST_DAYS) return undefined;
+    if (day > today + dayCount) return undefined;
 
     if (isOpen(consumer.schedule.step, minute)) usedAmount += getDeduction(consumer, day);
     if (usedAmount > supply) {

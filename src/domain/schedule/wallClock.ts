@@ -1,11 +1,4 @@
-import {
-  epochDayToDate,
-  MINUTE_MS,
-  toLocalDate,
-  toTimeOfDay,
-  toTimestamp,
-  type EpochDay,
-} from '../localDate';
+import { MINUTE_MS, toLocalDate, toTimeOfDay, type EpochDay } from '../localDate';
 import type { TimeOfDay, Timestamp } from '../records/fields';
 import type { LocalDateTime } from '../records/routine';
 
@@ -30,9 +23,10 @@ export function getWallTimeOfDay(minute: WallMinute): TimeOfDay {
   return toTimeOfDay(minute * MINUTE_MS, 0);
 }
 
-/** The instant of `minute` in the device's time zone. */
+/** The instant of `minute` in the device's time zone: `toTimestamp` without parsing. */
 export function resolveWallMinute(minute: WallMinute): Timestamp {
-  return toTimestamp(epochDayToDate(getWallDay(minute)), getWallTimeOfDay(minute));
+  // The constructor carries the minutes into days before it applies the time zone.
+  return new Date(1970, 0, 1, 0, minute).getTime();
 }
 
 /** The first whole wall-clock minute at or after `timestamp`. */

@@ -13,13 +13,19 @@ interface PlanningScope {
   routines?: readonly Routine[];
   /** Leaves out the steps whose items are known to be current. */
   needsPlanning?: (routine: Routine, step: RoutineStep) => boolean;
+  /** True for a step whose schedule has not changed since it was last planned. */
+  isHistoryCurrent?: (step: RoutineStep) => boolean;
 }
 
 /** The changes that bring the schedule items in line with the routines. Empty when they are. */
 export function planScheduleItems(
   tables: Tables,
   now: Timestamp,
-  { routines = tables.routines.records, needsPlanning = () => true }: PlanningScope = {},
+  {
+    routines = tables.routines.records,
+    needsPlanning = () => true,
+    isHistoryCurrent = () => false,
+  }: PlanningScope = {},
 ): Pick<Changes, 'scheduleItems'> {
   const stepChanges = routines.flatMap((routine) =>
     routine.steps
@@ -31,6 +37,7 @@ export function planScheduleItems(
           items: selectStepItems(tables, step.id),
           getStatus: (item) => selectItemStatus(tables, item, now),
           now,
+          isHistoryCurrent: isHistoryCurrent(step),
         }),
       ),
   );

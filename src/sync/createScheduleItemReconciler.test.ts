@@ -248,6 +248,66 @@ describe('sessions', () => {
     ]);
   });
 
+  describe('when a session paused missed items of more than 7 days ago', () => {
+    async function createPausedDriver(step: Partial<RoutineStep> = {}) {
+      const driver = await createDriver({ pauseAfter, ...step });
+      await driver.openAt('2027-03-01', '09:00');
+      await refreshEntitlement(driver.context);
+      const originalItems = driver.getItems('2027-01-01', FAR_FUTURE);
+      const occurredAt = toTimestamp('2027-01-11', '07:00');
+      await driver.saveSession({ id: 'session-1', treatmentTypeId: microneedling.id, occurredAt });
+      return { ...driver, originalItems };
+    }
+
+    it.each<[string, Partial<RoutineStep>]>([
+      ['a daily step', {}],
+      ['a step that follows its last session', toxinStep],
+    ])('restores the items of %s when the session is deleted', async (_name, step) => {
+      const driver = await createPausedDriver(step);
+      await deleteSessions(driver.context, ['session-1']);
+      await driver.reconcile();
+      expect(driver.getItems('2027-01-01', FAR_FUTURE)).toEqual(driver.originalItems);
+    });
+
+    it('restores them at the next launch when no run followed the deletion', async () => {
+      const driver = await createPausedDriver();
+      await deleteSessions(driver.context, ['session-1']);
+      await driver.reconcile('launch');
+      expect(driver.getItems('2027-01-01', FAR_FUTURE)).toEqual(driver.originalItems);
+    });
+
+    it('moves the pause when the date of the session changes', async () => {
+      const driver = await createPausedDriver();
+      const occurredAt = toTimestamp('2027-01-13', '07:00');
+      await driver.saveSession({ id: 'session-1', treatmentTypeId: microneedling.id, occurredAt });
+      expect(driver.describeItems('2027-01-11', '2027-01-19')).toEqual([
+        '2027-01-11 08:00 missed',
+        '2027-01-12 08:00 missed',
+        '2027-01-19 08:00 missed',
+      ]);
+    });
+
+    it('restores nothing from before the last change of timing', async () => {
+      const driver = await createPausedDriver();
+      await driver.changeSteps({ timeOfDay: '20:00' });
+      await deleteSessions(driver.context, ['session-1']);
+      await driver.reconcile();
+      expect(driver.getItems('2027-01-11', '2027-01-16')).toEqual([]);
+    });
+  });
+
+  it('adds no missed item before the last logged one when the sessions of a step stop counting', async () => {
+    const driver = await createDriver({ ...toxinStep, everyN: 10, pauseAfter });
+    await driver.openAt('2027-01-14', '15:00');
+    await driver.logItem('2027-01-11');
+    await driver.openAt('2027-01-24', '15:00');
+    await refreshEntitlement(driver.context);
+    await driver.logItem('2027-01-24');
+    await driver.openAt('2027-02-02', '15:00');
+    await driver.changeSteps({ productId: 'other-product' });
+    expect(driver.getItems('2027-01-12', '2027-01-23')).toEqual([]);
+  });
+
   it('removes an old missed item that a backdated session postpones', async () => {
     const driver = await createDriver(toxinStep);
     await driver.openAt('2027-03-01', '09:00');

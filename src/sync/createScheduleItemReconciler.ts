@@ -30,7 +30,9 @@ export function createScheduleItemReconciler(): Reconciler {
         inputs = selectStepInputs(tables, now);
         const needsPlanning = (_routine: Routine, { id }: RoutineStep) =>
           !areInputsEqual(inputs.get(id), plannedInputs.get(id));
-        return planScheduleItems(tables, now, { needsPlanning });
+        const isHistoryCurrent = ({ id }: RoutineStep) =>
+          inputs.get(id)?.schedule === plannedInputs.get(id)?.schedule;
+        return planScheduleItems(tables, now, { needsPlanning, isHistoryCurrent });
       };
 
       // Most runs change nothing and need not wait for the write queue.

@@ -1,6 +1,6 @@
 import { getEpochWeekday, type EpochDay } from '../localDate';
 import type { RoutineStep } from '../records/routine';
-import { findPause, isOnDay, type StepSchedule } from './stepSchedule';
+import { createPauseFinder, isOnDay, type StepSchedule } from './stepSchedule';
 import { getWallDay, MINUTES_PER_DAY, parseMinuteOfDay, type WallMinute } from './wallClock';
 import { hasWeekday } from './weekdays';
 
@@ -22,11 +22,12 @@ export function* iterateOccurrences(
   const interval = getIntervalDays(schedule.step) * MINUTES_PER_DAY;
   let minute = advanceTo(origin, interval, fromDay * MINUTES_PER_DAY);
   let previousDay = getWallDay(minute);
+  const findPause = createPauseFinder(schedule);
 
   while (minute !== Infinity) {
     const day = getWallDay(minute);
     if (day > schedule.endDay || day - previousDay > MAX_GAP_DAYS) return;
-    const pause = findPause(schedule, minute);
+    const pause = findPause(minute);
     if (!pause && isOnDay(schedule, day) && isChosenWeekday(schedule.step, day)) {
       previousDay = day;
       yield minute;
@@ -44,8 +45,9 @@ function getOrigin(schedule: StepSchedule): WallMinute {
   // A session that is overdue, or that falls in a pause, is due on the first possible day.
   const dueDay = Math.max(startDay, (lastSessionDay ?? -Infinity) + getIntervalDays(step));
   let minute = advanceTo(dueDay * MINUTES_PER_DAY + minuteOfDay, MINUTES_PER_DAY, effectiveFrom);
+  const findPause = createPauseFinder(schedule);
   while (minute !== Infinity) {
-    const pause = findPause(schedule, minute);
+    const pause = findPause(minute);
     if (!pause && isOnDay(schedule, getWallDay(minute))) break;
     minute = advanceTo(minute, MINUTES_PER_DAY, pause?.end ?? minute + 1);
   }

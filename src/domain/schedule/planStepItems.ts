@@ -5,19 +5,10 @@ import type { ScheduleItem } from '../records/scheduleItem';
 import { type ItemStatus, isPastMissedThreshold, RECENT_DAY_COUNT } from './itemStatus';
 import { iterateOccurrences } from './occurrences';
 import { getScheduledDose } from './stepProgress';
-import { isPausedAllDay, type StepSchedule } from './stepSchedule';
+import type { StepSchedule } from './stepSchedule';
 import { getWallDay, resolveWallMinute, type WallMinute } from './wallClock';
 
 export const HORIZON_DAYS = 30;
-const GENERATED_FIELDS = [
-  'dueAt',
-  'title',
-  'treatmentTypeId',
-  'area',
-  'productId',
-  'dose',
-  'doseUnit',
-] as const;
 
 export interface ItemChange {
   put: ScheduleItem[];
@@ -31,6 +22,8 @@ interface StepItemsInput {
   items: readonly ScheduleItem[];
   getStatus: (item: ScheduleItem) => ItemStatus;
   now: Timestamp;
+  /** True when `items` were planned from this same `schedule`, which spares a pass over history. */
+  isHistoryCurrent: boolean;
 }
 
 export function getItemId(stepId: string, date: LocalDate): string {
@@ -47,18 +40,20 @@ function getBackfillDay({ items, getStatus }: StepItemsInput): EpochDay {
   return lastItem ? dateToEpochDay(lastItem.date) + 1 : -Infinity;
 }
 
-/** The first day on which a backdated session can show that a missed item was never due. */
-function getRevisionDay({ schedule, items, getStatus }: StepItemsInput): EpochDay {
-  if (schedule.lastSessionDay !== undefined) return schedule.lastSessionDay;
-  if (!schedule.step.pauseAfter) return Infinity;
-  const effectiveDate = epochDayToDate(getWallDay(schedule.effectiveFrom));
-  const pausedItem = items.find(
-    (item) =>
-      item.date >= effectiveDate &&
-      getStatus(item) === 'missed' &&
-      isPausedAllDay(schedule, dateToEpochDay(item.date)),
-  );
-  return pausedItem ? dateToEpochDay(pausedItem.date) : Infinity;
+/** The first day whose item a backdated session, or the deletion of one, can remove or restore. */
+function getRevisionDay({
+  schedule,
+  items,
+  getStatus,
+  isHistoryCurrent,
+}: StepItemsInput): EpochDay {
+  const { step, lastSessionDay } = schedule;
+  if (lastSessionDay !== undefined) return lastSessionDay;
+  if (!step.pauseAfter || isHistoryCurrent) return Infinity;
+  if (step.recurrence !== 'after_last_session') return -Infinity;
+  // Earlier items followed sessions that no longer count, such as those of a replaced product.
+  const loggedItem = items.findLast((item) => getStatus(item) === 'logged');
+  return loggedItem ? dateToEpochDay(loggedItem.date) : -Infinity;
 }
 
 /** The recent days are always planned, and older ones only when their items can be out of date. */
@@ -88,7 +83,7 @@ export function planStepItems(input: StepItemsInput): ItemChange {
     unmatchedItems.delete(date);
     if (stored && getStatus(stored) !== 'due') continue;
 
-    const expected = createItem(input, minute);
+    const expected = createItem(input, minute, date);
     if (stored) {
       const updated = updateItem(stored, expected, now);
       if (updated !== stored) put.push(updated);
@@ -119,10 +114,12 @@ function indexItemsByDate(items: readonly ScheduleItem[], startDate: LocalDate) 
   );
 }
 
-function createItem({ schedule, title }: StepItemsInput, minute: WallMinute): ScheduleItem {
+function createItem(
+  { schedule, title }: StepItemsInput,
+  minute: WallMinute,
+  date: LocalDate,
+): ScheduleItem {
   const { routine, step } = schedule;
-  const day = getWallDay(minute);
-  const date = epochDayToDate(day);
   const item: ScheduleItem = {
     id: getItemId(step.id, date),
     routineId: routine.id,
@@ -134,21 +131,31 @@ function createItem({ schedule, title }: StepItemsInput, minute: WallMinute): Sc
     area: step.area,
   };
   if (step.productId !== undefined) item.productId = step.productId;
-  const dose = getScheduledDose(schedule, day);
+  const dose = getScheduledDose(schedule, getWallDay(minute));
   return dose === undefined || step.doseUnit === 'none'
     ? item
     : { ...item, dose, doseUnit: step.doseUnit, doseBasis: step.doseBasis };
+}
+
+/** Compares the fields that an item copies from its step. */
+function hasSameStepFields(first: ScheduleItem, second: ScheduleItem): boolean {
+  return (
+    first.title === second.title &&
+    first.treatmentTypeId === second.treatmentTypeId &&
+    first.area === second.area &&
+    first.productId === second.productId &&
+    first.dose === second.dose &&
+    first.doseUnit === second.doseUnit &&
+    toBasisKey(first.doseBasis) === toBasisKey(second.doseBasis)
+  );
 }
 
 /** Returns `stored` itself when nothing differs. */
 function updateItem(stored: ScheduleItem, expected: ScheduleItem, now: Timestamp): ScheduleItem {
   // Moving a step to an earlier time must not turn a due item into a missed one.
   const dueAt = isPastMissedThreshold(expected.dueAt, now) ? stored.dueAt : expected.dueAt;
+  if (dueAt === stored.dueAt && hasSameStepFields(stored, expected)) return stored;
   const updated = { ...expected, id: stored.id, dueAt };
-  const isUnchanged =
-    GENERATED_FIELDS.every((field) => stored[field] === updated[field]) &&
-    toBasisKey(stored.doseBasis) === toBasisKey(updated.doseBasis);
-  if (isUnchanged) return stored;
   const keepsSnooze = stored.snoozedUntil !== undefined && dueAt === stored.dueAt;
   return keepsSnooze ? { ...updated, snoozedUntil: stored.snoozedUntil } : updated;
 }

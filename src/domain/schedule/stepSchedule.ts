@@ -63,14 +63,19 @@ function mergePauses(pauses: Pause[]): Pause[] {
   return merged;
 }
 
-export function findPause({ pauses }: StepSchedule, minute: WallMinute): Pause | undefined {
-  const pause = pauses.findLast(({ start }) => start <= minute);
-  return pause && minute < pause.end ? pause : undefined;
-}
-
-export function isPausedAllDay(schedule: StepSchedule, day: EpochDay): boolean {
-  const pause = findPause(schedule, day * MINUTES_PER_DAY);
-  return pause !== undefined && pause.end >= (day + 1) * MINUTES_PER_DAY;
+/** Returns a lookup of the pause that contains a minute. Call it with ascending minutes. */
+export function createPauseFinder({
+  pauses,
+}: StepSchedule): (minute: WallMinute) => Pause | undefined {
+  let index = 0;
+  return (minute) => {
+    let pause = pauses[index];
+    while (pause && pause.end <= minute) {
+      index += 1;
+      pause = pauses[index];
+    }
+    return pause && pause.start <= minute ? pause : undefined;
+  };
 }
 
 /** False before the step's first day and on the off days of its cycle. */

@@ -1,5 +1,7 @@
 import { StorageFullError } from '@/services/photoFiles/PhotoFiles';
 
+import { TaskCancelledError } from '../TaskOptions';
+
 export type BackupErrorReason =
   | 'notABackup'
   | 'newerVersion'
@@ -7,8 +9,7 @@ export type BackupErrorReason =
   | 'truncated'
   | 'damaged'
   | 'invalidRecord'
-  | 'diskFull'
-  | 'cancelled';
+  | 'diskFull';
 
 export class BackupError extends Error {
   constructor(
@@ -25,8 +26,8 @@ const DISK_FULL_PATTERN =
   /ENOSPC|no space left|out of space|enough space|disk is full|SQLITE_FULL/i;
 
 /** Classifies anything that a backup or restore rejects with. */
-export function getBackupErrorReason(error: unknown): BackupErrorReason | 'unknown' {
-  if (error instanceof BackupError) return error.reason;
+export function getBackupErrorReason(error: unknown): BackupErrorReason | 'cancelled' | 'unknown' {
+  if (error instanceof BackupError || error instanceof TaskCancelledError) return error.reason;
   if (error instanceof StorageFullError) return 'diskFull';
   return error instanceof Error && DISK_FULL_PATTERN.test(error.message) ? 'diskFull' : 'unknown';
 }

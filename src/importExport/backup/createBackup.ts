@@ -12,6 +12,8 @@ import type { AppContext } from '@/store/AppContext';
 import { pausePhotoCleanup } from '@/store/photoCleanup';
 import { toDataset } from '@/store/tables';
 
+import { assertNotAborted, type TaskOptions } from '../TaskOptions';
+
 import {
   BACKUP_COLLECTION_NAMES,
   countContents,
@@ -26,7 +28,6 @@ import { writeEndEntry, writeEntry } from './entries';
 import { createFrameWriter } from './frames';
 import { readBackup } from './readBackup';
 import type { RecoveryKey } from './recoveryCode';
-import { assertNotAborted, type TaskOptions } from './TaskOptions';
 
 /** In UTF-16 code units. Small enough that validating one batch does not stall the interface. */
 const RECORD_BATCH_LENGTH = 64_000;

@@ -2,9 +2,10 @@ import type { Timestamp } from '@/domain/records/fields';
 import type { AppContext } from '@/store/AppContext';
 import { toDataset } from '@/store/tables';
 
+import type { TaskOptions } from '../TaskOptions';
+
 import { countContents, type ContentCounts } from './backupContents';
 import { readBackup, type BackupSource } from './readBackup';
-import type { TaskOptions } from './TaskOptions';
 
 export interface RestorePreview {
   source: BackupSource;

@@ -9,6 +9,8 @@ import { PHOTO_VARIANTS, type PhotoVariant } from '@/services/photoFiles/PhotoFi
 import type { Services } from '@/services/Services';
 import { FORMAT_VERSION } from '@/storage/format';
 
+import { assertNotAborted, type TaskOptions } from '../TaskOptions';
+
 import {
   BACKUP_COLLECTION_NAMES,
   getPhotoEntryName,
@@ -20,7 +22,6 @@ import { BackupError } from './BackupError';
 import { readEntry, type Entry } from './entries';
 import { createFrameReader, readHeader } from './frames';
 import type { RecoveryKey } from './recoveryCode';
-import { assertNotAborted, type TaskOptions } from './TaskOptions';
 
 export interface BackupSource {
   file: TemporaryFile;

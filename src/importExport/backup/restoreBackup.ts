@@ -7,13 +7,14 @@ import { pausePhotoCleanup } from '@/store/photoCleanup';
 import { selectDeviceState, selectSettings } from '@/store/settings';
 import type { Tables } from '@/store/tables';
 
+import type { TaskOptions } from '../TaskOptions';
+
 import type { BackupRecords } from './backupContents';
 import { assertAvailableSpace } from './BackupError';
 import type { RestorePreview } from './previewRestore';
 import { readBackup } from './readBackup';
 import type { RecoveryKey } from './recoveryCode';
 import { confirmRecoveryKey, loadConfirmedRecoveryKey } from './recoveryKeyStorage';
-import type { TaskOptions } from './TaskOptions';
 
 interface RestoreOptions extends TaskOptions {
   /** Runs just before the switch, from which point `signal` has no effect. */

@@ -5,7 +5,7 @@ import { toLocalDate } from '@/domain/localDate';
 import type { FileType } from '@/services/fileExchange/FileExchange';
 import type { AppContext } from '@/store/AppContext';
 
-import { assertNotAborted, type TaskOptions } from '../backup/TaskOptions';
+import { assertNotAborted, type TaskOptions } from '../TaskOptions';
 import { escapeFormulas } from '../formulaEscape';
 
 import {

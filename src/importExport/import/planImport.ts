@@ -1,7 +1,7 @@
 import type { TreatmentType } from '@/domain/records/treatmentType';
 import type { AppContext } from '@/store/AppContext';
 
-import { assertNotAborted, type TaskOptions } from '../backup/TaskOptions';
+import { assertNotAborted, type TaskOptions } from '../TaskOptions';
 
 import { createDuplicateDetector, type DuplicateKind } from './createDuplicateDetector';
 import { createRecordReader, type ImportedRecord } from './createRecordReader';

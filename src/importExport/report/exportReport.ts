@@ -5,7 +5,7 @@ import type { FileType } from '@/services/fileExchange/FileExchange';
 import type { AppContext } from '@/store/AppContext';
 import { createFormatter } from '@/strings/createFormatter';
 
-import { assertNotAborted, type TaskOptions } from '../backup/TaskOptions';
+import { assertNotAborted, type TaskOptions } from '../TaskOptions';
 import { writeExportFile, type ExportFile } from '../export/writeExportFile';
 
 import { renderReport, type EmbeddedPhoto } from './renderReport';

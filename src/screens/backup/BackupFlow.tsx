@@ -1,7 +1,10 @@
 import { useState } from 'react';
 
+import { DoneStep } from '@/components/tasks/DoneStep';
+import { ProgressStep } from '@/components/tasks/ProgressStep';
 import { playHaptic } from '@/components/ui/haptics';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useTask } from '@/hooks/useTask';
 import { useTemporaryFile } from '@/hooks/useTemporaryFile';
 import { createBackup, type CreatedBackup } from '@/importExport/backup/createBackup';
 import type { RecoveryKey } from '@/importExport/backup/recoveryCode';
@@ -11,15 +14,13 @@ import {
   preparePendingRecoveryKey,
 } from '@/importExport/backup/recoveryKeyStorage';
 import { updateDeviceState } from '@/store/settings';
+import type { Problem } from '@/strings/Problem';
 
 import { BackupOverviewStep } from './BackupOverviewStep';
-import { describeBackupError, type Problem } from './backupProblems';
-import { DoneStep } from './DoneStep';
+import { describeBackupError } from './backupProblems';
 import { FileRow } from './FileRow';
-import { ProgressStep } from './ProgressStep';
 import { SaveCodeStep } from './SaveCodeStep';
 import { SaveFileStep } from './SaveFileStep';
-import { useTask } from './useTask';
 
 type Step =
   | { name: 'overview'; problem?: Problem }

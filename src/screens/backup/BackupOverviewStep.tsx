@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { ContentsCard } from '@/components/tasks/ContentsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,9 +19,8 @@ import type { RecoveryKey } from '@/importExport/backup/recoveryCode';
 import { loadConfirmedRecoveryKey } from '@/importExport/backup/recoveryKeyStorage';
 import { selectDeviceState } from '@/store/settings';
 import { toDataset } from '@/store/tables';
+import type { Problem } from '@/strings/Problem';
 
-import type { Problem } from './backupProblems';
-import { ContentsCard } from './ContentsCard';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 
 interface BackupOverviewStepProps {

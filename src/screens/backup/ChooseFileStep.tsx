@@ -1,12 +1,11 @@
+import { ContentsCard } from '@/components/tasks/ContentsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/components/ui/useAction';
-
-import type { Problem } from './backupProblems';
-import { ContentsCard } from './ContentsCard';
+import type { Problem } from '@/strings/Problem';
 
 interface ChooseFileStepProps {
   problem?: Problem;

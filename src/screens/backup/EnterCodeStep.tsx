@@ -16,9 +16,9 @@ import {
   type RecoveryKey,
 } from '@/importExport/backup/recoveryCode';
 import type { TemporaryFile } from '@/services/fileExchange/FileExchange';
+import type { Problem } from '@/strings/Problem';
 import { SPACING } from '@/theme/tokens';
 
-import type { Problem } from './backupProblems';
 import { FileRow } from './FileRow';
 
 const CODE_MESSAGES: Record<RecoveryCodeError, string> = {

@@ -3,8 +3,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { TemporaryFile } from '@/services/fileExchange/FileExchange';
 import { joinCaption } from '@/strings/createFormatter';
-
-import { formatFileSize } from './formatFileSize';
+import { formatFileSize } from '@/strings/formatFileSize';
 
 export function FileRow({ file }: { file: TemporaryFile }) {
   const size = formatFileSize(file.sizeBytes, useFormatter());

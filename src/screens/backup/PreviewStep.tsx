@@ -1,3 +1,4 @@
+import { ContentsCard } from '@/components/tasks/ContentsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -6,10 +7,9 @@ import { toLocalDate } from '@/domain/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import type { RestorePreview } from '@/importExport/backup/previewRestore';
+import type { Problem } from '@/strings/Problem';
 
-import type { Problem } from './backupProblems';
 import { ComparisonTable } from './ComparisonTable';
-import { ContentsCard } from './ContentsCard';
 
 interface PreviewStepProps {
   preview: RestorePreview;

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 
+import { DoneStep } from '@/components/tasks/DoneStep';
+import { ProgressStep } from '@/components/tasks/ProgressStep';
 import { playHaptic } from '@/components/ui/haptics';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTask } from '@/hooks/useTask';
 import { useTemporaryFile } from '@/hooks/useTemporaryFile';
 import { getBackupErrorReason } from '@/importExport/backup/BackupError';
 import { previewRestore, type RestorePreview } from '@/importExport/backup/previewRestore';
@@ -11,14 +14,12 @@ import { formatRecoveryCode } from '@/importExport/backup/recoveryCode';
 import { loadConfirmedRecoveryKey } from '@/importExport/backup/recoveryKeyStorage';
 import { restoreBackup } from '@/importExport/backup/restoreBackup';
 import type { TemporaryFile } from '@/services/fileExchange/FileExchange';
+import type { Problem } from '@/strings/Problem';
 
-import { describeRestoreError, type Problem } from './backupProblems';
+import { describeRestoreError } from './backupProblems';
 import { ChooseFileStep } from './ChooseFileStep';
-import { DoneStep } from './DoneStep';
 import { EnterCodeStep } from './EnterCodeStep';
 import { PreviewStep } from './PreviewStep';
-import { ProgressStep } from './ProgressStep';
-import { useTask } from './useTask';
 
 type Step =
   | { name: 'chooseFile'; problem?: Problem }

@@ -1,3 +1,5 @@
+import { ContentsCard } from '@/components/tasks/ContentsCard';
+import { LeaveGuard } from '@/components/tasks/LeaveGuard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -7,9 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { BACKUP_FILE_TYPE } from '@/importExport/backup/backupContents';
 import type { CreatedBackup } from '@/importExport/backup/createBackup';
 
-import { ContentsCard } from './ContentsCard';
 import { FileRow } from './FileRow';
-import { LeaveGuard } from './LeaveGuard';
 
 interface SaveFileStepProps {
   backup: CreatedBackup;

@@ -1,9 +1,5 @@
 import { getBackupErrorReason } from '@/importExport/backup/BackupError';
-
-export interface Problem {
-  title: string;
-  message: string;
-}
+import type { Problem } from '@/strings/Problem';
 
 /** `undefined` when the user cancelled. */
 export function describeBackupError(error: unknown): Problem | undefined {

@@ -18,8 +18,8 @@ import {
 } from '@/importExport/import/columns';
 import type { CsvTable } from '@/importExport/import/parseCsv';
 import type { ImportField } from '@/importExport/import/SourceRow';
-import type { Problem } from '@/screens/backup/backupProblems';
 import { joinCaption } from '@/strings/createFormatter';
+import type { Problem } from '@/strings/Problem';
 
 import { toExcerpt } from './importMessages';
 import { useStepBack } from './useStepBack';

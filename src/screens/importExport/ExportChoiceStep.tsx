@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTables } from '@/hooks/useRecords';
 import type { CsvSubject } from '@/importExport/export/exportCsv';
-import type { Problem } from '@/screens/backup/backupProblems';
+import type { Problem } from '@/strings/Problem';
 import { SPACING } from '@/theme/tokens';
 
 const CSV_CHOICES: readonly { subject: CsvSubject; title: string; icon: IconName }[] = [

@@ -8,7 +8,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ExportFile } from '@/importExport/export/writeExportFile';
-import { formatFileSize } from '@/screens/backup/formatFileSize';
+import { formatFileSize } from '@/strings/formatFileSize';
 
 import { useStepBack } from './useStepBack';
 

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
+import { ProgressStep } from '@/components/tasks/ProgressStep';
 import { playHaptic } from '@/components/ui/haptics';
 import { addLocalDays } from '@/domain/localDate';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToday } from '@/hooks/useNow';
+import { useTask } from '@/hooks/useTask';
 import { useTemporaryFile } from '@/hooks/useTemporaryFile';
-import type { TaskOptions } from '@/importExport/backup/TaskOptions';
 import { exportCsv } from '@/importExport/export/exportCsv';
 import type { ExportFile } from '@/importExport/export/writeExportFile';
 import { exportReport } from '@/importExport/report/exportReport';
 import type { ReportOptions } from '@/importExport/report/reportContents';
-import type { Problem } from '@/screens/backup/backupProblems';
-import { ProgressStep } from '@/screens/backup/ProgressStep';
-import { useTask } from '@/screens/backup/useTask';
+import type { TaskOptions } from '@/importExport/TaskOptions';
+import type { Problem } from '@/strings/Problem';
 
 import { ExportChoiceStep } from './ExportChoiceStep';
 import { ExportReadyStep } from './ExportReadyStep';

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ContentsCard } from '@/components/tasks/ContentsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -15,7 +16,6 @@ import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { countRecords } from '@/importExport/import/importActions';
 import type { AcceptedRow, ImportPreview, RejectedRow } from '@/importExport/import/planImport';
-import { ContentsCard } from '@/screens/backup/ContentsCard';
 import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 
 import { describeCounts } from './importMessages';

@@ -1,8 +1,8 @@
+import { DoneStep } from '@/components/tasks/DoneStep';
+import { ProgressStep } from '@/components/tasks/ProgressStep';
 import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/routeParams';
-import { DoneStep } from '@/screens/backup/DoneStep';
-import { ProgressStep } from '@/screens/backup/ProgressStep';
 
 import { ColumnsStep } from './ColumnsStep';
 import { describeCounts } from './importMessages';

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/components/ui/useAction';
 import { useToast } from '@/components/ui/useToast';
 import { useServices } from '@/hooks/useServices';
-import type { Problem } from '@/screens/backup/backupProblems';
+import type { Problem } from '@/strings/Problem';
 import { SPACING } from '@/theme/tokens';
 
 import { useStepBack } from './useStepBack';

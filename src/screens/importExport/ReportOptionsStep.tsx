@@ -24,7 +24,7 @@ import {
   selectPeriodSessions,
   type ReportOptions,
 } from '@/importExport/report/reportContents';
-import type { Problem } from '@/screens/backup/backupProblems';
+import type { Problem } from '@/strings/Problem';
 import { SPACING } from '@/theme/tokens';
 
 import { useStepBack } from './useStepBack';

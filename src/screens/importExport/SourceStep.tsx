@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { ContentsCard } from '@/components/tasks/ContentsCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,8 +14,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useTables } from '@/hooks/useRecords';
 import { selectPastImports } from '@/importExport/import/importActions';
-import type { Problem } from '@/screens/backup/backupProblems';
-import { ContentsCard } from '@/screens/backup/ContentsCard';
+import type { Problem } from '@/strings/Problem';
 
 import { describeCounts } from './importMessages';
 import { useUndoImport } from './useUndoImport';

@@ -2,8 +2,8 @@ import type { DuplicateKind } from '@/importExport/import/createDuplicateDetecto
 import type { RecordCounts } from '@/importExport/import/importActions';
 import { ImportError } from '@/importExport/import/ImportError';
 import type { Rejection } from '@/importExport/import/SourceRow';
-import type { Problem } from '@/screens/backup/backupProblems';
 import type { Formatter } from '@/strings/createFormatter';
+import type { Problem } from '@/strings/Problem';
 
 const MAX_EXCERPT_LENGTH = 100;
 

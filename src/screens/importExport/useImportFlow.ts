@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { playHaptic } from '@/components/ui/haptics';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useTask } from '@/hooks/useTask';
 import type { ColumnMapping } from '@/importExport/import/columns';
 import { commitImport, countRecords, type RecordCounts } from '@/importExport/import/importActions';
 import { listCsvRows } from '@/importExport/import/listCsvRows';
@@ -11,8 +12,7 @@ import { planImport, type AcceptedRow, type ImportPreview } from '@/importExport
 import type { Answers, Question } from '@/importExport/import/questions';
 import { readImportFile } from '@/importExport/import/readImportFile';
 import type { SourceRow } from '@/importExport/import/SourceRow';
-import type { Problem } from '@/screens/backup/backupProblems';
-import { useTask } from '@/screens/backup/useTask';
+import type { Problem } from '@/strings/Problem';
 
 import { describeImportError } from './importMessages';
 import { waitForRender } from './waitForRender';

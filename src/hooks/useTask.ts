@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { TaskOptions } from '@/importExport/backup/TaskOptions';
+import type { TaskOptions } from '@/importExport/TaskOptions';
 
 /** The longest that a task runs without letting the app render and handle a tap on Cancel. */
 const TIME_SLICE_MS = 50;

@@ -1,4 +1,4 @@
-import type { Formatter } from '@/strings/createFormatter';
+import type { Formatter } from './createFormatter';
 
 /** Decimal units, as the iOS and Android file managers use. */
 export function formatFileSize(byteCount: number, { formatRounded }: Formatter): string {

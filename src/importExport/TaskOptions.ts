@@ -1,8 +1,9 @@
+import type { ProgressListener } from '@/domain/progressListener';
+
 export interface TaskOptions {
   /** Aborting it makes the task clean up and reject with a `TaskCancelledError`. */
   signal?: AbortSignal;
-  /** `fraction` runs from 0 to 1. The task waits for a returned promise. */
-  onProgress?: (fraction: number) => unknown;
+  onProgress?: ProgressListener;
 }
 
 export class TaskCancelledError extends Error {

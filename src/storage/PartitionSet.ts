@@ -8,14 +8,7 @@ import {
 } from '@/domain/records/collections';
 
 import type { Partition } from './format';
-
-/** A partition takes new records up to this length, which bounds the cost of one save. */
-const FILL_LENGTH = 24_000;
-
-export interface PartitionWrite {
-  partition: Partition;
-  value: string;
-}
+import { appendRecords, createWrite, type PartitionWrite } from './partitionWrites';
 
 /** Returning false spares the search for a record. It must be true for every stored record. */
 export type MayBeStored = (collection: CollectionName, id: string) => boolean;
@@ -57,29 +50,28 @@ class CollectionPartitions {
       (index === undefined ? newRecords : getDraft(index)).set(record.id, record);
     }
 
+    const writes = new Map<number, PartitionWrite>();
+    for (const [index, draft] of drafts) {
+      writes.set(index, createWrite({ collection: this.collection, index }, [...draft.values()]));
+    }
     // New records come last, so that replaying a partly written change gives the same partitions.
-    let lastIndex = Math.max(this.partitions.length - 1, 0);
-    const lastDraft = newRecords.size > 0 ? drafts.get(lastIndex) : undefined;
-    let lastLength = lastDraft
-      ? JSON.stringify([...lastDraft.values()]).length
-      : (this.partitions[lastIndex]?.valueLength ?? 0);
-    for (const [id, record] of newRecords) {
-      if (lastLength >= FILL_LENGTH) {
-        lastIndex += 1;
-        lastLength = 0;
-      }
-      lastLength += JSON.stringify(record).length;
-      getDraft(lastIndex).set(id, record);
+    const lastIndex = Math.max(this.partitions.length - 1, 0);
+    const lastPartition = writes.get(lastIndex)?.partition ?? this.partitions[lastIndex];
+    for (const write of appendRecords(this.collection, newRecords.values(), lastPartition)) {
+      writes.set(write.partition.index, write);
     }
 
     // Ascending order, so that an interrupted write leaves no gap between partition indexes.
-    return [...drafts]
-      .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
-      .map(([index, draft]) => this.createWrite(index, [...draft.values()]));
+    return [...writes.values()].sort(
+      (first, second) => first.partition.index - second.partition.index,
+    );
   }
 
   planRewrite(index: number): PartitionWrite {
-    return this.createWrite(index, this.partitions[index]?.records ?? []);
+    return createWrite(
+      { collection: this.collection, index },
+      this.partitions[index]?.records ?? [],
+    );
   }
 
   /** Searches from the newest partition, which most changes concern, until every ID is found. */
@@ -93,14 +85,6 @@ class CollectionPartitions {
       }
     }
     return partitionIndexById;
-  }
-
-  private createWrite(index: number, records: readonly IdentifiedRecord[]): PartitionWrite {
-    const value = JSON.stringify(records);
-    return {
-      partition: { collection: this.collection, index, records, valueLength: value.length },
-      value,
-    };
   }
 }
 

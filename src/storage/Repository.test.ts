@@ -139,6 +139,14 @@ test('a replayed journal gives the partitions that the snapshot may already hold
   expect((await openRepository(services)).getGeneration()).toEqual(repository.getGeneration());
 });
 
+test('a change too large for a journal applies its edits and removals', async () => {
+  const { services, repository } = await createRepositoryWithSessions(3);
+  const sessions = buildSessions(2500).map((session) => ({ ...session, notes: 'Changed' }));
+  await repository.commit({ sessions: { put: sessions, remove: ['session-0'] } });
+
+  expect((await readDataset(services)).sessions).toEqual(sessions.slice(1));
+});
+
 test('replaceAll keeps the old records when the manifest cannot be switched', async () => {
   const { services, repository } = await createRepositoryWithSessions(3);
   services.storage.failWhen((operation, [key]) => operation === 'write' && key === 'manifest');

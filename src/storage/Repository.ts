@@ -1,4 +1,11 @@
-import { COLLECTION_NAMES, type Changes, type Dataset } from '@/domain/records/collections';
+import type { ProgressListener } from '@/domain/progressListener';
+import {
+  COLLECTION_NAMES,
+  type Changes,
+  type CollectionChange,
+  type Dataset,
+  type IdentifiedRecord,
+} from '@/domain/records/collections';
 import type { IdGenerator } from '@/services/idGenerator/IdGenerator';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 
@@ -12,13 +19,23 @@ import {
   type Manifest,
   type Partition,
 } from './format';
-import { PartitionSet, type MayBeStored, type PartitionWrite } from './PartitionSet';
+import { PartitionSet, type MayBeStored } from './PartitionSet';
+import { appendRecords, type PartitionWrite } from './partitionWrites';
+
+/** More records than this are too long for a journal, which is known without serializing them. */
+const MAX_JOURNAL_RECORD_COUNT = 2000;
 
 export interface StoredGeneration {
   generation: string;
   partitions: readonly Partition[];
   /** A committed change that may not have reached all of its partitions. */
   journal?: Changes;
+}
+
+interface CommitOptions {
+  mayBeStored?: MayBeStored;
+  /** Called only by a change that writes a new generation, and only before its commit point. */
+  onProgress?: ProgressListener;
 }
 
 /**
@@ -57,17 +74,17 @@ export class Repository {
     return { generation: this.generation, partitions: this.partitionSet.listPartitions() };
   }
 
-  async commit(changes: Changes, mayBeStored?: MayBeStored): Promise<void> {
+  async commit(changes: Changes, { mayBeStored, onProgress }: CommitOptions = {}): Promise<void> {
+    if (countPutRecords(changes) > MAX_JOURNAL_RECORD_COUNT) {
+      return this.commitThroughGeneration(changes, onProgress);
+    }
     const writes = this.partitionSet.planWrites(changes, mayBeStored);
     if (writes.length === 0) return;
-    await this.completePendingWrites();
 
     const journal = writes.length > 1 ? JSON.stringify(changes) : undefined;
     const values = [journal ?? '', ...writes.map(({ value }) => value)];
     if (values.some((value) => value.length > MAX_VALUE_LENGTH)) {
-      const partitionSet = new PartitionSet(this.partitionSet.listPartitions());
-      partitionSet.applyWrites(writes);
-      await this.replaceAll(partitionSet.toDataset());
+      await this.commitThroughGeneration(changes, onProgress);
     } else if (journal) {
       await this.commitThroughJournal(journal, writes);
     } else {
@@ -75,21 +92,8 @@ export class Repository {
     }
   }
 
-  /** Writes `dataset` as a new generation, switches the manifest, then deletes the old one. */
-  async replaceAll(dataset: Dataset): Promise<void> {
-    const generation = this.idGenerator.createId();
-    const partitionSet = new PartitionSet();
-    const writes = partitionSet.planWrites(
-      Object.fromEntries(COLLECTION_NAMES.map((name) => [name, { put: dataset[name] }])),
-    );
-    await this.writePartitions(generation, writes);
-    await this.writeManifest(generation);
-
-    partitionSet.applyWrites(writes);
-    this.generation = generation;
-    this.partitionSet = partitionSet;
-    this.pendingWrites = undefined;
-    await this.cleanUp().catch(deferToNextCleanUp);
+  replaceAll(dataset: Dataset): Promise<void> {
+    return this.writeGeneration(dataset, {});
   }
 
   /** Finishes an interrupted commit, undoes a rejected one and deletes the keys of other generations. */
@@ -100,6 +104,7 @@ export class Repository {
   }
 
   private async commitOnePartition(writes: PartitionWrite[]): Promise<void> {
+    await this.completePendingWrites();
     try {
       await this.writePartitions(this.generation, writes);
     } catch (error) {
@@ -111,6 +116,7 @@ export class Repository {
   }
 
   private async commitThroughJournal(journal: string, writes: PartitionWrite[]): Promise<void> {
+    await this.completePendingWrites();
     // A rejected write may still have been stored, so the key counts as present from here on.
     this.pendingWrites = [];
     await this.storage.setValue(getJournalKey(this.generation), journal);
@@ -119,6 +125,44 @@ export class Repository {
     this.pendingWrites = writes;
     this.partitionSet.applyWrites(writes);
     await this.completePendingWrites().catch(deferToNextCleanUp);
+  }
+
+  private async commitThroughGeneration(
+    changes: Changes,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    await this.completePendingWrites();
+    await this.writeGeneration(this.getDataset(), changes, onProgress);
+  }
+
+  /** Writes `dataset` with `changes` as a new generation, switches the manifest, then deletes the old one. */
+  private async writeGeneration(
+    dataset: Dataset,
+    changes: Changes,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    const generation = this.idGenerator.createId();
+    const partitionSet = new PartitionSet();
+    const recordLists = COLLECTION_NAMES.map((name) => ({
+      name,
+      records: applyChange(dataset[name], changes[name]),
+    }));
+    const recordCount = recordLists.reduce((count, { records }) => count + records.length, 0);
+    let writtenCount = 0;
+    for (const { name, records } of recordLists) {
+      for (const write of appendRecords(name, records)) {
+        await this.writePartitions(generation, [write]);
+        partitionSet.applyWrites([write]);
+        writtenCount += write.partition.records.length;
+        await onProgress?.(writtenCount / recordCount);
+      }
+    }
+    await this.writeManifest(generation);
+
+    this.generation = generation;
+    this.partitionSet = partitionSet;
+    this.pendingWrites = undefined;
+    await this.cleanUp().catch(deferToNextCleanUp);
   }
 
   private async completePendingWrites(): Promise<void> {
@@ -150,6 +194,21 @@ export class Repository {
     await this.storage.setValue(MANIFEST_KEY, JSON.stringify(manifest));
     this.isManifestStored = true;
   }
+}
+
+function countPutRecords(changes: Changes): number {
+  return COLLECTION_NAMES.reduce((count, name) => count + (changes[name]?.put?.length ?? 0), 0);
+}
+
+/** Of records with one ID, the last takes the position of the first. */
+function applyChange(
+  records: readonly IdentifiedRecord[],
+  { put = [], remove = [] }: CollectionChange<IdentifiedRecord> = {},
+): IdentifiedRecord[] {
+  const recordsById = new Map<string, IdentifiedRecord>();
+  for (const record of records.concat(put)) recordsById.set(record.id, record);
+  for (const id of remove) recordsById.delete(id);
+  return [...recordsById.values()];
 }
 
 /** The change has already committed, so a failure after it must not reject the caller. */

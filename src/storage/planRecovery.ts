@@ -63,9 +63,9 @@ export async function planRecovery({ storage, snapshotStorage }: Services): Prom
 
   const partitionSet = new PartitionSet(partitions);
   const journalKey = getJournalKey(generation);
-  const journalWrites = await readIfValid(storage, journalKey, (value) => {
+  const journalWrites = await readIfValid(storage, journalKey, async (value) => {
     const journal = parseJournal(value);
-    assertValidChanges(journal);
+    await assertValidChanges(journal);
     return partitionSet.planWrites(journal);
   });
   partitionSet.applyWrites(journalWrites ?? []);
@@ -106,10 +106,10 @@ function omitInvalidRecords(partition: Partition): Partition {
 async function readIfValid<Value>(
   source: KeyValueStorage,
   key: string,
-  parse: (value: string | null | undefined) => Value,
+  parse: (value: string | null | undefined) => Value | Promise<Value>,
 ): Promise<Value | undefined> {
   try {
-    return parse((await source.getValues([key]))[0]);
+    return await parse((await source.getValues([key]))[0]);
   } catch (error) {
     if (error instanceof NewerFormatError) throw error;
     return undefined;

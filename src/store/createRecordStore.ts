@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { scaleProgress } from '@/domain/progressListener';
 import { assertValidChanges } from '@/domain/records/assertValidChanges';
 import type { Services } from '@/services/Services';
 import type { Repository } from '@/storage/Repository';
@@ -9,6 +10,9 @@ import type { RecordStore } from './AppContext';
 import { createTaskQueue } from './createTaskQueue';
 import { assertChangesAllowed } from './readOnly';
 import { applyChanges, createTables } from './tables';
+
+/** Validation's part of a commit's progress. Writing is the rest. */
+const VALIDATION_SHARE = 0.5;
 
 export function createRecordStore(services: Services, repository: Repository): RecordStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() =>
@@ -33,14 +37,17 @@ export function createRecordStore(services: Services, repository: Repository): R
     subscribe,
     refreshSnapshot,
 
-    commit: (createChanges) =>
+    commit: (createChanges, onProgress) =>
       enqueueWrite(async () => {
         const tables = getState();
         const changes = createChanges(tables);
         assertChangesAllowed(tables, changes, services.clock.getNow());
-        assertValidChanges(changes);
+        await assertValidChanges(changes, scaleProgress(onProgress, 0, VALIDATION_SHARE));
         await repository
-          .commit(changes, (collection, id) => tables[collection].getById(id) !== undefined)
+          .commit(changes, {
+            mayBeStored: (collection, id) => tables[collection].getById(id) !== undefined,
+            onProgress: scaleProgress(onProgress, VALIDATION_SHARE, 1),
+          })
           .catch(undoAndRethrow);
         setState(applyChanges(tables, changes), true);
       }),

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { addLocalDays } from '@/domain/localDate';
 import { createServicesWithAccount } from '@tests/support/entitlementFixtures';
 import { press, typeText } from '@tests/support/interactions';
 import { buildSession } from '@tests/support/records';
-import { renderApp, type RenderedApp } from '@tests/support/renderApp';
+import { flushAsyncWork, renderApp, type RenderedApp } from '@tests/support/renderApp';
 import { readSessions } from '@tests/support/sessionForm';
 
 async function openDataScreen(name: RegExp): Promise<void> {
@@ -82,6 +83,47 @@ describe('import', () => {
 
     expect(await screen.findAllByText(/^Nothing was imported/)).not.toHaveLength(0);
     expect(screen.getByRole('button', { name: 'Import 1 record' })).toBeEnabled();
+  });
+
+  describe('while a large import is being written', () => {
+    /** Returns once the first write has started. It lasts until `finishWrite` is called. */
+    async function startImport() {
+      const lines = Array.from(
+        { length: 1000 },
+        (_, index) => `${addLocalDays('2024-01-01', index)},Peptide`,
+      );
+      const app = await chooseFile(['Date,What', ...lines].join('\n'));
+      await press('Continue');
+      await screen.findByText('Ready to import');
+
+      const { storage } = app.services;
+      const { setValue } = storage;
+      let finishWrite = () => {};
+      const spy = jest.spyOn(storage, 'setValue').mockImplementationOnce(async (key, value) => {
+        await new Promise<void>((resolve) => (finishWrite = resolve));
+        await setValue(key, value);
+      });
+      await press(/^Import 1.?000 records/);
+      await waitFor(() => expect(spy).toHaveBeenCalled());
+      return { app, finishWrite: () => flushAsyncWork(finishWrite) };
+    }
+
+    test('the screen shows its progress', async () => {
+      await startImport();
+
+      expect(screen.getByRole('progressbar', { name: 'Importing' })).toHaveAccessibilityValue({
+        now: 50,
+      });
+    });
+
+    test('Cancel returns to the preview and stores nothing', async () => {
+      const { app, finishWrite } = await startImport();
+      await press('Cancel');
+      await finishWrite();
+
+      expect(await screen.findByText('Ready to import')).toBeOnTheScreen();
+      expect(await readSessions(app)).toEqual([]);
+    });
   });
 
   test('an import can be undone after a restart', async () => {

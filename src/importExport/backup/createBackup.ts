@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { toLocalDate, toTimeOfDay } from '@/domain/localDate';
+import { scaleProgress } from '@/domain/progressListener';
 import type { IdentifiedRecord } from '@/domain/records/collections';
 import type { Timestamp } from '@/domain/records/fields';
 import { listPhotoFileNames } from '@/domain/session';
@@ -82,7 +83,7 @@ export async function createBackup(
     const plan = { recoveryKey, createdAt, records, photos };
     const sizeBytes = await writeBackup(services, writer, plan, {
       signal,
-      onProgress: (fraction) => onProgress?.(fraction * WRITE_PROGRESS_SHARE),
+      onProgress: scaleProgress(onProgress, 0, WRITE_PROGRESS_SHARE),
     });
 
     const file = { uri: writer.uri, name, sizeBytes };
@@ -93,8 +94,7 @@ export async function createBackup(
       { file, recoveryKey },
       {
         signal,
-        onProgress: (fraction) =>
-          onProgress?.(WRITE_PROGRESS_SHARE + fraction * (1 - WRITE_PROGRESS_SHARE)),
+        onProgress: scaleProgress(onProgress, WRITE_PROGRESS_SHARE, 1),
         async onPhoto({ variant }) {
           if (variant === 'full') includedPhotoCount += 1;
         },

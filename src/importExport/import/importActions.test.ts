@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/localDate';
+import { addLocalDays, DAY_MS } from '@/domain/localDate';
 import { ReadOnlyError } from '@/store/readOnly';
 import { saveSessions } from '@/store/sessionActions';
 import { updateDeviceState } from '@/store/settings';
@@ -7,7 +7,9 @@ import { createTestContext, loadContext } from '@tests/support/createTestContext
 import { importCsv, previewCsv } from '@tests/support/importFixtures';
 import { buildSession, buildVial } from '@tests/support/records';
 
-import { selectPastImports, undoImport } from './importActions';
+import { TaskCancelledError, type TaskOptions } from '../TaskOptions';
+
+import { commitImport, selectPastImports, undoImport } from './importActions';
 
 const CSV = 'Date,What,Dose,Weight (kg)\n2026-05-04,BPC-157,1 mg,80\n2026-05-05,BPC-157,1 mg,';
 
@@ -67,4 +69,77 @@ test('undo keeps a session that was edited since', async () => {
   await saveSessions(context, edits);
   await undoImport(context, importId);
   expect(context.store.getState().sessions.records).toMatchObject([{ notes: 'edited' }]);
+});
+
+describe('an import of 2,500 rows', () => {
+  const ROW_COUNT = 2500;
+
+  async function prepareImport() {
+    const context = await createTestContext({ sessions: [buildSession({ id: 'logged' })] });
+    const lines = Array.from(
+      { length: ROW_COUNT },
+      (_, index) => `${addLocalDays('2019-01-01', index)},BPC-157,1 mg`,
+    );
+    const preview = await previewCsv(['Date,What,Dose', ...lines].join('\n'), { context });
+    return {
+      context,
+      sessions: preview.sessions,
+      commit: (options?: TaskOptions) => commitImport(context, preview, preview.newRows, options),
+      readStoredSessions: async () =>
+        (await loadContext(context.services)).store.getState().sessions.records,
+    };
+  }
+
+  test('stores every row beside the existing records', async () => {
+    const { sessions, commit, readStoredSessions } = await prepareImport();
+    await commit();
+    expect(await readStoredSessions()).toEqual([...sessions, buildSession({ id: 'logged' })]);
+  });
+
+  test('reports progress that rises to 1 in steps of at most a tenth', async () => {
+    const { commit } = await prepareImport();
+    const fractions = [0];
+    await commit({ onProgress: (fraction) => fractions.push(fraction) });
+
+    const steps = fractions.slice(1).map((fraction, index) => fraction - (fractions[index] ?? 0));
+    expect(steps.filter((step) => step < 0 || step > 0.1)).toEqual([]);
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  test('stores nothing when its last record is invalid', async () => {
+    const { sessions, commit, readStoredSessions } = await prepareImport();
+    Object.assign(sessions.at(-1) ?? {}, { dose: -1 });
+
+    await expect(commit()).rejects.toThrow('dose');
+    expect(await readStoredSessions()).toMatchObject([{ id: 'logged' }]);
+  });
+
+  test.each([0.1, 0.7, 1])(
+    'leaves the storage as it was when cancelled at progress %d',
+    async (abortFraction) => {
+      const { context, commit } = await prepareImport();
+      const { storage } = context.services;
+      const readValues = async () => storage.getValues(await storage.getKeys());
+      const expectedValues = await readValues();
+      const controller = new AbortController();
+      const onProgress = (fraction: number) => fraction >= abortFraction && controller.abort();
+
+      await expect(commit({ signal: controller.signal, onProgress })).rejects.toThrow(
+        TaskCancelledError,
+      );
+      expect(await readValues()).toEqual(expectedValues);
+    },
+  );
+
+  test('keeps a session that is saved while it runs', async () => {
+    const { context, commit, readStoredSessions } = await prepareImport();
+    let save: Promise<void> | undefined;
+    const onProgress = () => {
+      save ??= context.store.commit(() => ({ sessions: { put: [buildSession({ id: 'new' })] } }));
+    };
+    await commit({ onProgress });
+    await save;
+
+    expect(await readStoredSessions()).toHaveLength(ROW_COUNT + 2);
+  });
 });

@@ -1,3 +1,4 @@
+import type { Changes } from '@/domain/records/collections';
 import type { Timestamp } from '@/domain/records/fields';
 import type { Measurement } from '@/domain/records/measurement';
 import type { Session } from '@/domain/records/session';
@@ -5,6 +6,8 @@ import type { AppContext } from '@/store/AppContext';
 import { ReadOnlyError, selectEntitlementStatus } from '@/store/readOnly';
 import type { RecordIndex } from '@/store/RecordTable';
 import type { Tables } from '@/store/tables';
+
+import { assertNotAborted, type TaskOptions } from '../TaskOptions';
 
 import type { AcceptedRow, ImportPreview } from './planImport';
 
@@ -36,8 +39,10 @@ export function commitImport(
   { services, store }: AppContext,
   { newTypes }: ImportPreview,
   rows: readonly AcceptedRow[],
+  { signal, onProgress }: TaskOptions = {},
 ): Promise<void> {
-  return store.commit((tables) => {
+  function createChanges(tables: Tables): Changes {
+    assertNotAborted(signal);
     // The store's own check would let an import of measurements alone through.
     if (selectEntitlementStatus(tables, services.clock.getNow()) !== 'active') {
       throw new ReadOnlyError('An import requires an active entitlement');
@@ -54,6 +59,11 @@ export function commitImport(
       sessions: { put: sessions },
       measurements: { put: measurements },
     };
+  }
+
+  return store.commit(createChanges, async (fraction) => {
+    await onProgress?.(fraction);
+    assertNotAborted(signal);
   });
 }
 

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ContentsCard } from '@/components/tasks/ContentsCard';
+import { ProgressStep } from '@/components/tasks/ProgressStep';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -42,11 +43,21 @@ function mayBeSyringeUnits({ record }: AcceptedRow): boolean {
 interface ImportPreviewStepProps {
   preview: ImportPreview;
   rowNoun: 'Row' | 'Line';
+  importPercent: number;
   onImport: (rows: readonly AcceptedRow[]) => Promise<void>;
+  onCancelImport: () => void;
   onBack: () => void;
 }
 
-export function ImportPreviewStep({ preview, rowNoun, onImport, onBack }: ImportPreviewStepProps) {
+/** Also shows the import's progress, so that a failure or a cancel returns to the same choices. */
+export function ImportPreviewStep({
+  preview,
+  rowNoun,
+  importPercent,
+  onImport,
+  onCancelImport,
+  onBack,
+}: ImportPreviewStepProps) {
   const formatter = useFormatter();
   const guardEntitlement = useEntitlementGuard();
   const lists = LISTS.filter(({ name }) => preview[name].length > 0);
@@ -56,7 +67,7 @@ export function ImportPreviewStep({ preview, rowNoun, onImport, onBack }: Import
     onImport,
     'Nothing was imported. Check that your phone has free space, then try again.',
   );
-  useStepBack(() => !importRows.isPending && onBack());
+  useStepBack(onBack, !importRows.isPending);
 
   const { chosenRows, counts, hasSyringeUnits } = useMemo(() => {
     const rows = includesDuplicates
@@ -70,6 +81,18 @@ export function ImportPreviewStep({ preview, rowNoun, onImport, onBack }: Import
   }, [preview, includesDuplicates]);
   const items: readonly (AcceptedRow | RejectedRow)[] = preview[listName];
   const isEmpty = chosenRows.length === 0;
+
+  if (importRows.isPending) {
+    return (
+      <ProgressStep
+        screenTitle="Import"
+        title="Importing"
+        message="Everything is added together at the very end. If you cancel, nothing is."
+        percent={importPercent}
+        onCancel={onCancelImport}
+      />
+    );
+  }
 
   const header = (
     <View style={styles.header}>
@@ -125,7 +148,6 @@ export function ImportPreviewStep({ preview, rowNoun, onImport, onBack }: Import
             isEmpty ? 'Import' : `Import ${formatter.formatCount(chosenRows.length, 'record')}`
           }
           disabled={isEmpty}
-          loading={importRows.isPending}
           onPress={() => guardEntitlement(() => importRows.run(chosenRows))}
         />
       }

@@ -72,7 +72,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         <ImportPreviewStep
           preview={step.preview}
           rowNoun={csvFile ? 'Row' : 'Line'}
+          importPercent={flow.task.percent}
           onImport={(rows) => flow.importRows(step.preview, rows)}
+          onCancelImport={flow.task.cancel}
           onBack={flow.goBack}
         />
       );

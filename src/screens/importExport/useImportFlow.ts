@@ -12,6 +12,7 @@ import { planImport, type AcceptedRow, type ImportPreview } from '@/importExport
 import type { Answers, Question } from '@/importExport/import/questions';
 import { readImportFile } from '@/importExport/import/readImportFile';
 import type { SourceRow } from '@/importExport/import/SourceRow';
+import { TaskCancelledError } from '@/importExport/TaskOptions';
 import type { Problem } from '@/strings/Problem';
 
 import { describeImportError } from './importMessages';
@@ -99,8 +100,14 @@ export function useImportFlow() {
   }
 
   async function importRows(preview: ImportPreview, rows: readonly AcceptedRow[]): Promise<void> {
+    const options = task.start();
     await waitForRender();
-    await commitImport(context, preview, rows);
+    try {
+      await commitImport(context, preview, rows, options);
+    } catch (error) {
+      if (error instanceof TaskCancelledError) return;
+      throw error;
+    }
     playHaptic('success');
     setStep({ name: 'done', importId: preview.importId, counts: countRecords(rows) });
   }

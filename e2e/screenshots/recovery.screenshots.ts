@@ -15,6 +15,15 @@ test('recovery', async ({ app, page, capture }) => {
   await capture('recovery-confirmation');
 });
 
+test('locked recovery', async ({ app, page, capture }) => {
+  await app.open({ records: {} });
+  await page.evaluate(() =>
+    stipple.restartApp(() => stipple.fakes.storage.setValue('manifest', 'corrupt')),
+  );
+  await page.getByText('Unlock to recover').waitFor();
+  await capture('recovery-locked');
+});
+
 test('newer format', async ({ app, page, capture }) => {
   await app.open({ records: {} });
   await page.evaluate(() =>

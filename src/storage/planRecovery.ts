@@ -29,6 +29,8 @@ export interface RecoveryPlan {
   snapshotSavedAt?: Timestamp;
   /** Known partitions that are whole in neither storage. An unreadable journal counts as one. */
   lostPartitionCount: number;
+  /** False only when the newest device state is readable and has the app lock off. */
+  mayBeLocked: boolean;
 }
 
 /** Collects every readable partition, from the storage if possible, otherwise from the snapshot. Writes nothing. */
@@ -45,6 +47,7 @@ export async function planRecovery({ storage, snapshotStorage }: Services): Prom
   const partitions: Partition[] = [];
   let wholePartitionCount = 0;
   let snapshotSavedAt: Timestamp | undefined;
+  let isDeviceStateStored = false;
   const addresses = listPartitionAddresses(keys, generation);
   for (const address of addresses) {
     const read = (source: KeyValueStorage) =>
@@ -59,6 +62,7 @@ export async function planRecovery({ storage, snapshotStorage }: Services): Prom
     partitions.push(wholeCopy ?? omitInvalidRecords(copy));
     if (wholeCopy) wholePartitionCount += 1;
     if (copy !== storedCopy) snapshotSavedAt = snapshotManifest?.savedAt;
+    else if (address.collection === 'deviceState') isDeviceStateStored = true;
   }
 
   const partitionSet = new PartitionSet(partitions);
@@ -75,10 +79,15 @@ export async function planRecovery({ storage, snapshotStorage }: Services): Prom
   );
   const expectedCount = [...partitionCounts.values()].reduce((sum, count) => sum + count, 0);
   const isJournalLost = keys.includes(journalKey) && !journalWrites;
+  const dataset = partitionSet.toDataset();
+  // The snapshot, another generation or the state before a lost journal can predate the lock.
+  const isDeviceStateCurrent = isDeviceStateStored && manifest !== undefined && !isJournalLost;
+  const deviceState = isDeviceStateCurrent ? dataset.deviceState[0] : undefined;
   return {
-    dataset: partitionSet.toDataset(),
+    dataset,
     snapshotSavedAt,
     lostPartitionCount: expectedCount - wholePartitionCount + (isJournalLost ? 1 : 0),
+    mayBeLocked: !deviceState || deviceState.appLock === true,
   };
 }
 

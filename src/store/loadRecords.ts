@@ -54,7 +54,7 @@ function countRecords(dataset: Dataset): number {
 }
 
 function createRecoveredDeviceState(dataset: Dataset, recoveredAt: Timestamp): DeviceState {
-  // The lost state may have had the app lock on, and the recovery screen asks for no passcode.
+  // The lost state may have had the app lock on.
   const appLock = hasUserRecords(dataset);
   const [deviceState = { ...DEFAULT_DEVICE_STATE, appLock }] = dataset.deviceState;
   // Weights from the health app may be among the lost records, so they are read again.

@@ -13,6 +13,7 @@ import { hasUserRecords, type RecoveryPlan } from '@/storage/planRecovery';
 import { loadRecords, recoverRecords, type LoadResult } from '@/store/loadRecords';
 
 import { ProblemScreen } from './ProblemScreen';
+import { useRecoveryLock } from './useRecoveryLock';
 
 interface RecoveryScreenProps {
   plan: RecoveryPlan;
@@ -23,6 +24,7 @@ export function RecoveryScreen({ plan, onLoad }: RecoveryScreenProps) {
   const services = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
+  const lock = useRecoveryLock(plan.mayBeLocked);
   const hasRecords = hasUserRecords(plan.dataset);
   const recoveryLabel = hasRecords ? 'Recover records' : 'Start without records';
 
@@ -60,30 +62,49 @@ export function RecoveryScreen({ plan, onLoad }: RecoveryScreenProps) {
             disabled={isBusy}
           />
           <Button
-            label={recoveryLabel}
+            label={lock.isLocked ? 'Unlock to recover' : recoveryLabel}
             variant="secondary"
-            onPress={confirmRecovery}
+            onPress={lock.isLocked ? lock.unlock : confirmRecovery}
             loading={recovery.isPending}
             disabled={isBusy}
           />
         </>
       }
     >
-      {hasRecords ? (
-        <RecoverySummary plan={plan} />
-      ) : (
-        <Banner
-          tone="warning"
-          message="No readable copy was found on this phone. If you have a backup file, start without records and then restore it."
-        />
-      )}
+      {lock.isLocked ? <LockNotice hasFailed={lock.hasFailed} /> : <RecoverySummary plan={plan} />}
     </ProblemScreen>
+  );
+}
+
+function LockNotice({ hasFailed }: { hasFailed: boolean }) {
+  return hasFailed ? (
+    <Banner
+      tone="error"
+      message="Your phone couldn’t confirm that it’s you. Try again, or use your passcode."
+    />
+  ) : (
+    <RowGroup>
+      <ListRow
+        icon="lock-closed-outline"
+        title="Unlock to see what can be recovered"
+        caption="Use your face, fingerprint or passcode"
+      />
+    </RowGroup>
   );
 }
 
 function RecoverySummary({ plan }: { plan: RecoveryPlan }) {
   const format = useFormatter();
   const { dataset, snapshotSavedAt, lostPartitionCount } = plan;
+  if (!hasUserRecords(dataset)) {
+    return (
+      <Banner
+        tone="warning"
+        message="No readable copy was found on this phone. If you have a backup file, start without records and then restore it."
+      />
+    );
+  }
+
   const contents = [
     format.formatCount(dataset.sessions.length, 'session'),
     format.formatCount(dataset.vials.length, 'vial'),

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+
+import { useScreenPrivacy } from '@/hooks/useScreenPrivacy';
+import { useServices } from '@/hooks/useServices';
+
+/** Stands in for the app lock, which needs loaded records. It locks again when the app leaves. */
+export function useRecoveryLock(isEnabled: boolean) {
+  const { appLifecycle, deviceAuthentication } = useServices();
+  const [isAuthenticated, setIsAuthenticated] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useScreenPrivacy(isEnabled);
+  useEffect(
+    () => appLifecycle.subscribe((state) => state === 'background' && setIsAuthenticated(false)),
+    [appLifecycle],
+  );
+
+  return {
+    isLocked: isEnabled && !isAuthenticated,
+    hasFailed,
+    /** Prompts even while an earlier prompt is pending, since that one may never settle. */
+    async unlock(): Promise<void> {
+      setHasFailed(false);
+      const result = await deviceAuthentication.authenticate('Unlock Stipple');
+      setHasFailed(result === 'failed');
+      // Without a passcode no prompt could ever succeed.
+      if (result === 'authenticated' || result === 'unavailable') setIsAuthenticated(true);
+    },
+  };
+}

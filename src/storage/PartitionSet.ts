@@ -8,34 +8,28 @@ import {
 } from '@/domain/records/collections';
 
 import type { Partition } from './format';
+import { appendRecords, createWrite, type PartitionWrite } from './partitionWrites';
 
-/** A partition takes new records up to this length, which bounds the cost of one save. */
-const FILL_LENGTH = 24_000;
-
-export interface PartitionWrite {
-  partition: Partition;
-  value: string;
-}
+/** Returning false spares the search for a record. It must be true for every stored record. */
+export type MayBeStored = (collection: CollectionName, id: string) => boolean;
 
 /** The partitions of one collection. They fill in creation order and a record never moves. */
 class CollectionPartitions {
   readonly partitions: Partition[] = [];
-  /** Built by the first change that needs it, so that a load does not visit every record. */
-  private partitionIndexById: Map<string, number> | undefined;
 
   constructor(private readonly collection: CollectionName) {}
 
   setPartition(partition: Partition): void {
-    const { partitionIndexById } = this;
-    if (partitionIndexById) {
-      for (const { id } of this.partitions[partition.index]?.records ?? [])
-        partitionIndexById.delete(id);
-      for (const { id } of partition.records) partitionIndexById.set(id, partition.index);
-    }
     this.partitions[partition.index] = partition;
   }
 
-  planWrites({ put = [], remove = [] }: CollectionChange<IdentifiedRecord>): PartitionWrite[] {
+  planWrites(
+    { put = [], remove = [] }: CollectionChange<IdentifiedRecord>,
+    mayBeStored: MayBeStored,
+  ): PartitionWrite[] {
+    const partitionIndexById = this.findPartitionIndexes(
+      [...remove, ...put.map(({ id }) => id)].filter((id) => mayBeStored(this.collection, id)),
+    );
     const drafts = new Map<number, Map<string, IdentifiedRecord>>();
     const getDraft = (index: number) => {
       const draft =
@@ -47,61 +41,51 @@ class CollectionPartitions {
 
     const removedIds = new Set(remove);
     for (const id of removedIds) {
-      const index = this.findPartitionIndex(id);
+      const index = partitionIndexById.get(id);
       if (index !== undefined) getDraft(index).delete(id);
     }
     const newRecords = new Map<string, IdentifiedRecord>();
     for (const record of put.filter(({ id }) => !removedIds.has(id))) {
-      const index = this.findPartitionIndex(record.id);
+      const index = partitionIndexById.get(record.id);
       (index === undefined ? newRecords : getDraft(index)).set(record.id, record);
     }
 
+    const writes = new Map<number, PartitionWrite>();
+    for (const [index, draft] of drafts) {
+      writes.set(index, createWrite({ collection: this.collection, index }, [...draft.values()]));
+    }
     // New records come last, so that replaying a partly written change gives the same partitions.
-    let lastIndex = Math.max(this.partitions.length - 1, 0);
-    const lastDraft = newRecords.size > 0 ? drafts.get(lastIndex) : undefined;
-    let lastLength = lastDraft
-      ? JSON.stringify([...lastDraft.values()]).length
-      : (this.partitions[lastIndex]?.valueLength ?? 0);
-    for (const [id, record] of newRecords) {
-      if (lastLength >= FILL_LENGTH) {
-        lastIndex += 1;
-        lastLength = 0;
-      }
-      lastLength += JSON.stringify(record).length;
-      getDraft(lastIndex).set(id, record);
+    const lastIndex = Math.max(this.partitions.length - 1, 0);
+    const lastPartition = writes.get(lastIndex)?.partition ?? this.partitions[lastIndex];
+    for (const write of appendRecords(this.collection, newRecords.values(), lastPartition)) {
+      writes.set(write.partition.index, write);
     }
 
     // Ascending order, so that an interrupted write leaves no gap between partition indexes.
-    return [...drafts]
-      .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
-      .map(([index, draft]) => this.createWrite(index, [...draft.values()]));
+    return [...writes.values()].sort(
+      (first, second) => first.partition.index - second.partition.index,
+    );
   }
 
   planRewrite(index: number): PartitionWrite {
-    return this.createWrite(index, this.partitions[index]?.records ?? []);
+    return createWrite(
+      { collection: this.collection, index },
+      this.partitions[index]?.records ?? [],
+    );
   }
 
-  private findPartitionIndex(id: string): number | undefined {
-    this.partitionIndexById ??= indexPartitions(this.partitions);
-    return this.partitionIndexById.get(id);
+  /** Searches from the newest partition, which most changes concern, until every ID is found. */
+  private findPartitionIndexes(ids: readonly string[]): Map<string, number> {
+    const remainingIds = new Set(ids);
+    const partitionIndexById = new Map<string, number>();
+    for (let index = this.partitions.length - 1; index >= 0 && remainingIds.size > 0; index -= 1) {
+      // A recovery can leave gaps between partitions.
+      for (const { id } of this.partitions[index]?.records ?? []) {
+        if (remainingIds.delete(id)) partitionIndexById.set(id, index);
+      }
+    }
+    return partitionIndexById;
   }
-
-  private createWrite(index: number, records: readonly IdentifiedRecord[]): PartitionWrite {
-    const value = JSON.stringify(records);
-    return {
-      partition: { collection: this.collection, index, records, valueLength: value.length },
-      value,
-    };
-  }
-}
-
-function indexPartitions(partitions: readonly Partition[]): Map<string, number> {
-  const partitionIndexById = new Map<string, number>();
-  // Unlike `for...of`, `forEach` skips the gaps that a recovery leaves.
-  partitions.forEach(({ index, records }) => {
-    for (const { id } of records) partitionIndexById.set(id, index);
-  });
-  return partitionIndexById;
 }
 
 /** The in-memory image of one generation. It knows which keys a change rewrites. */
@@ -116,10 +100,10 @@ export class PartitionSet {
   }
 
   /** Leaves the set unchanged: pass the result to `applyWrites` once it is durable. */
-  planWrites(changes: Changes): PartitionWrite[] {
+  planWrites(changes: Changes, mayBeStored: MayBeStored = () => true): PartitionWrite[] {
     return COLLECTION_NAMES.flatMap((name) => {
       const change = changes[name];
-      return change ? this.collections[name].planWrites(change) : [];
+      return change ? this.collections[name].planWrites(change, mayBeStored) : [];
     });
   }
 

@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { toLocalDate, toTimeOfDay } from '@/domain/localDate';
+import { scaleProgress } from '@/domain/progressListener';
 import type { IdentifiedRecord } from '@/domain/records/collections';
 import type { Timestamp } from '@/domain/records/fields';
 import { listPhotoFileNames } from '@/domain/session';
@@ -11,6 +12,8 @@ import { FORMAT_VERSION } from '@/storage/format';
 import type { AppContext } from '@/store/AppContext';
 import { pausePhotoCleanup } from '@/store/photoCleanup';
 import { toDataset } from '@/store/tables';
+
+import { assertNotAborted, type TaskOptions } from '../TaskOptions';
 
 import {
   BACKUP_COLLECTION_NAMES,
@@ -26,7 +29,6 @@ import { writeEndEntry, writeEntry } from './entries';
 import { createFrameWriter } from './frames';
 import { readBackup } from './readBackup';
 import type { RecoveryKey } from './recoveryCode';
-import { assertNotAborted, type TaskOptions } from './TaskOptions';
 
 /** In UTF-16 code units. Small enough that validating one batch does not stall the interface. */
 const RECORD_BATCH_LENGTH = 64_000;
@@ -81,7 +83,7 @@ export async function createBackup(
     const plan = { recoveryKey, createdAt, records, photos };
     const sizeBytes = await writeBackup(services, writer, plan, {
       signal,
-      onProgress: (fraction) => onProgress?.(fraction * WRITE_PROGRESS_SHARE),
+      onProgress: scaleProgress(onProgress, 0, WRITE_PROGRESS_SHARE),
     });
 
     const file = { uri: writer.uri, name, sizeBytes };
@@ -92,8 +94,7 @@ export async function createBackup(
       { file, recoveryKey },
       {
         signal,
-        onProgress: (fraction) =>
-          onProgress?.(WRITE_PROGRESS_SHARE + fraction * (1 - WRITE_PROGRESS_SHARE)),
+        onProgress: scaleProgress(onProgress, WRITE_PROGRESS_SHARE, 1),
         async onPhoto({ variant }) {
           if (variant === 'full') includedPhotoCount += 1;
         },

@@ -2,7 +2,7 @@
 export function createFakeIdleScheduler() {
   const tasks = new Set<() => void>();
   return {
-    scheduleTask(task: () => void) {
+    scheduleTask(task: () => void): () => void {
       tasks.add(task);
       return () => void tasks.delete(task);
     },

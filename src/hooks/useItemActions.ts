@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { playHaptic } from '@/components/ui/haptics';
 import { useAction } from '@/components/ui/useAction';
 import { useToast } from '@/components/ui/useToast';
+import { waitForRender } from '@/components/ui/waitForRender';
 import { toLocalDate } from '@/domain/localDate';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import { logItems, skipItems, snoozeItems, unskipItems } from '@/store/scheduleItemActions';
@@ -39,6 +40,8 @@ export function useItemActions() {
   }
 
   async function log(items: Items): Promise<void> {
+    // The check mark comes first.
+    await waitForRender();
     const sessions = await logItems(context, getIds(items));
     const [firstSession] = sessions;
     if (!firstSession) return;

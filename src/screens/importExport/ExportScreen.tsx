@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ProgressStep } from '@/components/tasks/ProgressStep';
 import { playHaptic } from '@/components/ui/haptics';
+import { waitForRender } from '@/components/ui/waitForRender';
 import { addLocalDays } from '@/domain/localDate';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToday } from '@/hooks/useNow';
@@ -17,7 +18,6 @@ import type { Problem } from '@/strings/Problem';
 import { ExportChoiceStep } from './ExportChoiceStep';
 import { ExportReadyStep } from './ExportReadyStep';
 import { DEFAULT_REPORT_DAY_COUNT, ReportOptionsStep } from './ReportOptionsStep';
-import { waitForRender } from './waitForRender';
 
 type FormStepName = 'choice' | 'reportOptions';
 type Step =

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { playHaptic } from '@/components/ui/haptics';
+import { waitForRender } from '@/components/ui/waitForRender';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useTask } from '@/hooks/useTask';
 import type { ColumnMapping } from '@/importExport/import/columns';
@@ -16,7 +17,6 @@ import { TaskCancelledError } from '@/importExport/TaskOptions';
 import type { Problem } from '@/strings/Problem';
 
 import { describeImportError } from './importMessages';
-import { waitForRender } from './waitForRender';
 
 interface CsvFile {
   fileName: string;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { getTreatmentIcon } from '@/components/TreatmentIcon';
@@ -7,8 +7,9 @@ import { toOptions, type Option } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { toLocalDate } from '@/domain/localDate';
 import type { Area } from '@/domain/records/fields';
+import { useAppContext } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTables } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/useRecords';
 import { selectProductNames, type LogFilter } from '@/store/logSelectors';
 import { SESSIONS_BY_TREATMENT_TYPE } from '@/store/sessionIndexes';
 import type { Tables } from '@/store/tables';
@@ -109,8 +110,9 @@ interface LogFiltersProps {
   onChange: (filter: LogFilter) => void;
 }
 
-export function LogFilters({ filter, onChange }: LogFiltersProps) {
-  const tables = useTables();
+export const LogFilters = memo(function LogFilters({ filter, onChange }: LogFiltersProps) {
+  const { store } = useAppContext();
+  const treatmentTypes = useRecords((tables) => tables.treatmentTypes);
   const formatter = useFormatter();
   const { treatmentTypeId, area, productName, vialId } = filter;
   return (
@@ -125,8 +127,8 @@ export function LogFilters({ filter, onChange }: LogFiltersProps) {
         name="Treatment"
         allLabel="All treatments"
         value={treatmentTypeId}
-        valueLabel={tables.treatmentTypes.getById(treatmentTypeId)?.name}
-        createOptions={() => createTreatmentOptions(tables)}
+        valueLabel={treatmentTypes.getById(treatmentTypeId)?.name}
+        createOptions={() => createTreatmentOptions(store.getState())}
         onSelect={(option) => onChange({ ...filter, treatmentTypeId: option?.value })}
       />
       <FilterChip<Option<Area>>
@@ -142,7 +144,7 @@ export function LogFilters({ filter, onChange }: LogFiltersProps) {
         allLabel="All products"
         value={getProductKey(filter)}
         valueLabel={productName && joinCaption(productName, vialId && 'one vial')}
-        createOptions={() => createProductOptions(tables, formatter)}
+        createOptions={() => createProductOptions(store.getState(), formatter)}
         onSelect={(option) =>
           onChange({
             ...filter,
@@ -153,7 +155,7 @@ export function LogFilters({ filter, onChange }: LogFiltersProps) {
       />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SCREEN_MARGIN },

@@ -1,63 +1,21 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADIUS, SPACING } from '@/theme/tokens';
-
-import { IconButton } from './IconButton';
 import { useOverlayStore, type SheetEntry } from './overlayStore';
-import { Text } from './Text';
+import { SheetPanel, TRANSITION } from './SheetPanel';
 import { useAndroidBack } from './useAndroidBack';
-import { useKeyboardHeight } from './useKeyboardHeight';
-import { useBottomInset } from './useTabBarInset';
-
-/** The default easing starts so slowly that a tap seems unanswered for several frames. */
-const TRANSITION = { duration: 260, easing: Easing.out(Easing.cubic) };
-const LIST_SNAP_POINTS = ['90%'];
-/** The library locks scrolling until the sheet has finished growing. */
-const SCROLL_DELAY_MS = TRANSITION.duration + 100;
-/** The space that stays visible above a focused input. */
-const FOCUSED_INPUT_TOP = 120;
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel=""
-      style={[props.style, useStyles().backdrop]}
-    />
-  );
-}
 
 interface SheetLayerProps {
   sheet: SheetEntry;
   isTop: boolean;
 }
 
+/** One sheet of the overlay store, from its opening to its removal. */
 export const SheetLayer = memo(function SheetLayer({ sheet, isTop }: SheetLayerProps) {
-  const { id, status, title, onClose, footer, children } = sheet;
-  const { scrollable = true, isContentDraggable = true } = sheet;
-  const styles = useStyles();
+  const { id, status, ...content } = sheet;
+  const { title, onClose } = content;
   const store = useOverlayStore();
-  const topInset = useSafeAreaInsets().top + SPACING.md;
-  const bottomInset = useBottomInset();
-  const keyboardHeight = useKeyboardHeight();
-  // The content grows by the keyboard's height. Shrinking the container instead would leave a tall
-  // sheet behind the keyboard, because the library ignores a resize that moves it to position 0.
-  const paddingBottom = keyboardHeight > 0 ? keyboardHeight + SPACING.md : bottomInset;
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
 
@@ -79,22 +37,12 @@ export const SheetLayer = memo(function SheetLayer({ sheet, isTop }: SheetLayerP
     if (swipeCount > 0 && status === 'open') sheetRef.current?.expand();
   }, [swipeCount, status]);
 
-  function handleSwipeClose() {
-    if (status !== 'open') return;
+  const handleSwipeClose = useCallback(() => {
+    if (store.getState().sheets.find((other) => other.id === id)?.status !== 'open') return;
     Keyboard.dismiss();
     onClose();
     setSwipeCount((count) => count + 1);
-  }
-
-  const header = (
-    <View style={styles.header}>
-      <Text role="heading" variant="cardTitle" style={styles.fill}>
-        {title}
-      </Text>
-      <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-    </View>
-  );
-  const actions = footer ? <View style={styles.footer}>{footer}</View> : null;
+  }, [store, id, onClose]);
 
   return (
     <View
@@ -104,106 +52,14 @@ export const SheetLayer = memo(function SheetLayer({ sheet, isTop }: SheetLayerP
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles[status]]}
     >
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel=""
-        enablePanDownToClose
-        enableContentPanningGesture={isContentDraggable}
-        enableDynamicSizing={scrollable}
-        snapPoints={scrollable ? undefined : LIST_SNAP_POINTS}
-        topInset={topInset}
-        animationConfigs={TRANSITION}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        onClose={handleSwipeClose}
-      >
-        {scrollable ? (
-          <ScrollingContent keyboardHeight={keyboardHeight}>
-            <View style={[styles.content, { paddingBottom }]}>
-              {header}
-              {children}
-              {actions}
-            </View>
-          </ScrollingContent>
-        ) : (
-          <View style={[styles.fill, styles.content, { paddingBottom }]}>
-            {header}
-            {children}
-            {actions}
-          </View>
-        )}
-      </BottomSheet>
+      <SheetPanel ref={sheetRef} onSwipeClose={handleSwipeClose} {...content} />
     </View>
   );
 });
 
-interface ScrollingContentProps {
-  keyboardHeight: number;
-  children: ReactNode;
-}
-
-/** Scrolls a focused input above the keyboard when the content is taller than the window. */
-function ScrollingContent({ keyboardHeight, children }: ScrollingContentProps) {
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const contentRef = useRef<View>(null);
-
-  useEffect(() => {
-    if (keyboardHeight === 0) return;
-    const timer = setTimeout(() => {
-      if (!contentRef.current) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) => {
-        scrollRef.current?.scrollTo({ y: Math.max(y - FOCUSED_INPUT_TOP, 0) });
-      });
-    }, SCROLL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [keyboardHeight]);
-
-  return (
-    <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-      <View ref={contentRef} collapsable={false}>
-        {children}
-      </View>
-    </BottomSheetScrollView>
-  );
-}
-
-// The library's own background and handle announce themselves to screen readers as sliders.
-function Background() {
-  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
-}
-
-function Handle() {
-  const styles = useStyles();
-  return (
-    <View style={styles.handleArea}>
-      <View style={styles.handle} />
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  fill: { flex: 1 },
+const styles = StyleSheet.create({
   open: {},
   // Below the screens, because the library's views turn pointer events back on for themselves.
   suspended: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
   closing: { pointerEvents: 'none' },
-  backdrop: { backgroundColor: colors.scrim },
-  background: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-  },
-  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: SPACING.sm },
-  handle: { width: 40, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.border },
-  content: { paddingHorizontal: SPACING.xxl, gap: SPACING.lg },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -SPACING.md,
-    marginBottom: -SPACING.sm,
-  },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.xs },
-}));
+});

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
 import { DevelopmentApp } from './DevelopmentApp';
+import './preview/coveredScreens.css';
 
 registerRootComponent(DevelopmentApp);

@@ -24,7 +24,10 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/mockLibraries.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/configureTestingLibrary.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/unmountAfterEach.ts',
+      '<rootDir>/tests/support/configureTestingLibrary.ts',
+    ],
     transform: {
       '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },

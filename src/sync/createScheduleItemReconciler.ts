@@ -1,23 +1,31 @@
-import { DAY_MS, getUtcOffsetMinutes, toEpochDay } from '@/domain/localDate';
-import type { Timestamp } from '@/domain/records/fields';
-import type { Routine, RoutineStep } from '@/domain/records/routine';
+import { DAY_MS, getUtcOffsetMinutes, toLocalDate } from '@/domain/localDate';
+import type { LocalDate, Timestamp } from '@/domain/records/fields';
+import type { RoutineStep } from '@/domain/records/routine';
 import { RECENT_DAY_COUNT } from '@/domain/schedule/itemStatus';
 import type { StepSchedule } from '@/domain/schedule/stepSchedule';
 import { planScheduleItems } from '@/store/scheduleItemPlanning';
-import { SESSIONS_BY_SCHEDULE_ITEM } from '@/store/sessionIndexes';
-import { selectStepSchedule, selectStepTitle } from '@/store/stepSelectors';
+import { isItemOpen, selectOpenItems } from '@/store/scheduleSelectors';
+import { selectStepItems, selectStepSchedule, selectStepTitle } from '@/store/stepSelectors';
 import type { Tables } from '@/store/tables';
 
 import type { Reconciler } from './Reconciler';
 
-/** Everything that planning reads for one step. Equal inputs need no second planning. */
+/**
+ * What a step was last planned from. Logging or skipping an item needs no new plan, unless it was
+ * the step's last upcoming one.
+ */
 interface StepInputs {
   schedule: StepSchedule;
+  /** The day, the UTC offset, the title, the item count and whether an item is upcoming. */
   key: string;
+  /** Planning left these logged or skipped items as they were, so one that reopens may be stale. */
+  closedItemIds: string[];
 }
 
+type InputsByStep = ReadonlyMap<string, StepInputs>;
+
 export function createScheduleItemReconciler(): Reconciler {
-  let plannedInputs = new Map<string, StepInputs>();
+  let plannedInputs: InputsByStep = new Map();
 
   return {
     dependencies: ['routines', 'sessions', 'scheduleItems', 'vials', 'products', 'treatmentTypes'],
@@ -27,12 +35,12 @@ export function createScheduleItemReconciler(): Reconciler {
       let inputs = plannedInputs;
       const planChanges = (tables: Tables) => {
         const now = services.clock.getNow();
-        inputs = selectStepInputs(tables, now);
-        const needsPlanning = (_routine: Routine, { id }: RoutineStep) =>
-          !areInputsEqual(inputs.get(id), plannedInputs.get(id));
-        const isHistoryCurrent = ({ id }: RoutineStep) =>
-          inputs.get(id)?.schedule === plannedInputs.get(id)?.schedule;
-        return planScheduleItems(tables, now, { needsPlanning, isHistoryCurrent });
+        inputs = selectStepInputs(tables, now, plannedInputs);
+        return planScheduleItems(tables, now, {
+          needsPlanning: (_routine, { id }) => inputs.get(id) !== plannedInputs.get(id),
+          isHistoryCurrent: ({ id }) =>
+            inputs.get(id)?.schedule === plannedInputs.get(id)?.schedule,
+        });
       };
 
       // Most runs change nothing and need not wait for the write queue.
@@ -42,34 +50,55 @@ export function createScheduleItemReconciler(): Reconciler {
   };
 }
 
-function areInputsEqual(first: StepInputs | undefined, second: StepInputs | undefined): boolean {
-  return first?.schedule === second?.schedule && first?.key === second?.key;
-}
-
-function selectStepInputs(tables: Tables, now: Timestamp): Map<string, StepInputs> {
-  const closedDatesByStep = selectClosedDatesByStep(tables, now);
-  const clockKey = `${toEpochDay(now)},${getUtcOffsetMinutes(now)}`;
+/** A step that needs no new plan keeps its object from `plannedInputs`. */
+function selectStepInputs(
+  tables: Tables,
+  now: Timestamp,
+  plannedInputs: InputsByStep,
+): InputsByStep {
+  const today = toLocalDate(now);
+  const utcOffsetMinutes = getUtcOffsetMinutes(now);
   const inputs = new Map<string, StepInputs>();
   for (const routine of tables.routines.records) {
     for (const step of routine.steps) {
-      inputs.set(step.id, {
-        schedule: selectStepSchedule(tables, routine, step),
-        key: `${clockKey},${closedDatesByStep.get(step.id) ?? ''},${selectStepTitle(tables, step)}`,
-      });
+      const schedule = selectStepSchedule(tables, routine, step);
+      const key = [
+        today,
+        utcOffsetMinutes,
+        selectStepTitle(tables, step),
+        selectStepItems(tables, step.id).length,
+        hasUpcomingItem(tables, step, today),
+      ].join();
+      const planned = plannedInputs.get(step.id);
+      const isCurrent =
+        planned?.schedule === schedule &&
+        planned.key === key &&
+        selectOpenItems(tables, planned.closedItemIds).length === 0;
+      inputs.set(
+        step.id,
+        isCurrent
+          ? planned
+          : { schedule, key, closedItemIds: selectClosedItemIds(tables, step, now) },
+      );
     }
   }
   return inputs;
 }
 
-/** The concatenated dates of each step's recent and future items that are logged or skipped. */
-function selectClosedDatesByStep(tables: Tables, now: Timestamp): Map<string, string> {
-  const sessionsByItem = tables.sessions.getGroups(SESSIONS_BY_SCHEDULE_ITEM);
-  const datesByStep = new Map<string, string>();
+/** True when the step has an open item after `today`. */
+function hasUpcomingItem(tables: Tables, step: RoutineStep, today: LocalDate): boolean {
+  const item = selectStepItems(tables, step.id).findLast(
+    (other) => other.date <= today || isItemOpen(tables, other),
+  );
+  return item !== undefined && item.date > today;
+}
+
+/** The step's recent and future items that are logged or skipped. */
+function selectClosedItemIds(tables: Tables, step: RoutineStep, now: Timestamp): string[] {
+  const items = selectStepItems(tables, step.id);
   const startAt = now - (RECENT_DAY_COUNT + 1) * DAY_MS;
-  for (const item of tables.scheduleItems.getRange(startAt, Infinity)) {
-    if (item.skipped || sessionsByItem.has(item.id)) {
-      datesByStep.set(item.stepId, (datesByStep.get(item.stepId) ?? '') + item.date);
-    }
-  }
-  return datesByStep;
+  return items
+    .slice(items.findLastIndex((item) => item.dueAt < startAt) + 1)
+    .filter((item) => !isItemOpen(tables, item))
+    .map((item) => item.id);
 }

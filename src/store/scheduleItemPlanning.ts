@@ -5,7 +5,13 @@ import { MISSED_AFTER_MS } from '@/domain/schedule/itemStatus';
 import { planStepItems } from '@/domain/schedule/planStepItems';
 
 import { selectItemStatus } from './scheduleSelectors';
-import { selectStepItems, selectStepSchedule, selectStepTitle } from './stepSelectors';
+import {
+  selectItemStepIds,
+  selectStepItems,
+  selectStepItemsFrom,
+  selectStepSchedule,
+  selectStepTitle,
+} from './stepSelectors';
 import type { Tables } from './tables';
 
 interface PlanningScope {
@@ -56,8 +62,9 @@ function selectOrphanedItemIds(
   now: Timestamp,
 ): string[] {
   const stepIds = new Set(routines.flatMap((routine) => routine.steps.map((step) => step.id)));
-  return tables.scheduleItems
-    .getRange(now - MISSED_AFTER_MS, Infinity)
-    .filter((item) => !stepIds.has(item.stepId) && selectItemStatus(tables, item, now) === 'due')
+  return selectItemStepIds(tables)
+    .filter((stepId) => !stepIds.has(stepId))
+    .flatMap((stepId) => selectStepItemsFrom(tables, stepId, now - MISSED_AFTER_MS))
+    .filter((item) => selectItemStatus(tables, item, now) === 'due')
     .map((item) => item.id);
 }

@@ -1,4 +1,5 @@
 import { isSameSubstance } from '@/domain/dose';
+import type { Timestamp } from '@/domain/records/fields';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { Session } from '@/domain/records/session';
@@ -19,6 +20,21 @@ const scheduleCache = new WeakMap<
 /** Ascending by `dueAt`. */
 export function selectStepItems(tables: Tables, stepId: string): readonly ScheduleItem[] {
   return tables.scheduleItems.getGroup(ITEMS_BY_STEP, stepId);
+}
+
+/** The step's items with `dueAt >= startAt`, found without reading the earlier ones. */
+export function selectStepItemsFrom(
+  tables: Tables,
+  stepId: string,
+  startAt: Timestamp,
+): ScheduleItem[] {
+  const items = selectStepItems(tables, stepId);
+  return items.slice(items.findLastIndex((item) => item.dueAt < startAt) + 1);
+}
+
+/** The IDs of the steps that have items, those of deleted steps included. */
+export function selectItemStepIds(tables: Tables): string[] {
+  return [...tables.scheduleItems.getGroups(ITEMS_BY_STEP).keys()];
 }
 
 /** `undefined` once the step or its routine is deleted. */

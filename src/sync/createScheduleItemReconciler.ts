@@ -5,7 +5,12 @@ import { RECENT_DAY_COUNT } from '@/domain/schedule/itemStatus';
 import type { StepSchedule } from '@/domain/schedule/stepSchedule';
 import { planScheduleItems } from '@/store/scheduleItemPlanning';
 import { isItemOpen, selectOpenItems } from '@/store/scheduleSelectors';
-import { selectStepItems, selectStepSchedule, selectStepTitle } from '@/store/stepSelectors';
+import {
+  selectStepItems,
+  selectStepItemsFrom,
+  selectStepSchedule,
+  selectStepTitle,
+} from '@/store/stepSelectors';
 import type { Tables } from '@/store/tables';
 
 import type { Reconciler } from './Reconciler';
@@ -95,10 +100,7 @@ function hasUpcomingItem(tables: Tables, step: RoutineStep, today: LocalDate): b
 
 /** The step's recent and future items that are logged or skipped. */
 function selectClosedItemIds(tables: Tables, step: RoutineStep, now: Timestamp): string[] {
-  const items = selectStepItems(tables, step.id);
-  const startAt = now - (RECENT_DAY_COUNT + 1) * DAY_MS;
-  return items
-    .slice(items.findLastIndex((item) => item.dueAt < startAt) + 1)
+  return selectStepItemsFrom(tables, step.id, now - (RECENT_DAY_COUNT + 1) * DAY_MS)
     .filter((item) => !isItemOpen(tables, item))
     .map((item) => item.id);
 }

@@ -90,8 +90,9 @@ function createItemNotification(
   { id, time, items }: ReminderGroup,
   describeItems: DescribeItems,
 ): LocalNotification {
+  const { title, body } = describeItems(items);
   const itemIds = items.map((item) => item.id);
-  return { id, dueAt: time, ...describeItems(items), target: { kind: 'scheduleItems', itemIds } };
+  return { id, dueAt: time, title, body, target: { kind: 'scheduleItems', itemIds } };
 }
 
 function createReorderNotification({ vialId, dueAt, vialName }: ReorderNotice): LocalNotification {

@@ -50,6 +50,8 @@ export async function planImport(
   };
   const importId = context.services.idGenerator.createId();
   const { readRecord, newTypes } = createRecordReader(context, rows, importId, ask);
+  // The reader has passed over every row, and the detector passes over every stored record.
+  await onProgress?.(0);
   const findDuplicate = createDuplicateDetector(context.store.getState());
   const preview: ImportPreview = {
     importId,

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -19,7 +19,8 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
   const [loadResult, setLoadResult] = useState<LoadResult>();
-  const isReady = loadResult !== undefined && (areFontsLoaded || fontError !== null);
+  const areFontsSettled = areFontsLoaded || fontError !== null;
+  const isReady = loadResult !== undefined && areFontsSettled;
 
   useEffect(() => void loadRecords(services).then(setLoadResult), [services]);
   useEffect(() => {
@@ -33,13 +34,20 @@ export function App({ services }: { services: Services }) {
   }
 
   return (
+    <ServicesContext value={services}>
+      <ThemeProvider>
+        {areFontsSettled ? <NativeProviders>{renderContent()}</NativeProviders> : <LoadingScreen />}
+      </ThemeProvider>
+    </ServicesContext>
+  );
+}
+
+/** Mounted after the fonts, so that its libraries are evaluated while the storage is being read. */
+function NativeProviders({ children }: { children: ReactNode }) {
+  return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <ServicesContext value={services}>
-            <ThemeProvider>{renderContent()}</ThemeProvider>
-          </ServicesContext>
-        </KeyboardProvider>
+        <KeyboardProvider>{children}</KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -38,3 +38,11 @@ test('dragging a sheet down closes it', async ({ app, page }) => {
 
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 });
+
+test('the list renders no further rows while a session covers it', async ({ page }) => {
+  const rows = page.locator('[data-testid=log-list] [role=button]');
+  await rows.first().click();
+  await page.waitForTimeout(TRANSITION_MS);
+
+  expect(await rows.count()).toBeLessThan(40);
+});

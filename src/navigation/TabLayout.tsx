@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { PausableUpdates } from '@/hooks/usePausableSnapshot';
 
+import { HiddenTabErrorBoundary } from './HiddenTabErrorBoundary';
+
 /** The selected tab keeps updating under a pushed screen, because a swipe back uncovers it. */
 export function TabLayout({ routeKey, children }: { routeKey: string; children: ReactNode }) {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
   return (
     <View style={styles.tab}>
-      <PausableUpdates isPaused={!isSelected}>{children}</PausableUpdates>
+      <HiddenTabErrorBoundary isSelected={isSelected}>
+        <PausableUpdates isPaused={!isSelected}>{children}</PausableUpdates>
+      </HiddenTabErrorBoundary>
     </View>
   );
 }

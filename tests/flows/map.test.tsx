@@ -33,6 +33,17 @@ test('the map opens on the view of the newest point', async () => {
   expect(screen.getByRole('radio', { name: 'Body front' })).toBeChecked();
 });
 
+test('the map zooms out when a point beyond the torso enters the time window', async () => {
+  const calfPoint = { ...LEFT_THIGH, y: 0.8 };
+  await openMap(buildPastSession(1, [LEFT_THIGH]), buildPastSession(120, [calfPoint]));
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
+
+  await press(/^Time window/);
+  await press('365 days', 'radio');
+
+  expect(screen.queryByRole('button', { name: 'Zoom out' })).toBeNull();
+});
+
 test('a tap on a point shows its dose and date', async () => {
   await openMap(buildToxinSession(3));
   await tapFace(0.6, 0.25);

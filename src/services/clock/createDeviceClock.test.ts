@@ -21,3 +21,35 @@ test('stops notifying after unsubscribe', () => {
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('listeners share one timer', () => {
+  const clock = createDeviceClock();
+
+  clock.subscribe(jest.fn());
+  clock.subscribe(jest.fn());
+
+  expect(jest.getTimerCount()).toBe(1);
+});
+
+test('keeps notifying the other listeners after one unsubscribes', () => {
+  const clock = createDeviceClock();
+  const listener = jest.fn();
+  const unsubscribeFirst = clock.subscribe(jest.fn());
+  clock.subscribe(listener);
+
+  unsubscribeFirst();
+  jest.advanceTimersByTime(15_000);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('notifies a listener that subscribes after the last one has left', () => {
+  const clock = createDeviceClock();
+  const listener = jest.fn();
+  clock.subscribe(jest.fn())();
+
+  clock.subscribe(listener);
+  jest.advanceTimersByTime(15_000);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

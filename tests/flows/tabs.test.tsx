@@ -89,7 +89,7 @@ describe('a hidden tab', () => {
 
     await openTab('Vials');
 
-    expect(screen.getByText(/4\.75 mg/)).toBeOnTheScreen();
+    expect(screen.getByText('4.75 of 5 mg left')).toBeOnTheScreen();
   });
 
   test('shows the new day when it is opened', async () => {

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useAppContext } from '@/hooks/useAppContext';
 import { AppLockContext } from '@/hooks/useAuthenticate';
 import { useRecords } from '@/hooks/useRecords';
+import { useScreenPrivacy } from '@/hooks/useScreenPrivacy';
 import { createAppLock } from '@/store/createAppLock';
 import { selectDeviceState } from '@/store/settings';
 
@@ -18,16 +19,9 @@ export function AppLockGate({ children }: PropsWithChildren) {
   const isEnabled = useRecords((tables) => selectDeviceState(tables).appLock === true);
   const { isLocked, isForeground, hasFailed } = useStore(appLock.state);
   const isCovered = isEnabled && (isLocked || !isForeground);
-  const { screenPrivacy } = context.services;
 
   useEffect(() => appLock.start(), [appLock]);
-
-  useEffect(() => {
-    if (!isEnabled) return;
-    // The cover below hides the content too, so a failure here needs no handling.
-    screenPrivacy.setProtected(true).catch(() => undefined);
-    return () => void screenPrivacy.setProtected(false).catch(() => undefined);
-  }, [isEnabled, screenPrivacy]);
+  useScreenPrivacy(isEnabled);
 
   useEffect(() => {
     if (!isLocked) return;

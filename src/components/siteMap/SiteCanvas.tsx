@@ -32,6 +32,8 @@ interface SiteCanvasProps {
   renderBackground: (pixelsPerCanvas: number) => ReactNode;
   renderForeground: (pixelsPerCanvas: number) => ReactNode;
   legend: ReactNode;
+  /** Pass `top` where a footer can cover the canvas's lower part. */
+  zoomButtonEdge?: 'top' | 'bottom';
   onTap: (position: SitePosition, pixelsPerCanvas: number) => void;
   onDoubleTap?: () => void;
   draggablePoints?: readonly SitePoint[];
@@ -47,6 +49,7 @@ export function SiteCanvas({
   renderBackground,
   renderForeground,
   legend,
+  zoomButtonEdge = 'bottom',
   onTap,
   onDoubleTap,
   draggablePoints = [],
@@ -106,7 +109,7 @@ export function SiteCanvas({
           </View>
         </GestureDetector>
         <SideLabels />
-        <View style={styles.zoomButtons}>
+        <View style={[styles.zoomButtons, styles[zoomButtonEdge]]}>
           {zoom.isZoomed && (
             <IconButton
               icon="remove"
@@ -134,7 +137,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.card - 1,
     backgroundColor: colors.surfaceVariant,
   },
-  zoomButtons: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, gap: SPACING.xs },
+  zoomButtons: { position: 'absolute', right: SPACING.sm, gap: SPACING.xs },
+  // Below the side label, and reversed so that Zoom in stays under the finger.
+  top: { top: 36, flexDirection: 'column-reverse' },
+  bottom: { bottom: SPACING.sm },
   dragMarker: {
     position: 'absolute',
     left: -DRAG_MARKER_SIZE / 2,

@@ -73,6 +73,7 @@ export function PickerCanvas({
       height={height}
       accessibilityLabel={`${SITE_VIEW_LABELS[view]} map. Use the zone list to add points.`}
       initialPositions={points}
+      zoomButtonEdge={isCompact ? 'top' : 'bottom'}
       draggablePoints={listDraggablePoints(points, view)}
       onTap={(position, pixelsPerCanvas) => {
         Keyboard.dismiss();

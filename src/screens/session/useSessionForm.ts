@@ -40,7 +40,8 @@ export function useSessionForm(initialInput: SessionInput) {
       decimalSeparator,
       now: clock.getNow(),
     });
-    return (createSchemaResolver(schema) as unknown as typeof resolver)(values, ...options);
+    const validateValues: typeof resolver = createSchemaResolver(schema);
+    return validateValues(values, ...options);
   };
   const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: initialValues,

@@ -59,6 +59,28 @@ test('import', async ({ app, page, capture }) => {
   await capture('import-earlier');
 });
 
+test('import progress', async ({ app, page, capture }) => {
+  const rows = Array.from(
+    { length: 3000 },
+    (_, index) => `2026-03-02,Semaglutide,${index + 1} mcg`,
+  );
+  await app.open({ records: {} });
+  await app.press('Settings');
+  await app.press(/^Import/);
+  await chooseFile(app, Buffer.from(['Date,What,Dose', ...rows].join('\n')));
+  await app.press('Continue');
+  await page.getByText('New names').waitFor();
+  await app.press('Continue');
+  await page.getByText('Ready to import').waitFor();
+  // The first write never settles, so that the progress stays on screen.
+  await page.evaluate(() => {
+    stipple.fakes.storage.setValue = () => new Promise(() => undefined);
+  });
+  await app.press('Import 3000 records');
+  await page.getByText('50%').waitFor();
+  await capture('import-progress');
+});
+
 test('export', async ({ app, page, capture }) => {
   await app.open({ sample: 'sixMonths' });
   await app.press('Settings');

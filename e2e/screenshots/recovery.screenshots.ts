@@ -22,6 +22,10 @@ test('locked recovery', async ({ app, page, capture }) => {
   );
   await page.getByText('Unlock to recover').waitFor();
   await capture('recovery-locked');
+  await page.evaluate(() => stipple.fakes.deviceAuthentication.setResult('failed'));
+  await app.press('Unlock to recover');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('recovery-unlock-failed');
 });
 
 test('newer format', async ({ app, page, capture }) => {

@@ -4,7 +4,8 @@ import type { Routine, RoutineStep } from '@/domain/records/routine';
 import { MISSED_AFTER_MS } from '@/domain/schedule/itemStatus';
 import { planStepItems } from '@/domain/schedule/planStepItems';
 
-import { selectItemStatus } from './scheduleSelectors';
+import { selectItemSession, selectItemStatus } from './scheduleSelectors';
+import { SESSIONS_BY_TREATMENT_TYPE } from './sessionIndexes';
 import {
   selectItemStepIds,
   selectStepItems,
@@ -44,6 +45,7 @@ export function planScheduleItems(
           getStatus: (item) => selectItemStatus(tables, item, now),
           now,
           isHistoryCurrent: isHistoryCurrent(step),
+          mayFollowSessions: mayFollowSessions(tables, step),
         }),
       ),
   );
@@ -67,4 +69,13 @@ function selectOrphanedItemIds(
     .flatMap((stepId) => selectStepItemsFrom(tables, stepId, now - MISSED_AFTER_MS))
     .filter((item) => selectItemStatus(tables, item, now) === 'due')
     .map((item) => item.id);
+}
+
+/** True for an `after_last_session` step with a logged item or any session of its treatment type. */
+function mayFollowSessions(tables: Tables, step: RoutineStep): boolean {
+  return (
+    step.recurrence === 'after_last_session' &&
+    (tables.sessions.getGroups(SESSIONS_BY_TREATMENT_TYPE).has(step.treatmentTypeId) ||
+      selectStepItems(tables, step.id).some((item) => selectItemSession(tables, item.id)))
+  );
 }

@@ -312,6 +312,44 @@ describe('sessions', () => {
     expect(driver.getItems('2027-01-12', '2027-01-23')).toEqual([]);
   });
 
+  describe('when an edit stops the sessions of a step from counting', () => {
+    /** Treats on 11 and 20 January, then misses 19 February and 21 March. */
+    async function createTreatedDriver({ isLinked }: { isLinked: boolean }) {
+      const driver = await createDriver({ ...toxinStep, everyN: 30, pauseAfter });
+      const treat = (itemDate: string) =>
+        isLinked
+          ? driver.logItem(itemDate)
+          : driver.saveSession({ treatmentTypeId: muscleRelaxant.id });
+      await treat('2027-01-11');
+      await driver.openAt('2027-01-20', '15:00');
+      await refreshEntitlement(driver.context);
+      await treat('2027-02-10');
+      await driver.openAt('2027-04-01', '15:00');
+      return driver;
+    }
+
+    it.each<[string, boolean, Partial<RoutineStep>]>([
+      ['a new product and linked sessions', true, { productId: 'other-product' }],
+      ['a new product and unlinked sessions', false, { productId: 'other-product' }],
+      ['a new treatment type', true, { treatmentTypeId: BUILTIN_TYPES.other.id }],
+    ])('keeps the old items with %s', async (_name, isLinked, update) => {
+      const driver = await createTreatedDriver({ isLinked });
+      const history = driver.describeItems('2027-01-01', '2027-03-24');
+      await driver.changeSteps(update);
+      await driver.reconcile('launch');
+      expect(driver.describeItems('2027-01-01', '2027-03-24')).toEqual(history);
+    });
+
+    it('still removes an old missed item that a backdated session pauses', async () => {
+      const driver = await createTreatedDriver({ isLinked: false });
+      await driver.changeSteps({ productId: 'other-product' });
+      await refreshEntitlement(driver.context);
+      const occurredAt = toTimestamp('2027-03-20', '07:00');
+      await driver.saveSession({ treatmentTypeId: microneedling.id, occurredAt });
+      expect(driver.getItems('2027-03-21')).toEqual([]);
+    });
+  });
+
   it('removes an old missed item that a backdated session postpones', async () => {
     const driver = await createDriver(toxinStep);
     await driver.openAt('2027-03-01', '09:00');

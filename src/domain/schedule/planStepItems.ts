@@ -5,7 +5,7 @@ import type { ScheduleItem } from '../records/scheduleItem';
 import { type ItemStatus, isPastMissedThreshold, RECENT_DAY_COUNT } from './itemStatus';
 import { iterateOccurrences } from './occurrences';
 import { getScheduledDose } from './stepProgress';
-import type { StepSchedule } from './stepSchedule';
+import { isPausedAllDay, type StepSchedule } from './stepSchedule';
 import { getWallDay, resolveWallMinute, type WallMinute } from './wallClock';
 
 export const HORIZON_DAYS = 30;
@@ -24,6 +24,8 @@ interface StepItemsInput {
   now: Timestamp;
   /** True when `items` were planned from this same `schedule`, which spares a pass over history. */
   isHistoryCurrent: boolean;
+  /** True when a session, even one that no longer counts, can have set the date of an item. */
+  mayFollowSessions: boolean;
 }
 
 export function getItemId(stepId: string, date: LocalDate): string {
@@ -41,19 +43,24 @@ function getBackfillDay({ items, getStatus }: StepItemsInput): EpochDay {
 }
 
 /** The first day whose item a backdated session, or the deletion of one, can remove or restore. */
-function getRevisionDay({
-  schedule,
-  items,
-  getStatus,
-  isHistoryCurrent,
-}: StepItemsInput): EpochDay {
-  const { step, lastSessionDay } = schedule;
+function getRevisionDay(input: StepItemsInput): EpochDay {
+  const { step, lastSessionDay } = input.schedule;
   if (lastSessionDay !== undefined) return lastSessionDay;
-  if (!step.pauseAfter || isHistoryCurrent) return Infinity;
-  if (step.recurrence !== 'after_last_session') return -Infinity;
-  // Earlier items followed sessions that no longer count, such as those of a replaced product.
-  const loggedItem = items.findLast((item) => getStatus(item) === 'logged');
-  return loggedItem ? dateToEpochDay(loggedItem.date) : -Infinity;
+  if (!step.pauseAfter || input.isHistoryCurrent) return Infinity;
+  // Without the sessions of a replaced product, a new plan would hold items that were never due.
+  return input.mayFollowSessions ? getFirstPausedItemDay(input) : -Infinity;
+}
+
+/** The day of the first missed item that lies in a pause, or `Infinity`. */
+function getFirstPausedItemDay({ schedule, items, getStatus }: StepItemsInput): EpochDay {
+  const effectiveDate = epochDayToDate(getWallDay(schedule.effectiveFrom));
+  const pausedItem = items.find(
+    (item) =>
+      item.date >= effectiveDate &&
+      getStatus(item) === 'missed' &&
+      isPausedAllDay(schedule, dateToEpochDay(item.date)),
+  );
+  return pausedItem ? dateToEpochDay(pausedItem.date) : Infinity;
 }
 
 /** The recent days are always planned, and older ones only when their items can be out of date. */

@@ -78,6 +78,12 @@ export function createPauseFinder({
   };
 }
 
+export function isPausedAllDay({ pauses }: StepSchedule, day: EpochDay): boolean {
+  return pauses.some(
+    ({ start, end }) => start <= day * MINUTES_PER_DAY && end >= (day + 1) * MINUTES_PER_DAY,
+  );
+}
+
 /** False before the step's first day and on the off days of its cycle. */
 export function isOnDay({ step: { cycle }, startDay }: StepSchedule, day: EpochDay): boolean {
   if (day < startDay) return false;

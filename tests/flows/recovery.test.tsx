@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { seedRecords } from '@dev/sampleData/seedRecords';
@@ -113,6 +113,14 @@ describe('after damage to the vials', () => {
     await screen.findByText(SUMMARY);
     await flushAsyncWork(() => services.appLifecycle.setState('background'));
     expect(screen.queryByText(SUMMARY)).toBeNull();
+  });
+
+  test('leaving the app cancels an open confirmation', async () => {
+    const { services } = await launchDamagedApp(true);
+    await press('Unlock to recover');
+    await press('Recover records');
+    await flushAsyncWork(() => services.appLifecycle.setState('background'));
+    await waitFor(() => expect(screen.queryByText('Continue')).toBeNull());
   });
 
   test('the app lock hides the screen in the app switcher', async () => {

@@ -1,22 +1,29 @@
 import { useEffect, useState } from 'react';
 
+import { useOverlayStore } from '@/components/ui/overlayStore';
 import { useScreenPrivacy } from '@/hooks/useScreenPrivacy';
 import { useServices } from '@/hooks/useServices';
 
 /** Stands in for the app lock, which needs loaded records. It locks again when the app leaves. */
 export function useRecoveryLock(isEnabled: boolean) {
   const { appLifecycle, deviceAuthentication } = useServices();
+  const overlayStore = useOverlayStore();
   const [isAuthenticated, setIsAuthenticated] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const isLocked = isEnabled && !isAuthenticated;
 
   useScreenPrivacy(isEnabled);
   useEffect(
     () => appLifecycle.subscribe((state) => state === 'background' && setIsAuthenticated(false)),
     [appLifecycle],
   );
+  // An open confirmation could otherwise still start the recovery.
+  useEffect(() => {
+    if (isLocked) for (const sheet of overlayStore.getState().sheets) sheet.onClose();
+  }, [isLocked, overlayStore]);
 
   return {
-    isLocked: isEnabled && !isAuthenticated,
+    isLocked,
     hasFailed,
     /** Prompts even while an earlier prompt is pending, since that one may never settle. */
     async unlock(): Promise<void> {

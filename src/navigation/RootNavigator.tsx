@@ -70,7 +70,11 @@ function RootStack() {
       ) : (
         <>
           <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
-          <Stack.Screen name="Restore" getComponent={() => RestoreScreen} navigationKey="onboarding" />
+          <Stack.Screen
+            name="Restore"
+            getComponent={() => RestoreScreen}
+            navigationKey="onboarding"
+          />
         </>
       )}
       {renderLegalRoute()}

@@ -80,7 +80,7 @@ function LockNotice({ hasFailed }: { hasFailed: boolean }) {
   return hasFailed ? (
     <Banner
       tone="error"
-      message="Your phone couldn’t confirm that it’s you. Try again, or use your passcode."
+      message="Your phone couldn’t confirm that it’s you. Unlock once more, or use your passcode."
     />
   ) : (
     <RowGroup>

@@ -5,6 +5,7 @@ import { DAY_MS, toTimestamp } from '@/domain/localDate';
 import type { Routine, RoutineStep } from '@/domain/records/routine';
 import * as stepPlanning from '@/domain/schedule/planStepItems';
 import { refreshEntitlement } from '@/store/entitlementActions';
+import { updateSteps } from '@/domain/schedule/routineEdits';
 import { deleteRoutine, saveRoutine, setRoutineActive } from '@/store/routineActions';
 import { skipItems, snoozeItems, unskipItems } from '@/store/scheduleItemActions';
 import { planScheduleItems } from '@/store/scheduleItemPlanning';
@@ -331,7 +332,16 @@ describe('sessions', () => {
     it.each<[string, boolean, Partial<RoutineStep>]>([
       ['a new product and linked sessions', true, { productId: 'other-product' }],
       ['a new product and unlinked sessions', false, { productId: 'other-product' }],
-      ['a new treatment type', true, { treatmentTypeId: BUILTIN_TYPES.other.id }],
+      [
+        'a new treatment type and linked sessions',
+        true,
+        { treatmentTypeId: BUILTIN_TYPES.other.id },
+      ],
+      [
+        'a new treatment type and unlinked sessions',
+        false,
+        { treatmentTypeId: BUILTIN_TYPES.other.id },
+      ],
     ])('keeps the old items with %s', async (_name, isLinked, update) => {
       const driver = await createTreatedDriver({ isLinked });
       const history = driver.describeItems('2027-01-01', '2027-03-24');
@@ -340,9 +350,41 @@ describe('sessions', () => {
       expect(driver.describeItems('2027-01-01', '2027-03-24')).toEqual(history);
     });
 
-    it('still removes an old missed item that a backdated session pauses', async () => {
+    it('adds no old item when the routine is then paused', async () => {
       const driver = await createTreatedDriver({ isLinked: false });
+      await driver.openAt('2027-04-19', '15:00');
+      const history = driver.describeItems('2027-01-01', '2027-04-18');
       await driver.changeSteps({ productId: 'other-product' });
+      await setRoutineActive(driver.context, 'routine-1', false);
+      await driver.reconcile();
+      await driver.reconcile('launch');
+      expect(driver.describeItems('2027-01-01', '2027-04-18')).toEqual(history);
+    });
+
+    /** Version 1.0.0 kept `effectiveFrom` when the product changed. */
+    async function createDriverWithStoredEdit() {
+      const driver = await createTreatedDriver({ isLinked: false });
+      await driver.context.store.commit(({ routines }) =>
+        updateSteps(
+          routines.records,
+          () => true,
+          (step) => ({ ...step, productId: 'other-product' }),
+        ),
+      );
+      await driver.reconcile('launch');
+      return driver;
+    }
+
+    it('keeps the old items when the stored edit is no change of timing', async () => {
+      const driver = await createDriverWithStoredEdit();
+      expect(driver.describeItems('2027-01-01', '2027-03-24')).toEqual([
+        '2027-02-19 08:00 missed',
+        '2027-03-21 08:00 missed',
+      ]);
+    });
+
+    it('still removes an old missed item that a backdated session pauses', async () => {
+      const driver = await createDriverWithStoredEdit();
       await refreshEntitlement(driver.context);
       const occurredAt = toTimestamp('2027-03-20', '07:00');
       await driver.saveSession({ treatmentTypeId: microneedling.id, occurredAt });

@@ -26,6 +26,8 @@ function getTimingKey(startDate: string, step: RoutineStep): string {
     endDate,
     pauseAfter?.treatmentTypeId,
     pauseAfter?.dayCount,
+    // These choose the sessions that the step follows.
+    ...(recurrence === 'after_last_session' ? [step.treatmentTypeId, step.productId] : []),
   ].join();
 }
 

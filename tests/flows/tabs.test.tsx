@@ -1,22 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { DAY_MS } from '@/domain/localDate';
 import { openTab, preloadTabs, press } from '@tests/support/interactions';
 import { buildSession, buildVial } from '@tests/support/records';
 import { flushAsyncWork, renderApp } from '@tests/support/renderApp';
-import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
+import { INJECTION_ROUTINE } from '@tests/support/routineFixtures';
 
-const INJECTION = buildRoutine({
-  steps: [
-    buildStep({
-      treatmentTypeId: BUILTIN_TYPES.peptide.id,
-      vialId: 'vial-1',
-      defaultDose: 250,
-      doseUnit: 'mcg',
-    }),
-  ],
-});
 const HIDDEN = { includeHiddenElements: true };
 
 const OVERLINES = {
@@ -33,7 +22,9 @@ function listPreloadedTabs(): string[] {
 }
 
 async function logDoseWithPreloadedTabs(): Promise<void> {
-  await preloadTabs(await renderApp({ records: { vials: [buildVial()], routines: [INJECTION] } }));
+  await preloadTabs(
+    await renderApp({ records: { vials: [buildVial()], routines: [INJECTION_ROUTINE] } }),
+  );
   await press('Log dose, BPC-157');
   await press('Save session');
 }

@@ -1,30 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { BUILTIN_TYPES } from '@/domain/builtinTreatmentTypes';
 import { DAY_MS, toTimestamp } from '@/domain/localDate';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { press } from '@tests/support/interactions';
 import { buildVial } from '@tests/support/records';
 import { flushAsyncWork, renderApp, type RenderedApp } from '@tests/support/renderApp';
-import { buildRoutine, buildStep } from '@tests/support/routineFixtures';
+import { buildRoutine, buildStep, INJECTION_ROUTINE } from '@tests/support/routineFixtures';
 
 const SKINCARE = buildRoutine({
   steps: [buildStep({ id: 'a', name: 'Cleanser' }), buildStep({ id: 'b', name: 'Sunscreen' })],
 });
-const INJECTION = buildRoutine({
-  steps: [
-    buildStep({
-      treatmentTypeId: BUILTIN_TYPES.peptide.id,
-      vialId: 'vial-1',
-      defaultDose: 250,
-      doseUnit: 'mcg',
-    }),
-  ],
-});
 
 const renderSkincare = () => renderApp({ records: { routines: [SKINCARE] } });
 const renderInjection = (vial = buildVial()) =>
-  renderApp({ records: { vials: [vial], routines: [INJECTION] } });
+  renderApp({ records: { vials: [vial], routines: [INJECTION_ROUTINE] } });
 const readSessions = async (app: RenderedApp) => (await app.readStoredTables()).sessions.records;
 
 it('explains what to do when nothing is scheduled', async () => {

@@ -1,7 +1,7 @@
 import { toTimeOfDay, toTimestamp } from '@/domain/localDate';
 import type { Dataset } from '@/domain/records/collections';
 import type { LocalDate, TimeOfDay } from '@/domain/records/fields';
-import type { RoutineStep } from '@/domain/records/routine';
+import type { Routine, RoutineStep } from '@/domain/records/routine';
 import type { ScheduleItem } from '@/domain/records/scheduleItem';
 import type { SessionInput } from '@/domain/session';
 import { selectItemDetails, selectItemStatus } from '@/store/scheduleSelectors';
@@ -10,6 +10,7 @@ import { createScheduleItemReconciler } from '@/sync/createScheduleItemReconcile
 import type { SyncTrigger } from '@/sync/Reconciler';
 
 import { createTestContext } from './createTestContext';
+import { buildRoutine, buildStep } from './routineFixtures';
 import { updateRoutineSteps } from './updateRoutineSteps';
 
 /** A store and the schedule item reconciler, without React. Each method ends with a reconciler run. */
@@ -74,4 +75,11 @@ export async function createScheduleDriver(records: Partial<Dataset>) {
       await reconcile();
     },
   };
+}
+
+/** A driver for one routine with one step. The clock is at Monday 2027-01-11 08:04. */
+export function createStepDriver(step: Partial<RoutineStep> = {}, routine: Partial<Routine> = {}) {
+  return createScheduleDriver({
+    routines: [buildRoutine({ steps: [buildStep(step)], ...routine })],
+  });
 }

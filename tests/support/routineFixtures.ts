@@ -49,3 +49,15 @@ export function buildScheduleItem(overrides: Partial<ScheduleItem> = {}): Schedu
     ...overrides,
   };
 }
+
+/** 250 mcg from `buildVial`'s vial, daily at 08:00. */
+export const INJECTION_ROUTINE = buildRoutine({
+  steps: [
+    buildStep({
+      treatmentTypeId: BUILTIN_TYPES.peptide.id,
+      vialId: 'vial-1',
+      defaultDose: 250,
+      doseUnit: 'mcg',
+    }),
+  ],
+});

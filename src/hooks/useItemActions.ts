@@ -40,7 +40,7 @@ export function useItemActions() {
   }
 
   async function log(items: Items): Promise<void> {
-    // The check mark comes first.
+    // The pending check mark renders before the commit validates and serializes.
     await waitForRender();
     const sessions = await logItems(context, getIds(items));
     const [firstSession] = sessions;

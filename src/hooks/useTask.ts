@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { waitForRender } from '@/components/ui/waitForRender';
 import type { TaskOptions } from '@/importExport/TaskOptions';
 
 /** The longest that a task runs without letting the app render and handle a tap on Cancel. */
@@ -26,7 +27,7 @@ export function useTask() {
         async onProgress(fraction) {
           setPercent(Math.floor(fraction * 100));
           if (performance.now() - sliceStart < TIME_SLICE_MS) return;
-          await new Promise((resolve) => setTimeout(resolve, 0));
+          await waitForRender();
           sliceStart = performance.now();
         },
       };

@@ -5,7 +5,7 @@ interface HiddenTabErrorBoundaryProps {
   children: ReactNode;
 }
 
-/** Holds back a hidden tab's render error until it is selected, so that other tabs stay usable. */
+/** Defers a hidden tab's render error until it is selected, so that other tabs stay usable. */
 export class HiddenTabErrorBoundary extends Component<HiddenTabErrorBoundaryProps> {
   override state: { failure?: { error: unknown } } = {};
 

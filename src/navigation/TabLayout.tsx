@@ -6,7 +6,7 @@ import { PausableUpdates } from '@/hooks/usePausableSnapshot';
 
 import { HiddenTabErrorBoundary } from './HiddenTabErrorBoundary';
 
-/** The selected tab keeps updating under a pushed screen, because a swipe back uncovers it. */
+/** The selected tab keeps updating under a pushed screen, because a swipe back shows it. */
 export function TabLayout({ routeKey, children }: { routeKey: string; children: ReactNode }) {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
   return (

@@ -4,7 +4,7 @@ import { useOverlayStore } from '@/components/ui/overlayStore';
 import { useScreenPrivacy } from '@/hooks/useScreenPrivacy';
 import { useServices } from '@/hooks/useServices';
 
-/** Stands in for the app lock, which needs loaded records. It locks again when the app leaves. */
+/** Replaces the app lock, which needs loaded records. It locks again in the background. */
 export function useRecoveryLock(isEnabled: boolean) {
   const { appLifecycle, deviceAuthentication } = useServices();
   const overlayStore = useOverlayStore();
